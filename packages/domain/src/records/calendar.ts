@@ -1,0 +1,70 @@
+import { z } from "zod";
+import { clockTimeSchema, daySchema, focusSchema, idSchema, startSchema } from "./fields";
+
+export const EVENT_TYPES = ["training", "match", "tournament", "other"] as const;
+export type EventType = (typeof EVENT_TYPES)[number];
+export type HomeAway = "home" | "away";
+
+/**
+ * A single event has `type` and `start`. A stored occurrence of a series has the occurrence's id and holds only what
+ * differs from its series, so every field is optional here. Screens read events resolved, through the calendar rules.
+ */
+export const eventSchema = z.object({
+  type: z.enum(EVENT_TYPES).optional(),
+  start: startSchema.optional(),
+  durationMin: z.int().min(1).optional(),
+  title: z.string().optional(),
+  place: z.string().optional(),
+  meetTime: clockTimeSchema.optional(),
+  opponent: z.string().optional(),
+  homeAway: z.enum(["home", "away"]).optional(),
+  competition: z.string().optional(),
+  status: z.enum(["planned", "done", "cancelled"]).optional(),
+  cancelReason: z.string().optional(),
+  importKey: z.string().optional(),
+  /** An occurrence that shows even inside a break. */
+  kept: z.boolean().optional(),
+});
+
+/** A weekly rule. "This and following" starts a new record with the same `rootId`. */
+export const seriesSchema = z.object({
+  rootId: idSchema,
+  type: z.enum(EVENT_TYPES),
+  /** Weekday 1 is Monday. A slot keeps its number when its weekday changes, and so its occurrences keep their ids. */
+  slots: z.array(z.object({ slot: z.int().min(0), weekday: z.int().min(1).max(7) })).min(1),
+  everyWeeks: z.union([z.literal(1), z.literal(2)]),
+  start: daySchema,
+  end: daySchema,
+  time: clockTimeSchema.optional(),
+  durationMin: z.int().min(1),
+  title: z.string().optional(),
+  place: z.string().optional(),
+  meetTime: clockTimeSchema.optional(),
+  importKey: z.string().optional(),
+});
+
+export const breakSchema = z.object({ name: z.string(), start: daySchema, end: daySchema });
+
+export const focusPeriodSchema = z.object({
+  start: daySchema,
+  end: daySchema,
+  focus: focusSchema,
+  goal: z.string().optional(),
+});
+
+export const ATTENDANCE_STATES = ["present", "absent", "excused"] as const;
+export type AttendanceState = (typeof ATTENDANCE_STATES)[number];
+/** Its id is `eventId:playerId`. */
+export const attendanceSchema = z.object({ eventId: idSchema, playerId: idSchema, state: z.enum(ATTENDANCE_STATES) });
+
+/** Staff notes on an event, under the event's id. Viewers never receive them. */
+export const noteSchema = z.object({ text: z.string() });
+
+export const calendarSchemas = {
+  event: eventSchema,
+  series: seriesSchema,
+  break: breakSchema,
+  focusPeriod: focusPeriodSchema,
+  attendance: attendanceSchema,
+  note: noteSchema,
+};

@@ -1,0 +1,58 @@
+import { z } from "zod";
+import { idSchema, mediaUriSchema } from "./fields";
+
+const goals = z.int().min(0).max(999);
+
+/** Its id is the event's. Goals count from our side. */
+export const resultSchema = z.object({
+  scoreFor: goals,
+  scoreAgainst: goals,
+  halfTimeFor: goals.optional(),
+  halfTimeAgainst: goals.optional(),
+  penaltiesFor: goals.optional(),
+  penaltiesAgainst: goals.optional(),
+});
+
+export const goalSchema = z.object({
+  eventId: idSchema,
+  /** The side that the goal counts for. */
+  side: z.enum(["us", "them"]),
+  minute: z.int().min(0).optional(),
+  scorerId: idSchema.optional(),
+  scorerName: z.string().optional(),
+  ownGoal: z.boolean().optional(),
+});
+
+/** Events name their opponent as text; this record, under `opponentId(name)`, adds what is entered once. */
+export const opponentSchema = z.object({
+  name: z.string().min(1),
+  shortName: z.string().optional(),
+  crestUri: mediaUriSchema.optional(),
+});
+
+/** Its id is the event's. */
+export const matchPlanSchema = z.object({
+  formation: z.string().optional(),
+  /** One entry for each place of the formation, goalkeeper first; null while a place is open. */
+  lineup: z.array(idSchema.nullable()).default([]),
+  bench: z.array(idSchema).default([]),
+  captainId: idSchema.optional(),
+  opponentNotes: z.string().default(""),
+  aiAnswers: z
+    .array(z.object({ kind: z.enum(["tactics", "speech"]), text: z.string(), createdAt: z.string() }))
+    .default([]),
+});
+
+export const scoutingNoteSchema = z.object({
+  opponent: z.string(),
+  text: z.string(),
+  pinned: z.boolean().default(false),
+});
+
+export const matchSchemas = {
+  result: resultSchema,
+  goal: goalSchema,
+  opponent: opponentSchema,
+  matchPlan: matchPlanSchema,
+  scoutingNote: scoutingNoteSchema,
+};

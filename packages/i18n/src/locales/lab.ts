@@ -1,0 +1,3 @@
+import { defineMessages } from "../defineMessages";
+
+export const lab = defineMessages({ en: {}, de: {} });
