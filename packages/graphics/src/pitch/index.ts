@@ -1,0 +1,2 @@
+export { type DiagramOptions, diagramToSvg } from "./diagramToSvg";
+export { pitchAspect } from "./geometry";
