@@ -1,0 +1,135 @@
+import type { OccurrenceFacts } from "../records/calendar";
+import { type Edit, setRecord } from "../records/edits";
+import type { Day } from "../records/fields";
+import type { Entity } from "../records/registry";
+import { type DayRange, dayNumber, isWithin } from "../time/days";
+import { parseOccurrenceId, plannedBetween, plannedInWeek, seriesParts } from "./occurrences";
+import type { Break, CalendarEvent, ScheduleRecords, Series } from "./types";
+import { compareText } from "./weeks";
+
+type StoredEvent = Entity<"event">;
+
+interface Schedule {
+  parts: Map<string, Series[]>;
+  breaks: Break[];
+  hasAttendance(eventId: string): boolean;
+}
+
+function readSchedule(records: ScheduleRecords): Schedule {
+  // Attendance is by far the largest table and seldom decides anything, so it is read on first need.
+  let attended: Set<string> | undefined;
+  return {
+    parts: seriesParts(records),
+    breaks: Object.values(records.break),
+    hasAttendance(eventId: string): boolean {
+      attended ??= new Set(Object.values(records.attendance).map((mark) => mark.eventId));
+      return attended.has(eventId);
+    },
+  };
+}
+
+function ownDay(stored: StoredEvent): Day | undefined {
+  return stored.day ?? stored.start?.slice(0, 10);
+}
+
+/** Lays what is stored over what the series plans, if there is a series. */
+function withOwnFields(stored: StoredEvent, planned?: OccurrenceFacts, seriesId?: string): CalendarEvent | undefined {
+  const type = stored.type ?? planned?.type;
+  const day = ownDay(stored) ?? planned?.day;
+  if (!type || !day) return undefined;
+  return {
+    id: stored.id,
+    teamId: stored.teamId,
+    seriesId,
+    type,
+    day,
+    time: (stored.time ?? stored.start?.slice(11) ?? planned?.time) || undefined,
+    durationMin: stored.durationMin ?? planned?.durationMin ?? 90,
+    title: (stored.title ?? planned?.title) || undefined,
+    place: (stored.place ?? planned?.place) || undefined,
+    meetTime: (stored.meetTime ?? planned?.meetTime) || undefined,
+    opponent: stored.opponent || undefined,
+    homeAway: stored.homeAway,
+    competition: stored.competition || undefined,
+    status: stored.status ?? "planned",
+    cancelReason: stored.cancelReason || undefined,
+    postponedFrom: stored.postponedFrom,
+    importKey: stored.importKey,
+    kept: stored.kept,
+  };
+}
+
+function isPaused({ type, day }: Pick<CalendarEvent, "type" | "day">, breaks: Break[]): boolean {
+  return type !== "match" && breaks.some((pause) => isWithin(day, pause));
+}
+
+function resolveStored(stored: StoredEvent, schedule: Schedule): CalendarEvent | undefined {
+  if (stored.skipped) return undefined;
+  const key = parseOccurrenceId(stored.id);
+  if (!key) return withOwnFields(stored);
+  const planned = plannedInWeek(schedule.parts.get(key.rootId) ?? [], key.week).get(key.slot);
+  // One that has outlived its series stands alone from then on.
+  const event = withOwnFields(stored, planned ?? stored.lastKnown, planned && key.rootId);
+  if (!event || (planned && !isPaused(event, schedule.breaks))) return event;
+  return stored.kept || stored.status === "done" || schedule.hasAttendance(stored.id) ? event : undefined;
+}
+
+function fromSeries(id: string, facts: OccurrenceFacts, { teamId, rootId }: Series): CalendarEvent {
+  return { ...facts, id, teamId, seriesId: rootId, status: "planned" };
+}
+
+/** Whether a stored event can fall in the range, told without resolving it. */
+function mayFallIn(stored: StoredEvent, range: DayRange, firstWeek: number): boolean {
+  const day = ownDay(stored);
+  if (day) return isWithin(day, range);
+  const weekEnd = stored.id.lastIndexOf("~");
+  const week = stored.id.slice(weekEnd - 10, weekEnd);
+  return week <= range.end && dayNumber(week) >= firstWeek;
+}
+
+/** By day and time; an event with no time comes last on its day. */
+function compareEvents(a: CalendarEvent, b: CalendarEvent): number {
+  return compareText(a.day, b.day) || compareText(a.time ?? "~", b.time ?? "~") || compareText(a.id, b.id);
+}
+
+/** The events that start in a range, in order, with cancelled ones and the computed occurrences of every series. */
+export function eventsBetween(records: ScheduleRecords, range: DayRange): CalendarEvent[] {
+  const schedule = readSchedule(records);
+  const events: CalendarEvent[] = [];
+  const firstWeek = (dayNumber(range.start) || -Infinity) - 6;
+  for (const stored of Object.values(records.event)) {
+    const event = mayFallIn(stored, range, firstWeek) ? resolveStored(stored, schedule) : undefined;
+    if (event && isWithin(event.day, range)) events.push(event);
+  }
+  for (const parts of schedule.parts.values()) {
+    const [first] = parts;
+    for (const [id, facts] of plannedBetween(parts, range)) {
+      if (first && !records.event[id] && !isPaused(facts, schedule.breaks)) events.push(fromSeries(id, facts, first));
+    }
+  }
+  return events.sort(compareEvents);
+}
+
+/** What the series plans under an occurrence's id, whatever was changed in it since. */
+export function plannedFacts(records: Pick<ScheduleRecords, "series">, id: string): OccurrenceFacts | undefined {
+  const key = parseOccurrenceId(id);
+  return key && plannedInWeek(seriesParts(records).get(key.rootId) ?? [], key.week).get(key.slot);
+}
+
+/** Gives nothing for an event that is deleted, paused by a break, or no longer part of its series. */
+export function eventById(records: ScheduleRecords, id: string): CalendarEvent | undefined {
+  const schedule = readSchedule(records);
+  const stored = Object.hasOwn(records.event, id) ? records.event[id] : undefined;
+  if (stored) return resolveStored(stored, schedule);
+  const [first] = schedule.parts.get(parseOccurrenceId(id)?.rootId ?? "") ?? [];
+  const facts = plannedFacts(records, id);
+  return first && facts && !isPaused(facts, schedule.breaks) ? fromSeries(id, facts, first) : undefined;
+}
+
+/** Stores an occurrence before it gets attendance or a session. It loses to any hand edit made on another device. */
+export function pinEvent(records: Pick<ScheduleRecords, "event">, event: CalendarEvent): Edit[] {
+  if (records.event[event.id] || !event.seriesId) return [];
+  const { type, day, time, durationMin, title, place, meetTime } = event;
+  const lastKnown = { type, day, time, durationMin, title, place, meetTime };
+  return [setRecord(event.teamId, "event", event.id, { lastKnown }, { generated: true, ifAbsent: true })];
+}
