@@ -1,0 +1,1 @@
+export { type CalendarLabels, type CalendarToWrite, type EventToWrite, writeCalendar } from "./writeCalendar";
