@@ -1,0 +1,45 @@
+import type { StoredRecord } from "@coach/domain";
+import { type SqlDriver, selectJson } from "./driver";
+
+export interface LoadFilter {
+  teamId?: string;
+  types?: readonly string[];
+  exceptTypes?: readonly string[];
+  /** With `teamId` and `types`, each prefix is one range of the index. */
+  idPrefixes?: readonly string[];
+}
+
+const RECORD_JSON = "'[' || json_array(team_id, records.type, records.id, updated_at) || ',' || data || ']'";
+
+/** Drops a prefix that a shorter one covers, which would give its records twice. */
+function distinctPrefixes(prefixes: readonly string[]): string[] {
+  const distinct: string[] = [];
+  for (const prefix of [...prefixes].sort()) {
+    const last = distinct[distinct.length - 1];
+    if (last === undefined || !prefix.startsWith(last)) distinct.push(prefix);
+  }
+  return distinct;
+}
+
+export async function loadRecords(sql: SqlDriver, filter: LoadFilter): Promise<StoredRecord[]> {
+  const { teamId, types, exceptTypes, idPrefixes } = filter;
+  const conditions = ["deleted_at IS NULL"];
+  const params: string[] = [];
+  function where(condition: string, param: string): void {
+    conditions.push(condition);
+    params.push(param);
+  }
+  if (idPrefixes) {
+    where(
+      "records.id >= prefix.value AND records.id < prefix.value || char(1114111)",
+      JSON.stringify(distinctPrefixes(idPrefixes)),
+    );
+  }
+  if (teamId !== undefined) where("team_id = ?", teamId);
+  if (types) where("records.type IN (SELECT value FROM json_each(?))", JSON.stringify(types));
+  if (exceptTypes) where("records.type NOT IN (SELECT value FROM json_each(?))", JSON.stringify(exceptTypes));
+
+  const source = `${idPrefixes ? "json_each(?) AS prefix CROSS JOIN " : ""}records WHERE ${conditions.join(" AND ")}`;
+  const items = await selectJson<[[string, string, string, string], unknown]>(sql, RECORD_JSON, source, params);
+  return items.map(([[teamId, type, id, updatedAt], data]) => ({ teamId, type, id, updatedAt, data }));
+}

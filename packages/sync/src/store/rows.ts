@@ -1,0 +1,98 @@
+import type { StoredRecord } from "@coach/domain";
+import { type SqlDriver, type SqlValue, selectJson } from "./driver";
+
+export type Fields = Record<string, unknown>;
+export type RecordKey = Pick<StoredRecord, "teamId" | "type" | "id">;
+
+/** The current version of a record, with what this device knows about it. A deleted one keeps `data` for undo. */
+export interface Row extends StoredRecord {
+  device: string;
+  /** For each device, the last stamp from it that this version built on. */
+  seen: Record<string, string>;
+  unsent: boolean;
+  /** Why the server refused this version. It then stays unsent, and is not offered again until it is edited. */
+  rejected?: string;
+  /** A stamp that the server may hold for this version's ancestors. Mending a clock stays above it. */
+  floorAt?: string;
+  /** The fields whose present value this device wrote, each with the stamp of that edit. */
+  own: Record<string, string>;
+}
+
+/** The key in `own` for having created, revived or deleted the record. */
+export const EXISTENCE = "";
+
+export function keyOf({ teamId, type, id }: RecordKey): string {
+  return `${teamId}\n${type}\n${id}`;
+}
+
+/** A newer app may have stored anything. */
+export function fieldsOf(row: Pick<Row, "data"> | undefined): Fields {
+  return typeof row?.data === "object" && row.data !== null ? (row.data as Fields) : {};
+}
+
+export function sameValue(a: unknown, b: unknown): boolean {
+  return a === b || JSON.stringify(a) === JSON.stringify(b);
+}
+
+export function toStoredRecord({ teamId, type, id, updatedAt, deletedAt, data }: Row): StoredRecord {
+  return deletedAt ? { teamId, type, id, updatedAt, deletedAt, data: {} } : { teamId, type, id, updatedAt, data };
+}
+
+type Columns = [string, string, string, string, string, string | null, number, string | null, string | null];
+
+// The JSON columns are spliced in as they stand, so SQLite never parses what another device wrote.
+const ROW_JSON = `'[' || json_array(team_id, records.type, records.id, updated_at, device, deleted_at, unsent, rejected,
+  floor_at) || ',' || seen || ',' || own || ',' || data || ']'`;
+
+export async function selectRows(sql: SqlDriver, source: string, params: SqlValue[]): Promise<Row[]> {
+  const items = await selectJson<[Columns, Row["seen"], Row["own"], unknown]>(sql, ROW_JSON, source, params);
+  return items.map(
+    ([[teamId, type, id, updatedAt, device, deletedAt, unsent, rejected, floorAt], seen, own, data]) => ({
+      teamId,
+      type,
+      id,
+      updatedAt,
+      device,
+      seen,
+      deletedAt: deletedAt ?? undefined,
+      data,
+      unsent: unsent === 1,
+      rejected: rejected ?? undefined,
+      floorAt: floorAt ?? undefined,
+      own,
+    }),
+  );
+}
+
+export async function readRows(sql: SqlDriver, keys: RecordKey[]): Promise<Map<string, Row>> {
+  const rows = await selectRows(
+    sql,
+    `json_each(?) AS wanted CROSS JOIN records
+     ON team_id = wanted.value ->> 0 AND records.type = wanted.value ->> 1 AND records.id = wanted.value ->> 2`,
+    [JSON.stringify(keys.map(({ teamId, type, id }) => [teamId, type, id]))],
+  );
+  return new Map(rows.map((row) => [keyOf(row), row]));
+}
+
+const COLUMNS = "team_id type id updated_at device seen deleted_at data unsent rejected floor_at own".split(" ");
+const SAVE_ROWS = `INSERT OR REPLACE INTO records (${COLUMNS.join(", ")})
+  SELECT ${COLUMNS.map((_, index) => `value ->> ${index}`).join(", ")} FROM json_each(?)`;
+
+export async function saveRows(sql: SqlDriver, rows: Row[]): Promise<void> {
+  if (rows.length === 0) return;
+  const values = rows.map((row) => [
+    row.teamId,
+    row.type,
+    row.id,
+    row.updatedAt,
+    row.device,
+    JSON.stringify(row.seen),
+    row.deletedAt,
+    JSON.stringify(row.data ?? null),
+    Number(row.unsent),
+    row.rejected,
+    row.floorAt,
+    JSON.stringify(row.own),
+  ]);
+  await sql.run(SAVE_ROWS, [JSON.stringify(values)]);
+}
