@@ -43,6 +43,8 @@ export const sessionSchema = z.object({
   drills: z.array(
     z.object({ drillId: idSchema, minutes: z.int().min(1), role: z.enum(DRILL_ROLES), focus: focusSchema }),
   ),
+  /** What the session was made for. A drill of another focus is labelled. */
+  focus: focusSchema.optional(),
   finalGameRules: z.string().default(""),
   intervalBlock: z.boolean().default(false),
 });
