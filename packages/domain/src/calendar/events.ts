@@ -59,19 +59,22 @@ function withOwnFields(stored: StoredEvent, planned?: OccurrenceFacts, seriesId?
   };
 }
 
-function isPaused({ type, day }: Pick<CalendarEvent, "type" | "day">, breaks: Break[]): boolean {
-  return type !== "match" && breaks.some((pause) => isWithin(day, pause));
+function isPaused(id: string, { type, day }: Pick<CalendarEvent, "type" | "day">, schedule: Schedule): boolean {
+  return type !== "match" && schedule.breaks.some((pause) => isWithin(day, pause)) && !schedule.hasAttendance(id);
 }
 
 function resolveStored(stored: StoredEvent, schedule: Schedule): CalendarEvent | undefined {
   if (stored.skipped) return undefined;
   const key = parseOccurrenceId(stored.id);
   if (!key) return withOwnFields(stored);
-  const planned = plannedInWeek(schedule.parts.get(key.rootId) ?? [], key.week).get(key.slot);
+  const week = plannedInWeek(schedule.parts.get(key.rootId) ?? [], key.week);
+  const planned = week.get(key.slot);
   // One that has outlived its series stands alone from then on.
   const event = withOwnFields(stored, planned ?? stored.lastKnown, planned && key.rootId);
-  if (!event || (planned && !isPaused(event, schedule.breaks))) return event;
-  return stored.kept || stored.status === "done" || schedule.hasAttendance(stored.id) ? event : undefined;
+  if (!event || (planned && !isPaused(event.id, event, schedule))) return event;
+  const isReplaced = !planned && !ownDay(stored) && [...week.values()].some(({ day }) => day === event.day);
+  const shows = (stored.kept && !isReplaced) || stored.status === "done" || schedule.hasAttendance(stored.id);
+  return shows ? event : undefined;
 }
 
 function fromSeries(id: string, facts: OccurrenceFacts, { teamId, rootId }: Series): CalendarEvent {
@@ -97,14 +100,20 @@ export function eventsBetween(records: ScheduleRecords, range: DayRange): Calend
   const schedule = readSchedule(records);
   const events: CalendarEvent[] = [];
   const firstWeek = (dayNumber(range.start) || -Infinity) - 6;
+  // An occurrence that has outlived its slot keeps its day to itself, so that the day never has the training twice.
+  const takenDays = new Set<string>();
   for (const stored of Object.values(records.event)) {
     const event = mayFallIn(stored, range, firstWeek) ? resolveStored(stored, schedule) : undefined;
-    if (event && isWithin(event.day, range)) events.push(event);
+    if (!event || !isWithin(event.day, range)) continue;
+    const rootId = !event.seriesId && !ownDay(stored) && parseOccurrenceId(event.id)?.rootId;
+    if (rootId) takenDays.add(`${rootId}/${event.day}`);
+    events.push(event);
   }
   for (const parts of schedule.parts.values()) {
     const [first] = parts;
     for (const [id, facts] of plannedBetween(parts, range)) {
-      if (first && !records.event[id] && !isPaused(facts, schedule.breaks)) events.push(fromSeries(id, facts, first));
+      if (!first || records.event[id] || takenDays.has(`${first.rootId}/${facts.day}`)) continue;
+      if (!isPaused(id, facts, schedule)) events.push(fromSeries(id, facts, first));
     }
   }
   return events.sort(compareEvents);
@@ -123,13 +132,25 @@ export function eventById(records: ScheduleRecords, id: string): CalendarEvent |
   if (stored) return resolveStored(stored, schedule);
   const [first] = schedule.parts.get(parseOccurrenceId(id)?.rootId ?? "") ?? [];
   const facts = plannedFacts(records, id);
-  return first && facts && !isPaused(facts, schedule.breaks) ? fromSeries(id, facts, first) : undefined;
+  return first && facts && !isPaused(id, facts, schedule) ? fromSeries(id, facts, first) : undefined;
+}
+
+/** The events that a break pauses on one day, any of which the coach may keep. */
+export function pausedOn(records: ScheduleRecords, day: Day): CalendarEvent[] {
+  const range = { start: day, end: day };
+  if (!Object.values(records.break).some((pause) => isWithin(day, pause))) return [];
+  const shown = new Set(eventsBetween(records, range).map(({ id }) => id));
+  return eventsBetween({ ...records, break: {} }, range).filter(({ id }) => !shown.has(id));
+}
+
+export function occurrenceFacts(event: CalendarEvent): OccurrenceFacts {
+  const { type, day, time, durationMin, title, place, meetTime } = event;
+  return { type, day, time, durationMin, title, place, meetTime };
 }
 
 /** Stores an occurrence before it gets attendance or a session. It loses to any hand edit made on another device. */
 export function pinEvent(records: Pick<ScheduleRecords, "event">, event: CalendarEvent): Edit[] {
   if (records.event[event.id] || !event.seriesId) return [];
-  const { type, day, time, durationMin, title, place, meetTime } = event;
-  const lastKnown = { type, day, time, durationMin, title, place, meetTime };
+  const lastKnown = occurrenceFacts(event);
   return [setRecord(event.teamId, "event", event.id, { lastKnown }, { generated: true, ifAbsent: true })];
 }
