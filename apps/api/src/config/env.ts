@@ -1,0 +1,36 @@
+import { resolve } from "node:path";
+import { z } from "zod";
+import { OperatorError } from "../lib/errors";
+import { DEFAULT_WEB_DIR } from "./paths";
+
+const pathSchema = z.string().transform((path) => resolve(path));
+
+const envSchema = z.object({
+  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  HOST: z.string().default("127.0.0.1"),
+  DATA_DIR: pathSchema.prefault(".data"),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, "must start with postgres://")
+    .optional(),
+  WEB_DIR: pathSchema.default(DEFAULT_WEB_DIR),
+  TOKEN_SECRET: z.string().min(32).optional(),
+  ACCESS_TOKEN_SECONDS: z.coerce.number().int().min(1).max(3600).default(900),
+  /** How many proxies stand before the server, or their addresses. Unset, forwarding headers are ignored. */
+  TRUST_PROXY: z
+    .string()
+    .transform((value) => (/^\d+$/.test(value) ? Number(value) : value))
+    .optional(),
+  RATE_LIMITS: z.enum(["on", "off"]).default("on"),
+  MEDIA_QUOTA_MB: z.coerce.number().positive().default(200),
+  LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
+});
+
+export type Env = z.infer<typeof envSchema>;
+
+export function readEnv(source: NodeJS.ProcessEnv): Env {
+  const given = Object.fromEntries(Object.entries(source).filter(([, value]) => value !== ""));
+  const parsed = envSchema.safeParse(given);
+  if (parsed.success) return parsed.data;
+  throw new OperatorError(parsed.error.issues.map(({ path, message }) => `${path.join(".")}: ${message}`).join("\n"));
+}

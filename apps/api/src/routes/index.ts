@@ -1,0 +1,20 @@
+import { Router } from "express";
+import type { Context } from "../context";
+import { checkHealth } from "../controllers/health.controller";
+import { authRoutes } from "./auth.routes";
+import { mediaRoutes } from "./media.routes";
+import { syncRoutes } from "./sync.routes";
+import { teamRoutes } from "./teams.routes";
+
+/** The busiest come first. */
+const ROUTERS: ((context: Context) => Router)[] = [syncRoutes, teamRoutes, authRoutes, mediaRoutes];
+
+export function apiRoutes(context: Context): Router {
+  return Router()
+    .use((_req, res, next) => {
+      res.setHeader("Cache-Control", "no-store");
+      next();
+    })
+    .get("/health", checkHealth)
+    .use(ROUTERS.map((routes) => routes(context)));
+}

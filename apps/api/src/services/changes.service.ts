@@ -1,0 +1,77 @@
+import { type Role, VIEWER_TYPES } from "@coach/domain/api";
+import { sql } from "drizzle-orm";
+import type { Context } from "../context";
+import { type Db, selectRows } from "../db/database";
+import { hasTypeIn } from "../db/recordKeys";
+import { type Receipt, readCursor, writeCursor } from "../lib/cursors";
+import type { Wait } from "../lib/TeamSignals";
+import { requireAccess, type Seat, type Standing } from "./access.service";
+
+/** A page of large records ends early, to bound the memory of server and phone. */
+const PAGE_BYTES = 4 * 1024 * 1024;
+
+interface PageQuery extends Standing {
+  limit: number;
+}
+
+export interface Page {
+  /** The records' JSON, joined by commas. */
+  recordsJson: string;
+  cursor: string;
+  more: boolean;
+}
+
+async function readPage(db: Db, seat: Seat, query: PageQuery): Promise<Page> {
+  const { role, head } = await requireAccess(db, seat, "viewer", query);
+  const from = query.since ? readCursor(query.since).position : 0;
+  const caughtUp = { recordsJson: "", cursor: writeCursor(role, head.seq, head), more: false };
+  if (from === head.seq) return caughtUp;
+
+  // Numbers are drawn under the team's lock, so every record up to the head has been committed.
+  const [page] = await selectRows<{ json: string | null; last: number; full: boolean }>(
+    db,
+    sql`select string_agg(body, ',') as json, max(seq)::float8 as last,
+               count(*) = ${query.limit} or max(bytes) >= ${PAGE_BYTES} as full
+        from (
+          select seq, body, sum(octet_length(body)) over (order by seq rows unbounded preceding) as bytes
+          from records
+          where team_id = ${seat.teamId} and seq > ${from} and seq <= ${head.seq}
+            and ${role === "viewer" ? hasTypeIn(VIEWER_TYPES) : sql`true`}
+          order by seq limit ${query.limit}
+        ) as candidates
+        where bytes - octet_length(body) < ${PAGE_BYTES}`,
+  );
+  if (!page?.json) return caughtUp;
+  const position = page.full ? page.last : head.seq;
+  return { recordsJson: page.json, cursor: writeCursor(role, position, head), more: position < head.seq };
+}
+
+/** Access is checked again at each signal, so a member who is removed hears of it while waiting. */
+export function readChanges({ db, signals }: Context, seat: Seat, query: PageQuery, wait: Wait): Promise<Page> {
+  return signals.readUntilNews(
+    [seat.teamId],
+    wait,
+    () => readPage(db, seat, query),
+    ({ recordsJson }) => recordsJson !== "",
+  );
+}
+
+/** Gives the teams whose cursor is not the one that a caught-up member holds. */
+export function watchTeams(
+  { db, signals }: Context,
+  userId: string,
+  watched: { teamId: string; since?: string | null }[],
+  wait: Wait,
+): Promise<string[]> {
+  async function readChanged(): Promise<string[]> {
+    const heads = await selectRows<Receipt & { id: string; role: Role }>(
+      db,
+      sql`select id, role, seq::float8, nonce from members join teams on teams.id = members.team_id
+          where user_id = ${userId} and not held`,
+    );
+    const current = new Map(heads.map((head) => [head.id, writeCursor(head.role, head.seq, head)]));
+    return watched.filter(({ teamId, since }) => !since || since !== current.get(teamId)).map(({ teamId }) => teamId);
+  }
+  const teamIds = watched.map(({ teamId }) => teamId);
+  return signals.readUntilNews(teamIds, wait, readChanged, (changed) => changed.length > 0);
+}

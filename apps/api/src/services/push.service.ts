@@ -1,0 +1,123 @@
+import {
+  compareVersions,
+  LIMITS,
+  type PushResponse,
+  type PushResult,
+  type RejectionCode,
+  type Version,
+} from "@coach/domain/api";
+import { sql } from "drizzle-orm";
+import type { Context } from "../context";
+import { type Db, selectRows } from "../db/database";
+import { textArray } from "../db/recordKeys";
+import { type Receipt, writeMark } from "../lib/cursors";
+import { randomToken } from "../lib/secrets";
+import { lockTeam, requireAccess, type Seat, type Standing } from "./access.service";
+import { notePicturesInUse } from "./mediaUse.service";
+import { type Offer, readOffer } from "./offers";
+
+type Winner = Version & { key: string; body: string };
+
+/** One key twice would fail the whole upsert. */
+function latestOfEachKey(offers: (Offer | RejectionCode)[]): Offer[] {
+  const latest = new Map<string, Offer>();
+  for (const offer of offers) {
+    if (typeof offer === "string") continue;
+    const rival = latest.get(offer.key);
+    if (!rival || compareVersions(offer, rival) > 0) latest.set(offer.key, offer);
+  }
+  return [...latest.values()];
+}
+
+/**
+ * Stores the offers that beat what is stored and, if any does, logs the push and moves the team's head. The `where`
+ * of the upsert is `compareVersions` in SQL, and a test holds the two together.
+ */
+async function storeWinners(
+  tx: Db,
+  teamId: string,
+  head: Receipt,
+  offers: Offer[],
+): Promise<{ applied: Set<Offer>; head: Receipt }> {
+  const nonce = randomToken(9);
+  const column = (pick: (offer: Offer) => string): ReturnType<typeof textArray> => textArray(offers.map(pick));
+  const [row] = await selectRows<{ seqs: number[] | null }>(
+    tx,
+    sql`with written as (
+          insert into records (team_id, key, seq, updated_at, device, body, media_ids)
+          select ${teamId}, key, ${head.seq} + place, updated_at, device, body, string_to_array(nullif(media, ''), ' ')
+          from unnest(
+            ${column(({ key }) => key)}, ${column(({ updatedAt }) => updatedAt)}, ${column(({ device }) => device)},
+            ${column(({ body }) => body)}, ${column(({ mediaIds }) => mediaIds.join(" "))}
+          ) with ordinality as offer (key, updated_at, device, body, media, place)
+          on conflict (team_id, key) do update
+            set seq = excluded.seq, updated_at = excluded.updated_at, device = excluded.device,
+                body = excluded.body, media_ids = excluded.media_ids
+            where (excluded.updated_at, excluded.device) > (records.updated_at, records.device)
+          returning seq
+        ), logged as (
+          insert into pushes (team_id, seq, nonce)
+          select ${teamId}, max(seq), ${nonce} from written having count(*) > 0
+          returning seq
+        ), moved as (
+          update teams set seq = logged.seq, nonce = ${nonce} from logged where id = ${teamId}
+        )
+        select json_agg(seq) as seqs from written`,
+  );
+  if (!row?.seqs) return { applied: new Set(), head };
+  const applied = new Set(row.seqs.flatMap((seq) => offers[seq - head.seq - 1] ?? []));
+  return { applied, head: { seq: Math.max(...row.seqs), nonce } };
+}
+
+async function readWinners(tx: Db, teamId: string, keys: string[]): Promise<Map<string, Winner>> {
+  if (keys.length === 0) return new Map();
+  const rows = await selectRows<Winner>(
+    tx,
+    sql`select key, updated_at as "updatedAt", device, body from records
+        where team_id = ${teamId} and key = any(${textArray(keys)})`,
+  );
+  return new Map(rows.map((row) => [row.key, row]));
+}
+
+function resultOf(offer: Offer | RejectionCode, applied: Set<Offer>, winners: Map<string, Winner>): PushResult {
+  if (typeof offer === "string") return { status: "rejected", code: offer };
+  if (applied.has(offer)) return { status: "applied" };
+  const winner = winners.get(offer.key);
+  if (!winner) throw new Error("An offer lost to a record that is not there.");
+  return compareVersions(offer, winner) === 0
+    ? { status: "duplicate" }
+    : { status: "stale", winner: JSON.parse(winner.body) };
+}
+
+export async function pushRecords(
+  { db, signals }: Context,
+  seat: Seat,
+  standing: Standing,
+  pushed: unknown[],
+): Promise<PushResponse> {
+  const { teamId } = seat;
+  const latestStamp = new Date(Date.now() + LIMITS.clockAheadMs).toISOString();
+  const offers = pushed.map((record) => readOffer(record, latestStamp));
+  const candidates = latestOfEachKey(offers);
+
+  const { results, head, missingMedia } = await db.transaction(async (tx) => {
+    await lockTeam(tx, teamId);
+    const access = await requireAccess(tx, seat, "staff", standing);
+    const { applied, head } = await storeWinners(tx, teamId, access.head, candidates);
+    const unapplied = offers.flatMap((offer) => (typeof offer === "string" || applied.has(offer) ? [] : offer.key));
+    const winners = await readWinners(tx, teamId, unapplied);
+    const results = offers.map((offer) => resultOf(offer, applied, winners));
+    const mediaIds = offers.flatMap((offer, index) =>
+      typeof offer === "string" || results[index]?.status === "stale" ? [] : offer.mediaIds,
+    );
+    return { results, head, missingMedia: await notePicturesInUse(tx, seat, mediaIds) };
+  });
+
+  if (results.some(({ status }) => status === "applied")) signals.announce(teamId);
+  return {
+    results,
+    mark: writeMark(head),
+    serverTime: new Date().toISOString(),
+    missingMedia: missingMedia.length > 0 ? missingMedia : undefined,
+  };
+}
