@@ -1,1 +1,11 @@
-export {};
+export { brandPalette, type Palette } from "./color/palette";
+export { suggestColors } from "./color/suggest";
+export { captionFor } from "./copy/caption";
+export { pageCount } from "./copy/schedule";
+export { MAX_TEXT_LENGTH, type TextEdits, type TextKey, type Translate } from "./copy/wording";
+export * from "./facts";
+export { FORMATS, type Format } from "./formats";
+export { layoutProblems } from "./problems";
+export { type Drawing, type RenderRequest, renderGraphic } from "./render";
+export { TEMPLATES, type Template, templatesFor } from "./templates/catalogue";
+export { createFonts, FONT_FILES, type FontName, type Fonts } from "./text/fonts";

@@ -1,0 +1,27 @@
+import { readFileSync } from "node:fs";
+import { createRequire } from "node:module";
+import type { Language } from "@coach/domain";
+import { createFonts, FONT_FILES, type FontName, type Fonts, type Translate } from "@coach/graphics";
+import { i18nOptions } from "@coach/i18n";
+import { renderAsync } from "@resvg/resvg-js";
+import { createInstance } from "i18next";
+
+export function loadFonts(): Fonts {
+  const { resolve } = createRequire(import.meta.resolve("@coach/graphics"));
+  const files = Object.entries(FONT_FILES).map(([name, file]) => [
+    name,
+    Uint8Array.from(readFileSync(resolve(file))).buffer,
+  ]);
+  return createFonts(Object.fromEntries(files) as Record<FontName, ArrayBuffer>);
+}
+
+export function translator(language: Language): Translate {
+  const i18n = createInstance();
+  i18n.init({ ...i18nOptions, lng: language });
+  return (key, values) => i18n.t(key, { replace: values });
+}
+
+/** The system's fonts are slow to list, and only scripts that ours lack need them. */
+export async function rasterize(svg: string): Promise<Buffer> {
+  return (await renderAsync(svg, { font: { loadSystemFonts: svg.includes("<text") } })).asPng();
+}

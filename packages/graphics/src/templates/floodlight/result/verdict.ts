@@ -1,0 +1,35 @@
+import type { ResultCopy } from "../../../copy/score";
+import { joined } from "../../../copy/wording";
+import { rows, stack } from "../../../layout/box";
+import { ifAny } from "../../../layout/lists";
+import type { Sheet } from "../../../layout/sheet";
+import { sideColor } from "../../../styles/floodlight/parts";
+import { scoreRows } from "../../../styles/floodlight/scoreRows";
+import { stadium } from "../../../styles/floodlight/stadium";
+import { frameOf, headline, kicker, label, ruledLabel } from "../../../styles/floodlight/type";
+
+export function verdict(sheet: Sheet, result: ResultCopy): void {
+  const [top, title, note, table, scorers] = rows(
+    frameOf(sheet),
+    [
+      50,
+      600,
+      40,
+      320,
+      ifAny(
+        result.sides.some((side) => side.scorers.length),
+        100,
+      ),
+    ],
+    26,
+  );
+  stadium(sheet, { horizon: table.y - 10 });
+  kicker(sheet, result.kicker, top);
+  headline(sheet, result.verdict, title);
+  ruledLabel(sheet, joined([result.headline, result.note]), note);
+  scoreRows(sheet, result, table);
+  const scoring = result.sides.filter((side) => side.scorers.length);
+  for (const [side, row] of stack(scorers, scoring, { gap: 4 })) {
+    label(sheet, joined(side.scorers), row, { color: sideColor(sheet, side), tracking: 0.04, size: 30, lines: 2 });
+  }
+}

@@ -1,0 +1,37 @@
+import { WHITE } from "../../../color/rgb";
+import type { ScheduleCopy } from "../../../copy/schedule";
+import { joined } from "../../../copy/wording";
+import { around, bottomOf, columns, inset, moved, pointIn, rows, stack } from "../../../layout/box";
+import { ifAny } from "../../../layout/lists";
+import { across, rectangle } from "../../../layout/paths";
+import type { Sheet } from "../../../layout/sheet";
+import { entryLines, flanked, glowingLine, pane, plate, scheduleTop } from "../../../styles/floodlight/parts";
+import { display, headline, label } from "../../../styles/floodlight/type";
+
+export function topMatch(sheet: Sheet, schedule: ScheduleCopy): void {
+  const { accent } = sheet.colors;
+  const [next, ...later] = schedule.entries;
+  const body = scheduleTop(sheet, schedule, 900);
+  if (!next) return;
+  const [feature, list] = rows(body, [460, later.length * 105], 22);
+  const [duel, when] = rows(inset(feature, 36, 30), [3.2, 1], 20);
+  pane(sheet, rectangle(feature, 20));
+  glowingLine(sheet, rectangle(feature, 20), 4);
+  const middle = flanked(sheet, next.home ? [schedule.club, next.badge] : [next.badge, schedule.club], duel, 190);
+  const [time, what] = rows(around(pointIn(middle), middle.w, Math.min(middle.h, 330)), [ifAny(next.time, 1.2), 1], 14);
+  headline(sheet, next.time, time, { color: accent, lines: 1 });
+  entryLines(sheet, next, what);
+  plate(sheet, next.day.long, next.venue || undefined, around(pointIn(when), when.w, Math.min(when.h, 90)));
+  for (const [entry, row] of stack(list, later)) {
+    const [day, title, detail] = columns(inset(row, 0, 12), [3, 2.8, ifAny(entry.detail, 3.6)], 20);
+    display(sheet, joined([entry.day.short, entry.time]), day, { color: accent, size: 40, align: "start" });
+    display(sheet, entry.title, title, { size: 44, align: "start", lines: 2 });
+    label(
+      sheet,
+      joined([entry.detail, entry.venueLetter && `(${entry.venueLetter})`], " "),
+      entry.detail ? detail : moved(inset(title, title.w / 2 - 24, 0), title.w / 2 + 26, 0),
+      { caps: false, tracking: 0, align: "end", lines: 2 },
+    );
+    sheet.stroke(across(row, bottomOf(row)), WHITE, 1.5, { opacity: 0.25 });
+  }
+}

@@ -1,0 +1,73 @@
+import { EM, type FontName, type Fonts, type Glyph } from "./fonts";
+
+/** Characters that no bundled font has. The system draws them, centred in the room that is kept for them. */
+interface SystemRun {
+  text: string;
+  x: number;
+  width: number;
+}
+
+/** One line, in thousandths of the font size. */
+export interface Shaped {
+  width: number;
+  above: number;
+  below: number;
+  outline: string;
+  system: SystemRun[];
+}
+
+const FALLBACKS: FontName[] = ["outfit", "anton"];
+const JOINER = /\p{M}|\u200c|\u200d|[\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}]/u;
+const INVISIBLE = /[\p{Cc}\p{Cs}\u00ad\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff\ufffe\uffff]/gu;
+
+/** Keeps the zero-width space, which marks a place to break, and the joiners that emoji need. */
+export function cleanText(text: string): string {
+  return text
+    .normalize("NFC")
+    .replace(/[^\S\ufeff]+/g, " ")
+    .replace(INVISIBLE, "")
+    .trim();
+}
+
+/** Generous guesses, since the system's font is unknown. */
+function systemWidth(character: string): number {
+  if (JOINER.test(character)) return 0;
+  if (/\p{Extended_Pictographic}/u.test(character)) return 1300;
+  if (character >= "\u1100") return 1050;
+  return character === character.toLowerCase() ? 700 : 840;
+}
+
+export function shapeLine(fonts: Fonts, font: FontName, text: string, tracking: number): Shaped {
+  const face = fonts(font);
+  const line: Shaped = { width: 0, above: face.capHeight, below: 0, outline: "", system: [] };
+  let previous: Glyph | undefined;
+  let run: SystemRun | undefined;
+  for (const character of text) {
+    if (character === "\u200b" || (!run && /\u200c|\u200d/.test(character))) continue;
+    const own = face.glyph(character);
+    const glyph = own ?? FALLBACKS.map((name) => fonts(name).glyph(character)).find(Boolean);
+    // A space stays inside a system run, so that right-to-left words keep their order.
+    if (!glyph || (run && (character === " " || JOINER.test(character)))) {
+      if (!run) {
+        run = { text: "", x: line.width, width: 0 };
+        line.system.push(run);
+      }
+      const width = glyph ? glyph.advance : systemWidth(character);
+      run.text += character;
+      run.width += width;
+      line.width += width;
+      line.above = Math.max(line.above, 900);
+      line.below = Math.max(line.below, 240);
+    } else {
+      run = undefined;
+      if (previous && own) line.width += face.kerning(previous, own);
+      if (glyph.outline) line.outline += `M${Math.round(line.width)} 0${glyph.outline}`;
+      line.width += glyph.advance + tracking * EM;
+      line.above = Math.max(line.above, glyph.above);
+      line.below = Math.max(line.below, glyph.below);
+    }
+    previous = own;
+  }
+  if (!run && line.width) line.width -= tracking * EM;
+  return line;
+}

@@ -1,0 +1,36 @@
+/** What ends a team's name and must stay with it: "II", "U13", "2", "09". */
+const SQUAD_MARK = /^(?:[IVX]{1,4}|U-?\d{1,2}|\d{1,2}|[A-G]\d)$/;
+const LONGEST_WORD = 28;
+
+/** The pieces between which a line may break. Joined, they are the text again. */
+export function breakablePieces(text: string, keepMarks: boolean): string[] {
+  const words = text.match(new RegExp(`[^ /\u200b-]{1,${LONGEST_WORD}}[ /\u200b-]*|[ /\u200b-]+`, "gu")) ?? [];
+  const pieces: string[] = [];
+  for (const word of words) {
+    const clings = (keepMarks && SQUAD_MARK.test(word.trim())) || word.startsWith("·");
+    pieces.push(clings && pieces.length ? `${pieces.pop()}${word}` : word);
+  }
+  return pieces;
+}
+
+/** Splits into `count` lines so that the widest is as narrow as it can be. */
+export function balanceLines(pieces: string[], widths: number[], count: number): string[] {
+  const fill = (limit: number): string[] => {
+    const lines: string[] = [];
+    let used = Number.POSITIVE_INFINITY;
+    pieces.forEach((piece, index) => {
+      const width = widths[index] ?? 0;
+      const fits = used + width <= limit;
+      lines.push(fits ? `${lines.pop()}${piece}` : piece);
+      used = fits ? used + width : width;
+    });
+    return lines;
+  };
+  let [low, high] = [0, widths.reduce((sum, width) => sum + width, 1)];
+  while (high - low > 40) {
+    const limit = (low + high) / 2;
+    if (fill(limit).length > count) low = limit;
+    else high = limit;
+  }
+  return fill(high).map((line) => line.trim());
+}
