@@ -1,3 +1,87 @@
 import { defineMessages } from "../defineMessages";
 
-export const exchange = defineMessages({ en: {}, de: {} });
+export const exchange = defineMessages({
+  en: {
+    problem: {
+      tooLarge: "This file is over 5 MB. Export only your team, or only this season.",
+      tooManyRows: "This file has over 20,000 rows or dates. Export only your team, or only this season.",
+      tooManyColumns: "This table has over 256 columns. Delete the ones that you don’t need.",
+      inflatesTooFar: "This Excel file is too large once unpacked: over 24 MB. Save the one sheet as CSV.",
+      empty: "This file is empty.",
+      notATable: "This is not a calendar or a table. Choose an .ics, .csv or .xlsx file, or paste the rows.",
+      oldExcel: "This Excel file is in the old .xls format, or has a password. Save it as .xlsx or CSV without one.",
+      webPage: "This is a web page, not a calendar or a table. Download the file again, or paste the rows.",
+      unknownEncoding: "This file’s text encoding can’t be read. Save it as “CSV UTF-8”.",
+      damagedWorkbook: "This spreadsheet is damaged, or is not an .xlsx file. Save it again as .xlsx or CSV.",
+      damagedCalendar: "This calendar is damaged: it breaks off before its end. Download it again.",
+      noEvents: "This file has no events in it.",
+      noDateColumn: "This doesn’t look like a schedule: no column with match or training dates was found.",
+      noNameColumn: "This doesn’t look like a squad list: no column with players’ names was found.",
+      noPlayers: "This file has no players in it.",
+      nothingReadable: "No row could be read. Row {{line}}: {{reason}}",
+    },
+    question: {
+      team: "Which team is yours?",
+      ageClass: "Which of your club’s teams do you coach?",
+      sheet: "Which sheet should be imported?",
+      dateOrder: "Day or month first? Row {{line}} says {{value}}, which could be either.",
+    },
+    skipped: {
+      otherTeams: "A match between other teams",
+      otherAgeClass: "Belongs to {{value}}",
+      bye: "A bye",
+      duplicate: "In the file twice",
+      noDate: "No date",
+      badDate: "“{{value}}” is not a valid date",
+      badTime: "“{{value}}” is not a valid time",
+      badRule: "Its repeat rule can’t be read",
+      repeatsTooOften: "Repeats more than once a day",
+      extraCells: "More cells than there are headings",
+      noName: "No player’s name",
+      notAPlayer: "Staff or family, not a player",
+    },
+  },
+  de: {
+    problem: {
+      tooLarge: "Die Datei ist größer als 5 MB. Exportiere nur dein Team oder nur diese Saison.",
+      tooManyRows: "Die Datei hat über 20.000 Zeilen oder Termine. Exportiere nur dein Team oder nur diese Saison.",
+      tooManyColumns: "Die Tabelle hat über 256 Spalten. Lösche die, die du nicht brauchst.",
+      inflatesTooFar: "Die Excel-Datei ist entpackt zu groß: über 24 MB. Speichere das eine Blatt als CSV.",
+      empty: "Die Datei ist leer.",
+      notATable:
+        "Das ist weder Kalender noch Tabelle. Wähle eine .ics-, .csv- oder .xlsx-Datei oder füge die Zeilen ein.",
+      oldExcel:
+        "Die Excel-Datei hat das alte .xls-Format oder ein Passwort. Speichere sie ohne Passwort als .xlsx oder CSV.",
+      webPage:
+        "Das ist eine Webseite, kein Kalender und keine Tabelle. Lade die Datei neu herunter oder füge die Zeilen ein.",
+      unknownEncoding: "Der Zeichensatz der Datei lässt sich nicht lesen. Speichere sie als „CSV UTF-8“.",
+      damagedWorkbook: "Die Tabelle ist beschädigt oder keine .xlsx-Datei. Speichere sie neu als .xlsx oder CSV.",
+      damagedCalendar: "Der Kalender ist beschädigt: Er bricht vor dem Ende ab. Lade ihn neu herunter.",
+      noEvents: "In der Datei stehen keine Termine.",
+      noDateColumn: "Das sieht nicht nach einem Spielplan aus: Es gibt keine Spalte mit dem Datum der Termine.",
+      noNameColumn: "Das sieht nicht nach einer Kaderliste aus: Es gibt keine Spalte mit Spielernamen.",
+      noPlayers: "In der Datei stehen keine Spieler.",
+      nothingReadable: "Keine Zeile ließ sich lesen. Zeile {{line}}: {{reason}}",
+    },
+    question: {
+      team: "Welches Team ist deins?",
+      ageClass: "Welche Mannschaft deines Vereins trainierst du?",
+      sheet: "Welches Tabellenblatt soll importiert werden?",
+      dateOrder: "Erst der Tag oder erst der Monat? In Zeile {{line}} steht {{value}}, das kann beides sein.",
+    },
+    skipped: {
+      otherTeams: "Ein Spiel anderer Teams",
+      otherAgeClass: "Gehört zu {{value}}",
+      bye: "Spielfrei",
+      duplicate: "Steht doppelt in der Datei",
+      noDate: "Kein Datum",
+      badDate: "„{{value}}“ ist kein gültiges Datum",
+      badTime: "„{{value}}“ ist keine gültige Uhrzeit",
+      badRule: "Die Wiederholungsregel lässt sich nicht lesen",
+      repeatsTooOften: "Wiederholt sich mehrmals am Tag",
+      extraCells: "Mehr Zellen als Überschriften",
+      noName: "Kein Spielername",
+      notAPlayer: "Trainerteam oder Familie, kein Spieler",
+    },
+  },
+});

@@ -1,0 +1,1 @@
+export { type CsvLabels, writeAttendanceCsv, writeScheduleCsv, writeSquadCsv } from "./writeTables";

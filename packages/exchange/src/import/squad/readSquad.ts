@@ -1,0 +1,109 @@
+import {
+  type Answers,
+  type Column,
+  ImportError,
+  type ImportedPlayer,
+  type Reading,
+  type ReadOptions,
+  type SkippedRow,
+  type Source,
+  type TableRow,
+} from "../../model";
+import { dateOrderOf } from "../cells/dateOrder";
+import { dayOf, readTypedDate } from "../cells/dates";
+import { fold, isPlaceholder } from "../cells/text";
+import { findTable, shiftedRowTest, type Table } from "../tables/findTable";
+import { scheduleTable } from "../tables/scheduleTable";
+import { isName, namesStaff, readPosition, readShirtNumber, squadTable } from "./squadTable";
+
+type Name = Pick<ImportedPlayer, "firstName" | "lastName" | "number">;
+
+const PARTICLE = /^(von|van|vom|zu|de[rnl]?|d[aiu]|dos|la|le|el|al|ter|ten|bin)$/i;
+const FOOTER =
+  /^(total|summe|gesamt|anzahl|stand|seite|page|printed|exported|generated|erstellt)\b(?! \p{Lu}\p{Ll}+$)/iu;
+
+/** Drops marks such as "(m)" or "(C)". */
+function bareName(cell: string): string {
+  return isPlaceholder(cell) || /^not applicable$/i.test(cell) ? "" : cell.replace(/ ?\([^()]*\)|\*+$/g, "").trim();
+}
+
+function splitName(cell: string, familyNameFirst: boolean): Name {
+  const [, digits, text = ""] = /^(?:#?(\d{1,2})(?: [-–])? |\d+[.)] |[-•*] )?(.*)$/.exec(cell) ?? [];
+  const number = digits === undefined ? undefined : Number(digits);
+  const [before = "", after] = text.split(/ ?, ?/);
+  if (after) return { firstName: after, lastName: before, number };
+  const words = before.split(" ");
+  if (familyNameFirst && words.length > 1) return { firstName: words.pop() ?? "", lastName: words.join(" "), number };
+  const particle = words.findIndex((word, index) => index > 0 && PARTICLE.test(word));
+  const cut = particle > 0 ? particle : Math.max(words.length - 1, 1);
+  return { firstName: words.slice(0, cut).join(" "), lastName: words.slice(cut).join(" "), number };
+}
+
+function nameIn(row: TableRow, table: Table): Name {
+  const [firstName = "", lastName = "", fullName = ""] = (["firstName", "lastName", "fullName"] as const).map((field) =>
+    bareName(table.cell(row, field)),
+  );
+  if (firstName || lastName) return firstName ? { firstName, lastName } : { firstName: lastName, lastName: "" };
+  return splitName(fullName, /^(nach|last|sur)?name\W.*(vor|first)/i.test(table.headingOf("fullName")));
+}
+
+export function readSquad(source: Source, options: ReadOptions): Reading<ImportedPlayer> {
+  if (source.kind === "calendar") throw new ImportError("noNameColumn");
+  const { table, question } = findTable(source.sheets, squadTable, options);
+  if (question) return { question, items: [], skipped: [] };
+  const isSchedule = (): boolean => findTable(source.sheets, scheduleTable, {}).table.headingOf("date") !== "";
+  const isGuessed = table.headings.length < 2 && !options.fields;
+  if (!squadTable.isUsable(table.columns.map(({ field }) => field)) || (isGuessed && isSchedule())) {
+    throw new ImportError("noNameColumn");
+  }
+
+  const years = { latestYear: Number(options.today.slice(0, 4)) };
+  const dateCells = table.rows.map((row) => {
+    const text = table.cell(row, "birthdate");
+    return { row, line: row.line, text, date: readTypedDate(text) };
+  });
+  const order = options.dateOrder ?? dateOrderOf(dateCells, table.headingOf("birthdate"), years);
+  if (typeof order === "object") return { question: order, items: [], skipped: [] };
+
+  const items: ImportedPlayer[] = [];
+  const skipped: SkippedRow[] = [];
+  const seen = new Set<string>();
+  const isShifted = shiftedRowTest(table);
+  const usuallyFilled = table.rows.filter(({ cells }) => cells.length > 1).length > table.rows.length / 2;
+  for (const { row, line, text: dateText, date } of dateCells) {
+    const name = nameIn(row, table);
+    const text = `${name.firstName} ${name.lastName}`.trim();
+    const birthdate = date && dayOf(date, order, years);
+    const number = readShirtNumber(table.cell(row, "number")) ?? name.number;
+    const identity = `${fold(text)}/${birthdate}/${number}`;
+    const isHeading =
+      usuallyFilled &&
+      row.cells.length === 1 &&
+      (FOOTER.test(text) || /:|^#/.test(text) || Boolean(readPosition(text) && !name.lastName));
+    // A year alone is what many youth lists give, and is no mistake.
+    const isBadDate = birthdate ? birthdate > options.today : /\d/.test(dateText) && !/^\d{4}$/.test(dateText);
+    if (!isName(text) || isHeading) skipped.push({ line, text: text || (row.cells[0] ?? ""), reason: "noName" });
+    else if (namesStaff(`${table.cell(row, "role")} ${table.cell(row, "position")}`))
+      skipped.push({ line, text, reason: "notAPlayer" });
+    else if (isShifted(row)) skipped.push({ line, text, reason: "extraCells" });
+    else if (isBadDate) skipped.push({ line, text, reason: "badDate", value: dateText });
+    else if (seen.has(identity)) skipped.push({ line, text, reason: "duplicate" });
+    else {
+      seen.add(identity);
+      items.push({
+        kind: "player",
+        ref: String(line),
+        ...name,
+        number,
+        position: readPosition(table.cell(row, "position")),
+        birthdate,
+      });
+    }
+  }
+  if (items.length + skipped.length === 0) throw new ImportError("noPlayers");
+  return { items, skipped };
+}
+
+export function squadColumns(source: Source, answers: Answers): Column[] {
+  return source.kind === "table" ? findTable(source.sheets, squadTable, answers).table.columns : [];
+}

@@ -1,0 +1,194 @@
+import { addDays, type Day, daysBetween, type HomeAway, wallClockAt } from "@coach/domain";
+import {
+  type DateOrder,
+  ImportError,
+  type ReadOptions,
+  type ScheduleField,
+  type SkippedRow,
+  type TableRow,
+} from "../../model";
+import { dateOrderOf } from "../cells/dateOrder";
+import { dayOf, readTypedDate, readWeekday, type TypedDate, type YearRule } from "../cells/dates";
+import { readScore, type Score } from "../cells/scores";
+import { isPlaceholder, remembering } from "../cells/text";
+import { clockTime, readDuration, readTypedTime, startsWithTime, type TypedTime } from "../cells/times";
+import { readTitle, type TitleFacts } from "../names/titles";
+import {
+  isBye,
+  looksLikeClub,
+  namesBreak,
+  namesCompetition,
+  readSide,
+  readYesNo,
+  statesCancelled,
+  typeNamedIn,
+} from "../names/words";
+import { type Entries, type Entry, skip } from "../schedule/entry";
+import { shiftedRowTest, type Table } from "./findTable";
+
+type Cells = (field: ScheduleField) => string;
+type Timing = Pick<Entry, "day" | "time" | "durationMin" | "meetTime">;
+
+/** Running numbers start again in every list, so they identify nothing. */
+const SHORTEST_KEY = 6;
+const ONE_SIDE = /^(vs?\.?|at|gegen|bei) |^@| [[(](h|a|home|away|heim|ausw\S+)[\])]/i;
+
+/** Where the year starts for dates that have none: the season in the title, or else the team's. */
+function yearRule({ title, name }: Table, { seasonStart, today }: ReadOptions): YearRule {
+  const season = /\b(20\d\d) ?[/–-] ?(20)?\d\d\b(?![/-])/.exec(`${title} ${name}`);
+  return { from: season ? `${season[1]}-07-01` : (seasonStart ?? addDays(today, -150)), latestYear: 2069 };
+}
+
+function timeIn(cell: string): TypedTime | undefined {
+  const date = readTypedDate(cell);
+  return readTypedTime(date?.year ? date.rest : cell);
+}
+
+function timingOf(day: Day, time: TypedTime | undefined, cell: Cells, table: Table, timeZone: string): Timing {
+  // Lists give midnight for a kick-off that is not set.
+  if (!time || (time.start % 1440 === 0 && time.offset === undefined)) return { day };
+  const end = time.end ?? (cell("endTime") ? timeIn(cell("endTime")) : undefined)?.start;
+  const length = end === undefined ? 0 : (end - time.start + 1440) % 1440;
+  const meetCell = cell("meetTime");
+  const isLead = /min/i.test(`${table.headingOf("meetTime")} ${meetCell}`) || /^(15|[2-9]\d)$/.test(meetCell);
+  const lead = isLead ? Number.parseInt(meetCell, 10) : Number.NaN;
+  const meet = isLead ? (lead > 0 && lead < 600 ? time.start - lead : undefined) : timeIn(meetCell)?.start;
+  const start =
+    time.offset === undefined
+      ? `${day}T${clockTime(time.start)}`
+      : wallClockAt(Date.parse(day) + (time.start - time.offset) * 60_000, timeZone);
+  return {
+    day: start.slice(0, 10),
+    time: start.slice(11),
+    durationMin: readDuration(cell("duration")) ?? (length || undefined),
+    meetTime: meet === undefined ? undefined : clockTime(meet),
+  };
+}
+
+function sideOf(cell: Cells, table: Table): HomeAway | undefined {
+  const stated = readSide(cell("homeAway")) ?? readSide(cell("type").length > 1 ? cell("type") : "");
+  // Under "Home or away", N is a neutral ground and not a no.
+  const yes = /away|ausw|\//i.test(table.headingOf("homeAway")) ? undefined : readYesNo(cell("homeAway"));
+  return stated ?? (yes === undefined ? undefined : yes ? "home" : "away");
+}
+
+function scoreOf(cell: Cells, namesBothSides: boolean): Score | undefined {
+  const pair = (first: ScheduleField, second: ScheduleField, order: Score["order"]): Score | undefined => {
+    const score = cell(first) && cell(second) ? readScore(`${cell(first)}-${cell(second)}`, true) : undefined;
+    return score && { ...score, order };
+  };
+  return (
+    pair("scoreFor", "scoreAgainst", "ours") ??
+    pair("homeScore", "awayScore", "home") ??
+    readScore(cell("score"), namesBothSides, cell("outcome"))
+  );
+}
+
+/** Hand-kept lists put "Training", "Half term" or "@ Hill Town" where the opponent goes. */
+function factsOfOpponent(text: string): TitleFacts {
+  if (ONE_SIDE.test(text)) return readTitle(text);
+  const type = typeNamedIn(text);
+  const isNoTeam = !looksLikeClub(text) && ((type && type !== "match") || namesBreak(text));
+  return isNoTeam ? { title: text, type } : { title: "", type: "match", opponent: text };
+}
+
+function factsOf(cell: Cells, looseText: string): TitleFacts {
+  const [home, away, typeText] = [cell("home"), cell("away"), cell("type")];
+  const stated = typeText ? typeNamedIn(typeText) : undefined;
+  const isGame = stated !== "training" && stated !== "other";
+  const title = cell("title") || looseText;
+  if (home && away && isGame) return { title, type: "match", pairings: [{ home, away }] };
+  if (cell("opponent") && isGame && !/turnier|tournament/i.test(typeText)) {
+    const facts = factsOfOpponent(cell("opponent"));
+    return { ...facts, title: facts.type === "match" ? title : facts.title };
+  }
+  const lone = home || away;
+  if (lone && isGame && !title && factsOfOpponent(lone).opponent && stated !== "tournament") {
+    // The other side is not known yet, as in a cup draw.
+    return { title, type: "match", pairings: [{ home, away }] };
+  }
+  const facts = readTitle(title || cell("opponent") || lone);
+  if (!isGame) return { title: facts.title, cancelled: facts.cancelled, type: stated };
+  const type = facts.type === "match" && (facts.pairings || facts.opponent) ? "match" : (stated ?? facts.type);
+  return { ...facts, type, title: facts.title || (stated ? "" : typeText) };
+}
+
+function entryOf(
+  row: TableRow,
+  date: TypedDate,
+  day: Day,
+  lastDay: Day | undefined,
+  table: Table,
+  timeZone: string,
+): Entry | SkippedRow {
+  const cell: Cells = (field) => {
+    const text = table.cell(row, field);
+    return text && isPlaceholder(text) ? "" : text;
+  };
+  const origin = { line: row.line, text: rowText(row, table) };
+  const restIsTime = startsWithTime(date.rest) || /^(0\.\d+|\d{4})$/.test(date.rest);
+  const timeText = cell("time") || (restIsTime ? date.rest : "");
+  const time = timeText ? timeIn(timeText) : undefined;
+  if (!time && /\d/.test(timeText || (/^\d+:/.exec(date.rest)?.[0] ?? "")))
+    return skip(origin, "badTime", timeText || date.rest);
+
+  const isOneCell = row.cells.length <= 2 && !table.has("title");
+  const facts = factsOf(cell, isOneCell ? (restIsTime ? (time?.rest ?? "") : date.rest) : "");
+  if (isBye(cell("type"))) return skip(origin, "bye");
+  const isFixture = Boolean(facts.opponent || (facts.pairings && facts.type === "match"));
+  const timing = timingOf(day, time, cell, table, timeZone);
+  const isBreak = !isFixture && !timing.time && namesBreak(`${facts.title} ${cell("type")}`);
+  const homeAway = sideOf(cell, table) ?? facts.homeAway;
+  const flagged = /cancel|abgesagt/i.test(table.headingOf("status")) && readYesNo(cell("status"));
+  const marks = [cell("status"), cell("score"), timeText];
+  return {
+    ...origin,
+    ...facts,
+    ...timing,
+    type: facts.type ?? (homeAway && !facts.title ? "match" : undefined),
+    homeAway,
+    place: (readSide(cell("place")) ? "" : cell("place")) || undefined,
+    competition:
+      cell("competition") || facts.competition || (namesCompetition(cell("type")) ? cell("type") : undefined),
+    ageClass: cell("ageClass") || facts.ageClass,
+    cancelled: facts.cancelled || flagged || marks.some((mark) => mark && statesCancelled(mark)) || undefined,
+    score: scoreOf(cell, Boolean(facts.pairings)) ?? facts.score,
+    key: cell("key").length >= SHORTEST_KEY && !/e\+/i.test(cell("key")) ? cell("key") : undefined,
+    breakEnd: isBreak ? (lastDay && daysBetween(day, lastDay) > 0 ? lastDay : day) : undefined,
+  };
+}
+
+/** Only columns that we read, so that no referee's name or phone number shows up in a message. */
+function rowText(row: TableRow, table: Table): string {
+  const shown = (["date", "time", "home", "away", "opponent", "title"] as const).map((field) => table.cell(row, field));
+  return shown.filter(Boolean).join(" · ") || (row.cells.find(Boolean) ?? "");
+}
+
+export function tableEntries(table: Table, options: ReadOptions): Entries {
+  if (!table.has("date")) throw new ImportError("noDateColumn");
+  const years = yearRule(table, options);
+  const readDate = remembering(readTypedDate);
+  const dateCells = table.rows.map((row) => {
+    const text = table.cell(row, "date");
+    const date = readDate(text);
+    const weekday = table.has("weekday") ? readWeekday(table.cell(row, "weekday")) : undefined;
+    return { row, line: row.line, text, date: date && weekday ? { ...date, weekday } : date };
+  });
+  const order: DateOrder | Entries["question"] =
+    options.dateOrder ?? dateOrderOf(dateCells, table.headingOf("date"), years);
+  if (typeof order === "object") return { entries: [], skipped: [], question: order };
+
+  const result: Entries = { entries: [], skipped: [] };
+  const isShifted = shiftedRowTest(table);
+  for (const { row, line, text, date } of dateCells) {
+    const day = date && dayOf(date, order, years);
+    const end = date && readDate(table.cell(row, "endDate") || date.rest.replace(/^(bis|to) /i, ""));
+    const read =
+      date && day && !isShifted(row)
+        ? entryOf(row, date, day, end && dayOf(end, order, years), table, options.timeZone)
+        : skip({ line, text: rowText(row, table) }, day ? "extraCells" : /\d/.test(text) ? "badDate" : "noDate", text);
+    if ("reason" in read) result.skipped.push(read);
+    else result.entries.push(read);
+  }
+  return result;
+}

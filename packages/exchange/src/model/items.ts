@@ -1,0 +1,95 @@
+import type { ClockTime, Day, EventType, HomeAway, Position } from "@coach/domain";
+
+interface Item {
+  /** Unique within one reading of a file. */
+  ref: string;
+}
+
+/** Days and times are wall-clock in the team's zone. A field that the file does not give is left out. */
+export interface ImportedEvent extends Item {
+  kind: "event";
+  type: EventType;
+  day: Day;
+  time?: ClockTime;
+  durationMin?: number;
+  title?: string;
+  place?: string;
+  meetTime?: ClockTime;
+  opponent?: string;
+  homeAway?: HomeAway;
+  competition?: string;
+  cancelled?: boolean;
+  scoreFor?: number;
+  scoreAgainst?: number;
+  /** The file's own name for it, such as a UID or a match number. */
+  key?: string;
+}
+
+export interface WeeklyRule {
+  weekdays: number[];
+  everyWeeks: 1 | 2;
+  end: Day;
+}
+
+/** The fields of an event here are what its occurrences have unless they say otherwise; `day` is the first. */
+export interface ImportedSeries extends Omit<ImportedEvent, "kind">, WeeklyRule {
+  kind: "series";
+  /** Every day of the rule, with what takes place for it. A day that the file leaves out has no event. */
+  occurrences: { plannedDay: Day; event?: ImportedEvent }[];
+}
+
+export interface ImportedBreak extends Item {
+  kind: "break";
+  name: string;
+  start: Day;
+  end: Day;
+}
+
+export interface ImportedPlayer extends Item {
+  kind: "player";
+  firstName: string;
+  lastName: string;
+  number?: number;
+  position?: Position;
+  birthdate?: Day;
+}
+
+export type ScheduleItem = ImportedEvent | ImportedSeries | ImportedBreak;
+export type ImportedItem = ScheduleItem | ImportedPlayer;
+
+export type SkipReason =
+  | "otherTeams"
+  | "otherAgeClass"
+  | "bye"
+  | "duplicate"
+  | "noDate"
+  | "badDate"
+  | "badTime"
+  | "badRule"
+  | "repeatsTooOften"
+  | "extraCells"
+  | "noName"
+  | "notAPlayer";
+
+export interface SkippedRow {
+  /** The row of a table, or the line of a calendar, counted from 1. */
+  line: number;
+  text: string;
+  reason: SkipReason;
+  /** The value that could not be read. */
+  value?: string;
+}
+
+export type DateOrder = "dmy" | "mdy";
+
+/** What the file cannot tell. `about` is the key of the answer. */
+export type Question =
+  | { about: "team" | "ageClass" | "sheet"; choices: string[] }
+  | { about: "dateOrder"; line: number; value: string; readings: Record<DateOrder, Day> };
+
+export interface Reading<Read extends ImportedItem> {
+  /** While there is one, nothing is read. */
+  question?: Question;
+  items: Read[];
+  skipped: SkippedRow[];
+}
