@@ -27,9 +27,9 @@ function nextVersion(edit: Edit, previous: Row | undefined, changed: string[], {
     device,
     seen: previous ? { ...previous.seen, [previous.device]: previous.updatedAt } : {},
     data: previous?.data,
-    unsent: true,
+    unsent: "edit",
     // An unsent version may have reached the server all the same, so a mended stamp must not repeat its stamp.
-    floorAt: previous?.unsent ? stampAfter(previous.floorAt) : previous?.updatedAt,
+    floorAt: previous?.unsent === "edit" ? stampAfter(previous.floorAt) : previous?.updatedAt,
     own,
   };
 }

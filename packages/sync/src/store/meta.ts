@@ -1,6 +1,6 @@
 import { type SqlDriver, selectAll } from "./driver";
 
-type MetaKey = "device" | "clockOffset" | "accountEmail";
+type MetaKey = "device" | "clockOffset" | "accountEmail" | "removals";
 
 export async function readMeta(sql: SqlDriver, key: MetaKey): Promise<string | undefined> {
   const [row] = await selectAll<{ value: string }>(sql, "SELECT value FROM meta WHERE key = ?", [key]);

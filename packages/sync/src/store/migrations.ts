@@ -5,10 +5,10 @@ const MIGRATIONS = [
   `CREATE TABLE records (
      team_id TEXT NOT NULL, type TEXT NOT NULL, id TEXT NOT NULL,
      updated_at TEXT NOT NULL, device TEXT NOT NULL, seen TEXT NOT NULL, deleted_at TEXT, data TEXT NOT NULL,
-     unsent INTEGER NOT NULL, rejected TEXT, floor_at TEXT, own TEXT NOT NULL,
+     unsent TEXT, rejected TEXT, floor_at TEXT, own TEXT NOT NULL,
      PRIMARY KEY (team_id, type, id)
    ) WITHOUT ROWID;
-   CREATE INDEX records_unsent ON records (team_id, rejected) WHERE unsent = 1;
+   CREATE INDEX records_unsent ON records (team_id, unsent, rejected) WHERE unsent IS NOT NULL;
    CREATE TABLE replaced_edits (serial INTEGER PRIMARY KEY AUTOINCREMENT, team_id TEXT NOT NULL, edit TEXT NOT NULL);
    CREATE TABLE links (team_id TEXT PRIMARY KEY, link TEXT NOT NULL);
    CREATE TABLE shelf (email TEXT NOT NULL, team TEXT NOT NULL);

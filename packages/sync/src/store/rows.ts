@@ -9,7 +9,8 @@ export interface Row extends StoredRecord {
   device: string;
   /** For each device, the last stamp from it that this version built on. */
   seen: Record<string, string>;
-  unsent: boolean;
+  /** `edit` was made here. `offer` was on a server once, and is offered again since that server may have lost it. */
+  unsent?: "edit" | "offer";
   /** Why the server refused this version. It then stays unsent, and is not offered again until it is edited. */
   rejected?: string;
   /** A stamp that the server may hold for this version's ancestors. Mending a clock stays above it. */
@@ -38,7 +39,17 @@ export function toStoredRecord({ teamId, type, id, updatedAt, deletedAt, data }:
   return deletedAt ? { teamId, type, id, updatedAt, deletedAt, data: {} } : { teamId, type, id, updatedAt, data };
 }
 
-type Columns = [string, string, string, string, string, string | null, number, string | null, string | null];
+type Columns = [
+  string,
+  string,
+  string,
+  string,
+  string,
+  string | null,
+  Row["unsent"] | null,
+  string | null,
+  string | null,
+];
 
 // The JSON columns are spliced in as they stand, so SQLite never parses what another device wrote.
 const ROW_JSON = `'[' || json_array(team_id, records.type, records.id, updated_at, device, deleted_at, unsent, rejected,
@@ -56,7 +67,7 @@ export async function selectRows(sql: SqlDriver, source: string, params: SqlValu
       seen,
       deletedAt: deletedAt ?? undefined,
       data,
-      unsent: unsent === 1,
+      unsent: unsent ?? undefined,
       rejected: rejected ?? undefined,
       floorAt: floorAt ?? undefined,
       own,
@@ -89,7 +100,7 @@ export async function saveRows(sql: SqlDriver, rows: Row[]): Promise<void> {
     JSON.stringify(row.seen),
     row.deletedAt,
     JSON.stringify(row.data ?? null),
-    Number(row.unsent),
+    row.unsent,
     row.rejected,
     row.floorAt,
     JSON.stringify(row.own),

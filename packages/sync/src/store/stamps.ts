@@ -6,3 +6,7 @@ export function stampAfter(stamp: string | undefined): string {
 export function laterStamp(a: string, b: string): string {
   return a > b ? a : b;
 }
+
+export function earlierStamp(a: string, b: string): string {
+  return a < b ? a : b;
+}

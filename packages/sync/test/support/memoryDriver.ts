@@ -5,14 +5,20 @@ import type { SqlDriver, SqlValue } from "../../src";
 /** Real SQLite in memory, for tests and benchmarks. */
 export async function createMemoryDriver(): Promise<SqlDriver & { close(): void }> {
   const database = new (await initSqlJs()).Database();
-  return {
-    exec: async (sql) => database.exec(sql),
-    run: async (sql, params) => database.exec(sql, params),
-    async all(sql, params) {
-      const [result]: { columns: string[]; values: SqlValue[][] }[] = database.exec(sql, params);
-      if (!result) return [];
-      return result.values.map((row) => Object.fromEntries(result.columns.map((name, index) => [name, row[index]])));
-    },
-    close: () => database.close(),
-  };
+  const statements = new Map();
+
+  async function all(sql: string, params: SqlValue[]): Promise<unknown[]> {
+    if (!statements.has(sql)) statements.set(sql, database.prepare(sql));
+    const statement = statements.get(sql);
+    try {
+      statement.bind(params);
+      const rows = [];
+      while (statement.step()) rows.push(statement.getAsObject());
+      return rows;
+    } finally {
+      statement.reset();
+    }
+  }
+
+  return { exec: async (sql) => database.run(sql), run: all, all, close: () => database.close() };
 }

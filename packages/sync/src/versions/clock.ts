@@ -1,0 +1,34 @@
+import type { Database, Transaction } from "../store/database";
+import { saveMeta } from "../store/meta";
+import type { Row } from "../store/rows";
+import { earlierStamp, laterStamp, stampAfter } from "../store/stamps";
+
+/** Smaller differences are the time that the reply took. */
+const OFFSET_TOLERANCE_MS = 500;
+
+export async function learnClockOffset(database: Database, serverTime: string): Promise<void> {
+  const offset = Date.parse(serverTime) - database.deviceTime();
+  if (!(Math.abs(offset - database.clockOffset) > OFFSET_TOLERANCE_MS)) return;
+  await database.transact(({ sql }: Transaction) => saveMeta(sql, "clockOffset", String(offset)));
+  database.clockOffset = offset;
+}
+
+/**
+ * A version that the server refused as too far ahead, stamped anew, or nothing if no earlier stamp is allowed.
+ * `own` keeps its stamps from the future until the server has this version, so that nothing seems to have seen it.
+ */
+export function mendStamp(row: Row, clockOffset: number, serverTime: string): Row | undefined {
+  const corrected = earlierStamp(new Date(Date.parse(row.updatedAt) + clockOffset).toISOString(), serverTime);
+  const updatedAt = laterStamp(corrected, stampAfter(row.floorAt));
+  if (updatedAt >= row.updatedAt) return undefined;
+  const { [row.device]: ownSeen, ...seen } = row.seen;
+  if (ownSeen && row.floorAt) seen[row.device] = earlierStamp(ownSeen, row.floorAt);
+  return { ...row, updatedAt, deletedAt: row.deletedAt && updatedAt, seen, floorAt: updatedAt };
+}
+
+/** The row once the server is known to hold exactly this version. */
+export function asAccepted(row: Row): Row {
+  const own: Row["own"] = {};
+  for (const [field, stamp] of Object.entries(row.own)) own[field] = earlierStamp(stamp, row.updatedAt);
+  return { ...row, unsent: undefined, rejected: undefined, own };
+}
