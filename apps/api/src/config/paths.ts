@@ -15,3 +15,8 @@ const packagedWebDir = join(serverRoot, "web");
 export const MIGRATIONS_DIR = join(serverRoot, "drizzle");
 export const CACHE_DIR = join(serverRoot, "node_modules", ".cache");
 export const DEFAULT_WEB_DIR = existsSync(packagedWebDir) ? packagedWebDir : join(serverRoot, "..", "mobile", "dist");
+
+/** Where the embedded database keeps its files. */
+export function clusterFolderIn(dataDir: string): string {
+  return join(dataDir, "database");
+}

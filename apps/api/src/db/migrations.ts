@@ -3,6 +3,7 @@ import { readMigrationFiles } from "drizzle-orm/migrator";
 import { MIGRATIONS_DIR } from "../config/paths";
 import { OperatorError } from "../lib/errors";
 import { type Db, selectRows } from "./database";
+import { tablesInOrder } from "./tables";
 
 const migrations = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIR });
 const MIGRATION_LOCK = 7_411_001;
@@ -38,4 +39,9 @@ export async function migrate(db: Db, target = CURRENT_FORMAT): Promise<void> {
     await tx.execute(sql`create table if not exists formats (format integer primary key)`);
     await tx.execute(sql`insert into formats values (${target})`);
   });
+}
+
+/** Leaves a database without a format. Whatever else shares the database stays. */
+export async function dropAllTables(tx: Db): Promise<void> {
+  await tx.execute(sql`drop table if exists formats, ${sql.join(tablesInOrder(), sql`, `)} cascade`);
 }

@@ -2,12 +2,13 @@ import { Router } from "express";
 import type { Context } from "../context";
 import { checkHealth } from "../controllers/health.controller";
 import { authRoutes } from "./auth.routes";
+import { calendarRoutes } from "./calendar.routes";
 import { mediaRoutes } from "./media.routes";
 import { syncRoutes } from "./sync.routes";
 import { teamRoutes } from "./teams.routes";
 
 /** The busiest come first. */
-const ROUTERS: ((context: Context) => Router)[] = [syncRoutes, teamRoutes, authRoutes, mediaRoutes];
+const ROUTERS: ((context: Context) => Router)[] = [syncRoutes, teamRoutes, authRoutes, mediaRoutes, calendarRoutes];
 
 export function apiRoutes(context: Context): Router {
   return Router()
