@@ -1,3 +1,74 @@
 import { defineMessages } from "../defineMessages";
 
-export const home = defineMessages({ en: {}, de: {} });
+export const home = defineMessages({
+  en: {
+    switchTeam: "{{name}}: switch or edit team",
+    teams: "Your teams",
+    viewOnly: "View only",
+    demo: "Demo",
+    demoNotice: "This is a demo team. All of it is invented.",
+    removeDemo: "Remove demo",
+    empty: {
+      title: "Start with your squad",
+      message: "Enter your players once. Attendance, line-ups and graphics all use them.",
+      action: "Add your first player",
+    },
+    next: { training: "Next training", match: "Next match", tournament: "Next tournament", other: "Next event" },
+    today: "today",
+    tomorrow: "tomorrow",
+    inDays: "in {{count}} days",
+    meet: "meet {{time}}",
+    noEvents: { title: "Nothing planned yet", action: "Open the calendar" },
+    attendance: "Attendance",
+    lastTrainings_one: "Last training",
+    lastTrainings_other: "Last {{count}} trainings",
+    noTrainings: "No training done yet",
+    seasonOver: "Season {{season}} is over.",
+    menu: { training: "Training and tactics", team: "Team and club", reading: "Read", app: "App" },
+  },
+  de: {
+    switchTeam: "{{name}}: Team wechseln oder bearbeiten",
+    teams: "Deine Teams",
+    viewOnly: "Nur ansehen",
+    demo: "Demo",
+    demoNotice: "Das ist ein Demo-Team. Alles daran ist erfunden.",
+    removeDemo: "Demo entfernen",
+    empty: {
+      title: "Fang mit dem Kader an",
+      message: "Trag deine Spieler einmal ein. Anwesenheit, Aufstellungen und Grafiken greifen darauf zu.",
+      action: "Ersten Spieler anlegen",
+    },
+    next: {
+      training: "Nächstes Training",
+      match: "Nächstes Spiel",
+      tournament: "Nächstes Turnier",
+      other: "Nächster Termin",
+    },
+    today: "heute",
+    tomorrow: "morgen",
+    inDays: "in {{count}} Tagen",
+    meet: "Treff {{time}}",
+    noEvents: { title: "Noch nichts geplant", action: "Kalender öffnen" },
+    attendance: "Anwesenheit",
+    lastTrainings_one: "Letztes Training",
+    lastTrainings_other: "Letzte {{count}} Trainings",
+    noTrainings: "Noch kein Training erfasst",
+    seasonOver: "Die Saison {{season}} ist vorbei.",
+    menu: { training: "Training und Taktik", team: "Team und Verein", reading: "Lesen", app: "App" },
+  },
+  punk: {
+    en: {
+      empty: {
+        title: "Cones don't score goals",
+        message: "A coach with no players is just someone shouting at grass.",
+      },
+      noEvents: { title: "No plan. Bold tactic." },
+      seasonOver: "{{season}} is done. Stick a fork in it.",
+    },
+    de: {
+      empty: { title: "Hütchen schießen keine Tore", message: "Ein Trainer ohne Spieler brüllt nur den Rasen an." },
+      noEvents: { title: "Kein Plan. Mutige Taktik." },
+      seasonOver: "{{season}} ist durch. Deckel drauf.",
+    },
+  },
+});

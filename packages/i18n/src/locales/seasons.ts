@@ -1,3 +1,3 @@
 import { defineMessages } from "../defineMessages";
 
-export const seasons = defineMessages({ en: {}, de: {} });
+export const seasons = defineMessages({ en: { title: "Hall of Fame" }, de: { title: "Ruhmeshalle" } });

@@ -1,0 +1,54 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { SyncStatusButton } from "@/components/sync/SyncStatusButton";
+import { Crest } from "@/components/team/Crest";
+import { Icon } from "@/components/ui/Icon";
+import { IconButton } from "@/components/ui/IconButton";
+import { Row } from "@/components/ui/Row";
+import { Stack } from "@/components/ui/Stack";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { useToday } from "@/hooks/useClock";
+import { useFormat } from "@/hooks/useFormat";
+import { useTeam } from "@/hooks/useTeam";
+import { PitchBackdrop } from "./PitchBackdrop";
+import { TeamSwitcher } from "./TeamSwitcher";
+
+export function HomeHeader(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const team = useTeam();
+  const today = useToday();
+  const [switching, setSwitching] = useState(false);
+  return (
+    <View style={{ paddingTop: 12, paddingBottom: 8, gap: 104 }}>
+      <PitchBackdrop id="home" />
+      <Row gap={8}>
+        <Text variant="label" style={{ flex: 1 }}>
+          {format.day(today, "long")}
+        </Text>
+        <SyncStatusButton />
+        <IconButton
+          icon="settings-outline"
+          fill="card"
+          label={t("settings.title")}
+          onPress={() => navigation.navigate("Settings")}
+        />
+      </Row>
+      <Touchable aria-label={t("home.switchTeam", { name: team.name })} onPress={() => setSwitching(true)}>
+        <Row>
+          <Crest club={team} size={66} />
+          <Stack gap={0} grow>
+            <Text variant={team.name.length > 18 ? "stat" : "title"}>{team.name}</Text>
+            {team.slogan ? <Text>{team.slogan}</Text> : null}
+          </Stack>
+          <Icon name="chevron-down" color="secondary" />
+        </Row>
+      </Touchable>
+      <TeamSwitcher open={switching} onClose={() => setSwitching(false)} />
+    </View>
+  );
+}

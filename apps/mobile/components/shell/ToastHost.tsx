@@ -1,0 +1,68 @@
+import { type ReactElement, useEffect, useRef } from "react";
+import { AccessibilityInfo, useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast from "react-native-toast-notifications";
+import { Row } from "@/components/ui/Row";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { layout } from "@/constants/theme";
+import { useTheme } from "@/hooks/useTheme";
+import { type ToastMessage, toasts } from "@/services/toast";
+
+export function ToastHost(): ReactElement {
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const container = useRef<Toast>(null);
+
+  useEffect(
+    () =>
+      toasts.listen((message) => {
+        container.current?.hideAll();
+        container.current?.show(message.text, {
+          data: message,
+          duration: message.action || message.tone ? 8000 : 3000,
+        });
+        AccessibilityInfo.announceForAccessibility(message.text);
+      }),
+    [],
+  );
+
+  const draw = ({ text, tone, action }: ToastMessage, hide: () => void): ReactElement => (
+    <Row
+      role="status"
+      style={{
+        width: Math.min(width, layout.column) - 2 * layout.gutter,
+        paddingHorizontal: 16,
+        borderRadius: 20,
+        backgroundColor: tone ? colors.danger : colors.text,
+      }}
+    >
+      <Text variant="label" color="page" style={{ flex: 1, paddingVertical: 14 }}>
+        {text}
+      </Text>
+      {action && (
+        <Touchable
+          onPress={() => {
+            hide();
+            action.onPress();
+          }}
+          style={{ justifyContent: "center" }}
+        >
+          <Text variant="cardTitle" color="page" style={{ textDecorationLine: "underline" }}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Row>
+  );
+
+  return (
+    <Toast
+      ref={container}
+      offsetBottom={bottom + layout.tabBarHeight + 24}
+      animationDuration={150}
+      renderToast={({ data, onHide }) => draw(data, onHide)}
+    />
+  );
+}

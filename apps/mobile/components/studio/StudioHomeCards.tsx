@@ -1,0 +1,5 @@
+import type { ReactElement } from "react";
+
+export function StudioHomeCards(): ReactElement | null {
+  return null;
+}

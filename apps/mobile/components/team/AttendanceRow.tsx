@@ -1,0 +1,66 @@
+import { ATTENDANCE_STATES, type AttendanceState, type Player } from "@coach/domain";
+import { fullName } from "@coach/domain/squad";
+import { memo, type ReactElement } from "react";
+import { Icon } from "@/components/ui/Icon";
+import { Row } from "@/components/ui/Row";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { layout } from "@/constants/theme";
+import { useTheme } from "@/hooks/useTheme";
+
+export const STATE_LOOKS = {
+  present: { icon: "checkmark", color: "accent" },
+  absent: { icon: "close", color: "danger" },
+  excused: { icon: "mail-outline", color: "warning" },
+} as const;
+
+interface AttendanceRowProps {
+  player: Player;
+  state: AttendanceState | undefined;
+  labels: Record<AttendanceState, string>;
+  disabled: boolean;
+  onMark(playerId: string, state: AttendanceState | undefined): void;
+}
+
+export const AttendanceRow = memo(function AttendanceRow({
+  player,
+  state,
+  labels,
+  disabled,
+  onMark,
+}: AttendanceRowProps): ReactElement {
+  const { colors } = useTheme();
+  const name = fullName(player);
+  return (
+    <Row gap={4} role="radiogroup" aria-label={name}>
+      <Text variant="label" color="secondary" style={{ minWidth: 24 }}>
+        {player.number}
+      </Text>
+      <Text variant="cardTitle" style={{ flex: 1 }}>
+        {name}
+      </Text>
+      {ATTENDANCE_STATES.map((option) => {
+        const { icon, color } = STATE_LOOKS[option];
+        const chosen = option === state;
+        return (
+          <Touchable
+            key={option}
+            role="radio"
+            aria-label={`${name}: ${labels[option]}`}
+            aria-checked={chosen}
+            disabled={disabled}
+            onPress={() => onMark(player.id, chosen ? undefined : option)}
+            style={{
+              alignItems: "center",
+              justifyContent: "center",
+              borderRadius: layout.pill,
+              backgroundColor: colors[chosen ? color : "inset"],
+            }}
+          >
+            <Icon name={icon} color={chosen ? "page" : "secondary"} />
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+});

@@ -1,0 +1,47 @@
+import { Image } from "expo-image";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import Svg, { Path, Text as SvgText } from "react-native-svg";
+import { fonts, kitColors } from "@/constants/theme";
+import { useMediaSource } from "@/hooks/useMediaSource";
+import { useTheme } from "@/hooks/useTheme";
+import { inkOn } from "@/lib/inkOn";
+
+interface CrestProps {
+  /** A team or an opponent. */
+  club: { name: string; crestUri?: string; primaryColor?: string; secondaryColor?: string };
+  size?: number;
+}
+
+function initials(name: string): string {
+  const words = name.match(/\p{L}+/gu) ?? [];
+  const telling = words.filter((word) => word.length > 3);
+  const letters =
+    telling.length === 1 ? [...(telling[0] ?? "")] : (telling.length > 0 ? telling : words).map(([first]) => first);
+  return letters.slice(0, 3).join("").toUpperCase();
+}
+
+/** A club's crest, or a shield with its initials. Decoration beside its name. */
+export function Crest({ club, size = 48 }: CrestProps): ReactElement {
+  const { colors } = useTheme();
+  const source = useMediaSource(club.crestUri);
+  if (source) return <Image source={source} alt="" contentFit="contain" style={{ width: size, height: size }} />;
+  const fill = club.primaryColor ?? kitColors.black;
+  return (
+    <View aria-hidden>
+      <Svg width={size} height={size} viewBox="0 0 100 100">
+        <Path
+          d="M50 3 90 13V52C90 74 73 88 50 97 27 88 10 74 10 52V13Z"
+          fill={fill}
+          stroke={club.secondaryColor ?? colors.secondary}
+          strokeWidth={5}
+          strokeLinejoin="round"
+        />
+        <SvgText x={50} y={56} fontSize={28} fontFamily={fonts.bold} textAnchor="middle" fill={inkOn(fill)}>
+          {initials(club.name)}
+        </SvgText>
+        <Path d="m37 68 13 8 13-8" fill="none" stroke={inkOn(fill)} strokeWidth={4} strokeLinecap="round" />
+      </Svg>
+    </View>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Row } from "@/components/ui/Row";
+import { useTheme } from "@/hooks/useTheme";
+
+export const RATINGS = [1, 2, 3, 4, 5];
+
+export function RatingDots({ value, size = 8 }: { value: number; size?: number }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <Row role="img" aria-label={`${t("squad.skill")} ${t("squad.rating", { value })}`} gap={size / 2.5}>
+      {RATINGS.map((step) => (
+        <View
+          key={step}
+          style={{
+            width: size,
+            height: size,
+            borderRadius: size,
+            borderWidth: 1,
+            borderColor: step <= value ? colors.accent : colors.secondary,
+            backgroundColor: step <= value ? colors.accent : undefined,
+          }}
+        />
+      ))}
+    </Row>
+  );
+}

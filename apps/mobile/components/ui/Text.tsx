@@ -1,0 +1,34 @@
+import type { ReactElement } from "react";
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from "react-native";
+import { type ColorName, fonts } from "@/constants/theme";
+import { useTheme } from "@/hooks/useTheme";
+
+const variants = StyleSheet.create({
+  hero: { fontFamily: fonts.bold, fontSize: 38, lineHeight: 44, letterSpacing: -1 },
+  title: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },
+  stat: { fontFamily: fonts.bold, fontSize: 26, lineHeight: 32, letterSpacing: -0.5 },
+  heading: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 25, letterSpacing: -0.3 },
+  cardTitle: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 21 },
+  label: { fontFamily: fonts.medium, fontSize: 14, lineHeight: 19 },
+  body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 21 },
+  small: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
+  badge: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16 },
+  eyebrow: { fontFamily: fonts.bold, fontSize: 11, lineHeight: 15, letterSpacing: 1.1, textTransform: "uppercase" },
+});
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof variants;
+  color?: ColorName;
+  center?: boolean;
+}
+
+export function Text({ variant = "body", color = "text", center, style, ...props }: TextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={variants[variant].fontSize > 20 ? 1.2 : 1.6}
+      style={[variants[variant], { color: colors[color], flexShrink: 1 }, center && { textAlign: "center" }, style]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import { selectionAsync } from "expo-haptics";
+import type { ReactElement } from "react";
+import { Platform, Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { layout } from "@/constants/theme";
+
+export interface TouchableProps extends Omit<PressableProps, "style"> {
+  style?: StyleProp<ViewStyle>;
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: layout.target, minWidth: layout.target },
+  pressed: { opacity: 0.85, transform: [{ scale: 0.97 }] },
+  disabled: { opacity: 0.45 },
+});
+
+/** The base of everything that is tapped: a thumb-sized target that gives way and ticks. */
+export function Touchable({ style, onPress, role = "button", ...props }: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      role={role}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, props.disabled && styles.disabled]}
+      onPress={(event) => {
+        if (Platform.OS !== "web") void selectionAsync();
+        onPress?.(event);
+      }}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,13 @@
+import type { DayRange } from "@coach/domain";
+import { useEffect, useState } from "react";
+import { loadAttendance } from "@/store/history";
+
+/** Brings earlier seasons' attendance into the store, and is true once it is there. */
+export function useHistory(teamId: string, { start, end }: DayRange): boolean {
+  const wanted = `${teamId} ${start} ${end}`;
+  const [loaded, setLoaded] = useState<string>();
+  useEffect(() => {
+    void loadAttendance(teamId, { start, end }).then(() => setLoaded(wanted));
+  }, [teamId, start, end, wanted]);
+  return loaded === wanted;
+}

@@ -1,0 +1,5 @@
+import { useNetworkState } from "expo-network";
+
+export function useOnline(): boolean {
+  return useNetworkState().isConnected !== false;
+}

@@ -1,0 +1,8 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { TabScreen } from "@/components/ui/TabScreen";
+
+export function CalendarScreen(): ReactElement {
+  const { t } = useTranslation();
+  return <TabScreen title={t("common.tabs.Calendar")}>{null}</TabScreen>;
+}

@@ -1,0 +1,7 @@
+import type { Feature } from "@/navigation/feature";
+
+export type OnlineParams = {
+  Assistant: { eventId?: string } | undefined;
+};
+
+export const onlineFeature: Feature<OnlineParams> = { screens: {} };

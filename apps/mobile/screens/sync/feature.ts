@@ -1,0 +1,10 @@
+import type { Feature } from "@/navigation/feature";
+
+export type SyncParams = {
+  TeamSync: undefined;
+  Join: { syncId?: string; server?: string; role?: "viewer" } | undefined;
+  Account: undefined;
+  Backup: undefined;
+};
+
+export const syncFeature: Feature<SyncParams> = { screens: {} };

@@ -1,0 +1,38 @@
+import { getDocumentAsync } from "expo-document-picker";
+import { File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import { Share } from "react-native";
+import { safeFileName } from "@/lib/safeFileName";
+
+export interface PickedFile {
+  name: string;
+  /** In bytes. Check it before reading. */
+  size: number;
+  read(): Promise<Uint8Array>;
+}
+
+export interface OutgoingFile {
+  name: string;
+  mimeType: string;
+  content: string | Uint8Array;
+}
+
+export async function pickFile(): Promise<PickedFile | undefined> {
+  const picked = (await getDocumentAsync()).assets?.[0];
+  if (!picked) return undefined;
+  const file = new File(picked.uri);
+  return { name: picked.name, size: file.size, read: () => file.bytes() };
+}
+
+/** Opens the share sheet. A browser that has none downloads the file. */
+export async function shareFile({ name, mimeType, content }: OutgoingFile): Promise<void> {
+  const file = new File(Paths.cache, safeFileName(name));
+  file.create({ overwrite: true });
+  file.write(content);
+  await shareAsync(file.uri, { mimeType });
+}
+
+/** Opens the share sheet. A browser that has none copies the text, and says so. */
+export async function shareText(message: string): Promise<void> {
+  await Share.share({ message });
+}

@@ -1,0 +1,36 @@
+import { setStringAsync } from "expo-clipboard";
+import { getDocumentAsync } from "expo-document-picker";
+import { i18n } from "@/lib/i18n";
+import { safeFileName } from "@/lib/safeFileName";
+import type { OutgoingFile, PickedFile } from "./files";
+import { showToast } from "./toast";
+
+export async function pickFile(): Promise<PickedFile | undefined> {
+  const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
+  return file && { name: file.name, size: file.size, read: async () => new Uint8Array(await file.arrayBuffer()) };
+}
+
+/** False where the browser has no share sheet for this. Closing the sheet counts as handled. */
+async function offerToShare(data: ShareData): Promise<boolean> {
+  if (!navigator.canShare?.(data)) return false;
+  try {
+    await navigator.share(data);
+    return true;
+  } catch (error) {
+    return error instanceof DOMException && error.name === "AbortError";
+  }
+}
+
+export async function shareFile({ name, mimeType, content }: OutgoingFile): Promise<void> {
+  const file = new File([content as BlobPart], safeFileName(name), { type: mimeType });
+  if (await offerToShare({ files: [file] })) return;
+  const link = Object.assign(document.createElement("a"), { href: URL.createObjectURL(file), download: file.name });
+  link.click();
+  setTimeout(() => URL.revokeObjectURL(link.href), 10_000);
+}
+
+export async function shareText(text: string): Promise<void> {
+  if (await offerToShare({ text })) return;
+  await setStringAsync(text);
+  showToast(i18n.t("common.copied"));
+}

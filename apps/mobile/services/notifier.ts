@@ -1,0 +1,66 @@
+import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
+import { i18n } from "@/lib/i18n";
+import type { Notifier } from "./notifierTypes";
+
+const CHANNEL = "reminders";
+
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  }),
+});
+
+function linkOf(response: Notifications.NotificationResponse | null): string | undefined {
+  const link = response?.notification.request.content.data?.link;
+  return typeof link === "string" ? link : undefined;
+}
+
+async function ensureChannel(): Promise<void> {
+  if (Platform.OS !== "android") return;
+  await Notifications.setNotificationChannelAsync(CHANNEL, {
+    name: i18n.t("common.reminders"),
+    importance: Notifications.AndroidImportance.DEFAULT,
+  });
+}
+
+export const notifier: Notifier = {
+  firesWhenClosed: true,
+  async permission() {
+    // Android reports "denied" before it has ever asked.
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (granted) return "granted";
+    return canAskAgain ? "undetermined" : "denied";
+  },
+  async requestPermission() {
+    // Android 13 shows its question only once a channel exists.
+    await ensureChannel();
+    return (await Notifications.requestPermissionsAsync()).granted ? "granted" : "denied";
+  },
+  async schedule(id, date, { title, body, link }) {
+    await ensureChannel();
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: { title, body, data: { link } },
+      trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL },
+    });
+  },
+  cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+  scheduledIds: async () =>
+    (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
+  takeLaunchLink() {
+    const link = linkOf(Notifications.getLastNotificationResponse());
+    Notifications.clearLastNotificationResponse();
+    return link;
+  },
+  onOpen(listener) {
+    const subscription = Notifications.addNotificationResponseReceivedListener((response) => {
+      const link = linkOf(response);
+      if (link) listener(link);
+    });
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,16 @@
+// What only a browser page needs. On a phone each of these has nothing to do.
+
+export type PageObstacle = "otherTab" | "insecure";
+
+/** Resolves once this page may open the database, and reports what stands in the way meanwhile. */
+export async function claimDatabase(_onObstacle: (obstacle: PageObstacle) => void): Promise<void> {}
+
+/** Makes the browser ask before it closes or reloads the page, until the returned function is called. */
+export function holdUnload(): () => void {
+  return () => {};
+}
+
+export function setPageLanguage(_language: string): void {}
+
+/** Keeps the app available offline, and reports a new version with the function that switches to it. */
+export function watchForUpdates(_onReady: (apply: () => void) => void): void {}

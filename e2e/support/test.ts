@@ -1,0 +1,46 @@
+import { test as base, expect, type Page } from "@playwright/test";
+import { startStandIn, type TestServer } from "./server";
+
+interface Fixtures {
+  /** Another device: a browser with storage of its own. */
+  newDevice(options?: { timezoneId?: string; locale?: string }): Promise<Page>;
+  /** Fails a test in which any device threw an uncaught error. */
+  pageErrors: string[];
+}
+
+export const test = base.extend<Fixtures, { server: TestServer }>({
+  server: [
+    // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's needs from this pattern
+    async ({}, use) => {
+      const server = await startStandIn();
+      await use(server);
+      await server.stop();
+    },
+    { scope: "worker", timeout: 120_000 },
+  ],
+  baseURL: async ({ server }, use) => {
+    await use(server.url);
+    await server.setFaults();
+  },
+  pageErrors: [
+    async ({ page }, use) => {
+      const errors: string[] = [];
+      page.on("pageerror", (error) => errors.push(error.stack ?? error.message));
+      await use(errors);
+      expect(errors).toEqual([]);
+    },
+    { auto: true },
+  ],
+  newDevice: async ({ browser, pageErrors }, use) => {
+    const pages: Page[] = [];
+    await use(async (options) => {
+      const page = await browser.newPage(options);
+      page.on("pageerror", (error) => pageErrors.push(error.stack ?? error.message));
+      pages.push(page);
+      return page;
+    });
+    await Promise.all(pages.map((page) => page.close()));
+  },
+});
+
+export { expect };

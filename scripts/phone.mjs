@@ -1,0 +1,28 @@
+// The API and Expo's dev server, with the app pointed at this computer's address on the local network.
+import { spawn } from "node:child_process";
+import { lanNetwork } from "lan-network";
+
+const port = process.env.PORT ?? "4000";
+const { address } = await lanNetwork();
+const serverUrl = `http://${address}:${port}`;
+console.log(`The app will use ${serverUrl}. Keep the phone on the same network.`);
+
+const start = (args, folder, env) =>
+  spawn(process.execPath, args, {
+    cwd: new URL(folder, import.meta.url),
+    stdio: "inherit",
+    env: { ...process.env, ...env },
+  });
+
+const children = [
+  start(["--import", "tsx", "apps/api/src/server.ts"], "..", { HOST: address, PORT: port }),
+  start(["../../node_modules/expo/bin/cli", "start", "--port", "8081"], "../apps/mobile", {
+    EXPO_PUBLIC_SERVER_URL: serverUrl,
+    EXPO_NO_TELEMETRY: "1",
+  }),
+];
+const stopAll = () => {
+  for (const child of children) child.kill();
+};
+for (const child of children) child.on("exit", stopAll);
+process.on("SIGTERM", stopAll);

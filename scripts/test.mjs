@@ -1,0 +1,9 @@
+import { findChromium } from "./chromium.mjs";
+import { buildWebApp, run } from "./run.mjs";
+
+run("npx biome ci --error-on-warnings .");
+run("npx turbo run typecheck --output-logs=errors-only");
+run("npx turbo run test --concurrency=2 --log-order=grouped");
+buildWebApp();
+if (!findChromium()) run("npx playwright install --with-deps chromium");
+run("npx playwright test");
