@@ -98,5 +98,5 @@ CREATE INDEX "media_team_id_index" ON "media" USING btree ("team_id");--> statem
 CREATE INDEX "media_user_id_index" ON "media" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "members_user_id_index" ON "members" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_one_owner" ON "members" USING btree ("team_id") WHERE role = 'owner';--> statement-breakpoint
-CREATE INDEX "records_team_id_seq_index" ON "records" USING btree ("team_id","seq");--> statement-breakpoint
+CREATE INDEX "records_in_order" ON "records" USING btree ("team_id","seq") WHERE seq > 0;--> statement-breakpoint
 CREATE INDEX "records_with_media" ON "records" USING btree ("team_id") WHERE media_ids is not null;

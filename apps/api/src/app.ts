@@ -1,3 +1,4 @@
+import { constants } from "node:zlib";
 import compression from "compression";
 import cors from "cors";
 import express, { type Express, type RequestHandler } from "express";
@@ -7,6 +8,9 @@ import { logRequests } from "./middlewares/logRequests";
 import { securityHeaders } from "./middlewares/securityHeaders";
 import { apiRoutes } from "./routes";
 import { webRoutes } from "./routes/web.routes";
+
+/** Records repeat themselves so much that the default levels take three times as long for a twentieth fewer bytes. */
+const QUICK_COMPRESSION = { level: 1, brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } } };
 
 /** Builds the app without listening. `beforeApi` sees every request but those for the web app. */
 export function createApp(context: Context, beforeApi?: RequestHandler): Express {
@@ -18,8 +22,8 @@ export function createApp(context: Context, beforeApi?: RequestHandler): Express
   app.use(logRequests(context.log), securityHeaders);
   // Any origin may call: there are no cookies, so a page can use only a token that it was given.
   app.use(cors({ maxAge: 7200, exposedHeaders: ["Retry-After"] }));
-  app.use(compression());
   app.use(webRoutes(context.env.WEB_DIR));
+  app.use(compression(QUICK_COMPRESSION));
   if (beforeApi) app.use(beforeApi);
   app.use(apiRoutes(context));
   app.use(answerNotFound, answerError);

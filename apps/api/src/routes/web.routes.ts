@@ -1,6 +1,7 @@
 import { existsSync } from "node:fs";
 import type { ServerResponse } from "node:http";
 import { basename, extname, join } from "node:path";
+import compression from "compression";
 import express, { Router } from "express";
 import { ApiError } from "../lib/errors";
 
@@ -17,7 +18,7 @@ function setCacheHeader(res: ServerResponse, path: string): void {
 export function webRoutes(webDir: string): Router {
   return Router()
     .get("/", (_req, res) => res.redirect("/app/"))
-    .use("/app", express.static(webDir, { cacheControl: false, setHeaders: setCacheHeader }))
+    .use("/app", compression(), express.static(webDir, { cacheControl: false, setHeaders: setCacheHeader }))
     .get("/app{/*screen}", (req, res) => {
       // A missing script must fail. Answered with the page, a service worker would keep that in its place.
       if (extname(req.path) && !req.headers.accept?.includes("text/html")) throw new ApiError("not_found", "Not found");

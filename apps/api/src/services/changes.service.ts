@@ -28,6 +28,7 @@ async function readPage(db: Db, seat: Seat, query: PageQuery): Promise<Page> {
   if (from === head.seq) return caughtUp;
 
   // Numbers are drawn under the team's lock, so every record up to the head has been committed.
+  // The limit is hidden from the planner, which then walks the index in order even for a team that it thinks small.
   const [page] = await selectRows<{ json: string | null; last: number; full: boolean }>(
     db,
     sql`select string_agg(body, ',') as json, max(seq)::float8 as last,
@@ -35,9 +36,9 @@ async function readPage(db: Db, seat: Seat, query: PageQuery): Promise<Page> {
         from (
           select seq, body, sum(octet_length(body)) over (order by seq rows unbounded preceding) as bytes
           from records
-          where team_id = ${seat.teamId} and seq > ${from} and seq <= ${head.seq}
+          where team_id = ${seat.teamId} and seq > 0 and seq > ${from} and seq <= ${head.seq}
             and ${role === "viewer" ? hasTypeIn(VIEWER_TYPES) : sql`true`}
-          order by seq limit ${query.limit}
+          order by seq limit (select ${query.limit}::int)
         ) as candidates
         where bytes - octet_length(body) < ${PAGE_BYTES}`,
   );

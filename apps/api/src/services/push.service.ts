@@ -73,8 +73,9 @@ async function readWinners(tx: Db, teamId: string, keys: string[]): Promise<Map<
   if (keys.length === 0) return new Map();
   const rows = await selectRows<Winner>(
     tx,
-    sql`select key, updated_at as "updatedAt", device, body from records
-        where team_id = ${teamId} and key = any(${textArray(keys)})`,
+    sql`select key, updated_at as "updatedAt", device, body
+        from unnest(${textArray(keys)}) as wanted,
+          lateral (select * from records where team_id = ${teamId} and key = wanted limit 1) as winner`,
   );
   return new Map(rows.map((row) => [row.key, row]));
 }

@@ -77,7 +77,8 @@ export const records = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.teamId, table.key] }),
-    index().on(table.teamId, table.seq),
+    // Always true, but only a query that says it may use the index. So no lookup by key ever scans a team through it.
+    index("records_in_order").on(table.teamId, table.seq).where(sql`seq > 0`),
     index("records_with_media").on(table.teamId).where(sql`media_ids is not null`),
   ],
 );
