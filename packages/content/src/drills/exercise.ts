@@ -1,5 +1,5 @@
-import type { BuiltinDrill, DrillRole, Focus, Language, Translated } from "@coach/domain";
-import { drawSketch, readSketch, type Sketch } from "./sketch";
+import type { BuiltinDrill, Diagram, DrillRole, Focus, Language, Translated } from "@coach/domain";
+import { drawSketch } from "./sketch";
 
 type Wording = readonly [en: string, de: string];
 type Span = readonly [least: number, most: number];
@@ -8,7 +8,6 @@ type Span = readonly [least: number, most: number];
 interface Progression extends Translated<readonly [title: string, change: string]> {
   /** What changes in the exercise's diagram, in the notation of `sketch.ts`. */
   redraw?: string;
-  minAge?: number;
   minPlayers?: number;
 }
 
@@ -44,41 +43,36 @@ function describe(exercise: Exercise, language: Language, change?: string): stri
   return paragraphs.join("\n\n");
 }
 
-function baseDrill(exercise: Exercise, sketch: Sketch): BuiltinDrill {
+function drillOf(exercise: Exercise, step: number): BuiltinDrill {
+  const progression = exercise.progressions[step - 1];
+  const [en, de] = exercise.title;
   const [shortestMin, durationMin, longestMin] = exercise.minutes;
+  let drawn: Diagram | undefined;
   return {
-    id: exercise.id,
+    id: progression ? `${exercise.id}-${step}` : exercise.id,
     exerciseId: exercise.id,
-    step: 0,
+    step,
     role: exercise.role,
     focus: exercise.focus,
     vertical: exercise.vertical ?? false,
     minAge: exercise.ages[0],
     maxAge: exercise.ages[1],
-    minPlayers: exercise.players[0],
+    minPlayers: progression?.minPlayers ?? exercise.players[0],
     maxPlayers: exercise.players[1],
     shortestMin,
     durationMin,
     longestMin,
-    title: { en: exercise.title[0], de: exercise.title[1] },
-    description: { en: describe(exercise, "en"), de: describe(exercise, "de") },
-    diagram: drawSketch(sketch),
+    title: progression ? { en: `${en}: ${progression.en[0]}`, de: `${de}: ${progression.de[0]}` } : { en, de },
+    description: { en: describe(exercise, "en", progression?.en[1]), de: describe(exercise, "de", progression?.de[1]) },
+    // Drawn when first read: the diagrams are most of the work, and a screen shows only a few.
+    get diagram(): Diagram {
+      drawn ??= drawSketch(progression?.redraw ? `${exercise.diagram}; ${progression.redraw}` : exercise.diagram);
+      return drawn;
+    },
   };
 }
 
 /** The exercise itself, followed by its progressions. */
 export function drillsOf(exercise: Exercise): BuiltinDrill[] {
-  const sketch = readSketch(exercise.diagram);
-  const base = baseDrill(exercise, sketch);
-  const progressions = exercise.progressions.map(({ en, de, redraw, minAge, minPlayers }, index) => ({
-    ...base,
-    id: `${base.id}-${index + 1}`,
-    step: index + 1,
-    minAge: minAge ?? base.minAge,
-    minPlayers: minPlayers ?? base.minPlayers,
-    title: { en: `${base.title.en}: ${en[0]}`, de: `${base.title.de}: ${de[0]}` },
-    description: { en: describe(exercise, "en", en[1]), de: describe(exercise, "de", de[1]) },
-    diagram: redraw ? drawSketch(readSketch(redraw, sketch)) : base.diagram,
-  }));
-  return [base, ...progressions];
+  return [drillOf(exercise, 0), ...exercise.progressions.map((_, index) => drillOf(exercise, index + 1))];
 }

@@ -1,12 +1,10 @@
 import type { DiagramItem } from "@coach/domain";
 
 type Point = [x: number, y: number];
+type Edges = [left: number, top: number, right: number, bottom: number];
 type Draw = (places: string[]) => DiagramItem[];
 type Player = Extract<DiagramItem, { kind: "player" }>;
 type Goal = Extract<DiagramItem, { kind: "goal" }>;
-
-const BALL_AT_FOOT = { x: 4, y: -4 };
-const HALF_GATE = { x: 4, y: 5 };
 
 function pointOf(place: string): Point {
   const comma = place.indexOf(",");
@@ -18,7 +16,7 @@ function each(draw: (x: number, y: number) => DiagramItem[]): Draw {
 }
 
 /** Takes its places two at a time, as the top left and bottom right corners of rectangles. */
-function rectangles(draw: (left: number, top: number, right: number, bottom: number) => DiagramItem[]): Draw {
+function rectangles(draw: (...edges: Edges) => DiagramItem[]): Draw {
   return (places) =>
     places.flatMap((place, index) => (index % 2 ? draw(...pointOf(places[index - 1] ?? ""), ...pointOf(place)) : []));
 }
@@ -27,7 +25,15 @@ function cone(x: number, y: number): DiagramItem {
   return { kind: "cone", x, y };
 }
 
-/** "A@20,80*" is a player with the label A and a ball. */
+function corners(...[left, top, right, bottom]: Edges): DiagramItem[] {
+  return [cone(left, top), cone(right, top), cone(left, bottom), cone(right, bottom)];
+}
+
+function zone(...[x, y, right, bottom]: Edges): DiagramItem {
+  return { kind: "zone", x, y, width: right - x, height: bottom - y };
+}
+
+/** "A@20,80*" is a player with the label A and a ball, which `drawSketch` moves to their feet. */
 function players(side: Player["side"]): Draw {
   return (places) =>
     places.flatMap((place): DiagramItem[] => {
@@ -35,7 +41,7 @@ function players(side: Player["side"]): Draw {
       const [x, y] = pointOf(place.slice(at + 1));
       const player: Player = { kind: "player", side, x, y };
       if (at > 0) player.label = place.slice(0, at);
-      return place.endsWith("*") ? [player, { kind: "ball", x: x + BALL_AT_FOOT.x, y: y + BALL_AT_FOOT.y }] : [player];
+      return place.endsWith("*") ? [player, { kind: "ball", x, y }] : [player];
     });
 }
 
@@ -71,15 +77,11 @@ export const PIECES: Record<string, Draw> = {
   coach: players("coach"),
   ball: each((x, y) => [{ kind: "ball", x, y }]),
   cone: each((x, y) => [cone(x, y)]),
-  gate: each((x, y) => [cone(x - HALF_GATE.x, y), cone(x + HALF_GATE.x, y)]),
-  sideGate: each((x, y) => [cone(x, y - HALF_GATE.y), cone(x, y + HALF_GATE.y)]),
-  area: rectangles((left, top, right, bottom) => [
-    cone(left, top),
-    cone(right, top),
-    cone(left, bottom),
-    cone(right, bottom),
-  ]),
-  zone: rectangles((x, y, right, bottom) => [{ kind: "zone", x, y, width: right - x, height: bottom - y }]),
+  gate: each((x, y) => [zone(x - 4, y - 2, x + 4, y + 2), cone(x - 4, y), cone(x + 4, y)]),
+  sideGate: each((x, y) => [zone(x - 1.5, y - 5, x + 1.5, y + 5), cone(x, y - 5), cone(x, y + 5)]),
+  area: rectangles(corners),
+  zone: rectangles((...edges) => [zone(...edges)]),
+  box: rectangles((...edges) => [zone(...edges), ...corners(...edges)]),
   goal: goals("full"),
   mini: goals("mini"),
   pass: passes,

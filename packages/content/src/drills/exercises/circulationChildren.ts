@@ -33,7 +33,8 @@ export const CIRCULATION_CHILDREN: Exercise[] = [
           "Freund an der Linie",
           "Die Joker bewegen sich an den Seitenlinien und dürfen dort nicht angegriffen werden. Nach außen spielen und für den Rückpass freilaufen.",
         ],
-        redraw: "-neutral pass; zone 12,2 88,16; neutral 48,9; pass 26,62 48,9 64,38; run 26,62 40,42 60,42",
+        redraw:
+          "-neutral pass; zone 12,2 88,16 12,84 88,98; neutral 48,9; pass 26,62 48,9 64,38; run 26,62 40,42 60,42",
       },
       {
         en: [
@@ -216,8 +217,8 @@ export const CIRCULATION_CHILDREN: Exercise[] = [
     minutes: [6, 12, 20],
     title: ["Storm the castle", "Sturm auf die Burg"],
     setUp: [
-      "For every 4 to 6 children, put a ball on a cone as the tower inside a 4 m square, with 14 × 14 m around it. One guard faces three attackers, two guards face four or five. Attackers have one ball.",
-      "Pro 4 bis 6 Kinder einen Ball als Turm auf ein Hütchen legen, darum ein Quadrat von 4 m und ein Feld von 14 × 14 m. Ein Wächter spielt gegen drei Angreifer, zwei gegen vier oder fünf. Die Angreifer haben einen Ball.",
+      "For every 4 to 7 children, put a ball on a cone as the tower inside a 4 m square, with 14 × 14 m around it. One guard faces three attackers, two guards face four or five. Attackers have one ball.",
+      "Pro 4 bis 7 Kinder einen Ball als Turm auf ein Hütchen legen, darum ein Quadrat von 4 m und ein Feld von 14 × 14 m. Ein Wächter spielt gegen drei Angreifer, zwei gegen vier oder fünf. Die Angreifer haben einen Ball.",
     ],
     rules: [
       "Attackers stay outside the square and pass round it until they can knock the tower down. Guards stay inside and block with their feet. Change guards after each hit, or after a minute.",
@@ -250,7 +251,7 @@ export const CIRCULATION_CHILDREN: Exercise[] = [
           "Geheimgang",
           "Der Turm kommt weg. Es punktet, wer quer durch die Burg zu einem Mitspieler auf der anderen Seite passt.",
         ],
-        redraw: "-cone ball shot; pass 78,72 56,14",
+        redraw: "-cone ball shot us pass; us 28,78* 78,72 30,20; pass 28,78 78,72 30,20",
       },
       {
         en: [

@@ -33,7 +33,7 @@ export const CIRCULATION_GRIDS: Exercise[] = [
           "Ums Hütchen herum",
           "An den Seitenhütchen klatschen lassen, um das Hütchen herumstarten und den Rückpass im Lauf mitnehmen.",
         ],
-        redraw: "-pass run; pass 50,88 86,50 62,62 68,32 50,10; run 86,50 84,34 72,29",
+        redraw: "-pass run; pass 50,88 86,50 62,62 68,32 50,10; run 50,88 59,65; run 86,50 84,34 72,29",
       },
       {
         en: [
@@ -44,7 +44,7 @@ export const CIRCULATION_GRIDS: Exercise[] = [
           "Durch die Mitte",
           "B lässt klatschen, A spielt direkt auf die Spitze. C legt auf D ab, der zum Start zurückpasst.",
         ],
-        redraw: "-pass run; pass 50,88 86,50 60,66 50,10 14,50 41,94",
+        redraw: "-pass run; pass 50,88 86,50 60,66 50,10 14,50 41,94; run 50,88 57,69",
       },
       {
         en: [
@@ -80,8 +80,8 @@ export const CIRCULATION_GRIDS: Exercise[] = [
     minutes: [7, 15, 25],
     title: ["Four against two", "Vier gegen zwei"],
     setUp: [
-      "One 12 × 10 m box for every six players, with a passer on each side and two defenders inside. Extra players join a group as a central passer or as a resting pair. Keep spare balls close.",
-      "Pro sechs Spieler ein Feld von 12 × 10 m, an jeder Seite ein Passspieler, innen zwei Verteidiger. Überzählige ergänzen eine Gruppe als Zentrumsspieler oder Pausenpaar. Ersatzbälle bereitlegen.",
+      "One 12 × 10 m box for every six players, with a passer on each side and two defenders inside. Up to three extra players join as a central passer and a resting pair; four or five play against one defender in a box of their own. Keep spare balls close.",
+      "Pro sechs Spieler ein Feld von 12 × 10 m, an jeder Seite ein Passspieler, innen zwei Verteidiger. Bis zu drei Übrige kommen als Zentrumsspieler und Pausenpaar dazu; vier oder fünf spielen im eigenen Feld gegen einen Verteidiger. Ersatzbälle bereitlegen.",
     ],
     rules: [
       "Eight passes in a row are a point, and so is any pass between the two defenders. Defenders score for every ball they win. They stay in for 90 seconds, then the next pair goes in.",
@@ -161,7 +161,7 @@ export const CIRCULATION_GRIDS: Exercise[] = [
       "Vor der Annahme ins andere Feld schauen. Hinübersprinten und dort breit anbieten. Der Empfänger sichert den Ball, bis Hilfe kommt.",
     ],
     diagram:
-      "grid; area 4,22 42,78 58,22 96,78; us 8,50* 28,24 28,76 90,50; them 22,52; pass 8,50 28,24 90,50; run 28,76 68,74",
+      "grid; box 4,22 42,78 58,22 96,78; us 8,50* 28,24 28,76 90,50; them 22,52; pass 8,50 28,24 90,50; run 28,76 68,74",
     progressions: [
       {
         en: [
@@ -243,7 +243,7 @@ export const CIRCULATION_GRIDS: Exercise[] = [
           "Über den Riegel",
           "Nur ein Flugball über den Streifen zählt, und das ferne Team muss ihn in seiner Zone kontrollieren. Für den Flugball zurücklegen.",
         ],
-        redraw: "-pass; pass 28,20 10,52 90,50",
+        redraw: "-pass; pass 28,20 10,52 72,22",
       },
       {
         en: [
@@ -301,7 +301,7 @@ export const CIRCULATION_GRIDS: Exercise[] = [
       "Ist ein Tor zu, in die andere Richtung spielen. Hinter das Tor starten, wenn der Passgeber aufschaut. Ein Spieler bleibt als sichere Anspielstation zurück.",
     ],
     diagram:
-      "grid; area 6,6 94,94; gate 24,28 76,72 50,52; sideGate 70,24 26,76; us 24,48* 24,12 56,22; them 38,48 40,16 66,56; pass 24,48 24,12; run 56,22 82,22",
+      "grid; area 6,6 94,94; gate 24,28 76,72 50,52; sideGate 70,24 26,76; us 24,48* 24,12 56,22; them 36,54 38,28 66,56; pass 24,48 24,12; run 56,22 82,22",
     progressions: [
       {
         en: [
@@ -344,7 +344,7 @@ export const CIRCULATION_GRIDS: Exercise[] = [
           "Durchs Tor gestartet",
           "Jetzt umgekehrt. Der Empfänger muss durch ein Tor laufen und den Pass direkt dahinter erhalten; der Pass geht also in den Lauf.",
         ],
-        redraw: "-pass; pass 24,48 82,30",
+        redraw: "-pass; pass 24,48 82,28",
       },
     ],
   },

@@ -22,7 +22,7 @@ export const CIRCULATION_TEAM: Exercise[] = [
       "Versetzt stehen, damit Dreiecke entstehen. Auf einer Seite anlocken, über die andere lösen. Nach Ballverlust sofort drei Sekunden nachsetzen.",
     ],
     diagram:
-      "grid; area 8,14 92,86; neutral 8,50* 52,50 92,50; us 32,14 68,14 32,86 68,86; them 24,56 40,68 56,30 72,64; pass 8,50 32,14 52,50 92,50",
+      "grid; area 8,14 92,86; neutral 8,50* 52,50 92,50; us 32,14 68,14 32,86 68,86; them 24,56 40,68 56,30 76,60; pass 8,50 32,14 52,50 92,50",
     progressions: [
       {
         en: [
@@ -55,7 +55,7 @@ export const CIRCULATION_TEAM: Exercise[] = [
           "Erobern und treffen",
           "An jede Ecke kommt ein Minitor. Das pressende Team hat nach Ballgewinn fünf Sekunden für ein Tor; sonst bleibt es am Ball und fächert auf.",
         ],
-        redraw: "-area; mini 6,20 6,80 94,20 94,80; shot 72,64 92,79",
+        redraw: "-area; mini 6,20 6,80 94,20 94,80; shot 76,60 92,79",
       },
       {
         en: [
@@ -66,7 +66,7 @@ export const CIRCULATION_TEAM: Exercise[] = [
           "Station überspielen",
           "Auf einen Pass zum nächsten Mitspieler muss einer folgen, der eine Station überspringt. Kurz lockt an, lang löst auf.",
         ],
-        redraw: "-pass; pass 8,50 32,14 68,86 92,50",
+        redraw: "-pass; pass 8,50 32,14 32,86 68,86",
       },
     ],
   },
@@ -264,7 +264,7 @@ export const CIRCULATION_TEAM: Exercise[] = [
           "Mit Sechser",
           "Ein Mittelfeldspieler bietet sich hinter den Angreifern an. Über ihn erreicht die Kette auch einen Mitspieler, der im Deckungsschatten steht.",
         ],
-        redraw: "-pass; us 6@42,32; pass 36,80 42,32 90,56",
+        redraw: "-pass; us 6@42,32; pass 10,56 36,80 42,32 90,56",
         minPlayers: 8,
       },
       {
@@ -344,7 +344,7 @@ export const CIRCULATION_TEAM: Exercise[] = [
           "Tore für alle",
           "Nach sechs Pässen dürfen auch die Ballhalter abschließen, aber nur auf das Tor, das vom sechsten Pass am weitesten entfernt ist.",
         ],
-        redraw: "-pass; pass 24,76 76,72 56,46 26,24; shot 26,24 12,47",
+        redraw: "-pass them; them 38,62 44,16 70,24; pass 24,76 26,24; shot 26,24 88,49",
       },
     ],
   },
@@ -401,7 +401,7 @@ export const CIRCULATION_TEAM: Exercise[] = [
           "Befreiungspass",
           "Die Verteidiger sind erst erlöst, wenn ihnen ein Pass untereinander gelingt. Bis dahin dürfen beide anderen Farben den Ball zurückholen.",
         ],
-        redraw: "-pass; pass 34,60 58,78; run 56,56 48,66",
+        redraw: "-pass; pass 20,74 34,60 58,78; run 56,56 48,66",
       },
       {
         en: [

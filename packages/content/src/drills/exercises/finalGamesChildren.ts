@@ -354,7 +354,7 @@ export const FINAL_GAMES_CHILDREN: Exercise[] = [
       "Vor der Annahme prüfen, welches Tor frei ist. Den ersten Kontakt um die Ecke legen. Auf jeder Seite einen Spieler lassen.",
     ],
     diagram:
-      "grid; area 14,4 86,96; mini up@50,45 down@50,55; us 30,78* 74,40; them 44,76 68,66; pass 30,78 26,36 74,40; dribble 74,40 60,22; shot 58,23 51,42",
+      "grid; area 14,4 86,96; mini up@50,45 down@50,55; us 44,84* 76,48; them 44,68 76,70; pass 44,84 76,48; dribble 76,48 60,22; shot 58,23 51,42",
     progressions: [
       {
         en: [

@@ -33,7 +33,7 @@ export const FINAL_GAMES_SENIORS: Exercise[] = [
           "Rote Karte",
           "Das führende Team verliert einen Spieler nach Wahl des Gegners und muss umstellen. Die Zurückliegenden müssen finden, wo jetzt die Lücke ist.",
         ],
-        redraw: "-them; them 50,13 66,24",
+        redraw: "-them; them 50,13 66,24 2,50",
       },
       {
         en: [
@@ -55,7 +55,7 @@ export const FINAL_GAMES_SENIORS: Exercise[] = [
           "Nach Ablauf der Zeit bekommt das zurückliegende Team einen Freistoß aus 25 m, der Torhüter geht mit nach vorn. Weiterspielen, bis der Ball ruht.",
         ],
         redraw:
-          "-keeper us them pass dribble run; keeper 50,4 34,20; us 72,28* 44,22 54,22; them 40,14 52,14 66,20; pass 72,28 60,10; run 54,22 60,14",
+          "-keeper us them pass dribble run; keeper 50,4 32,22; us 72,28* 44,22 54,22; them 40,14 52,14 72,19; pass 72,28 60,10; run 54,22 60,14",
       },
       {
         en: [
@@ -262,7 +262,7 @@ export const FINAL_GAMES_SENIORS: Exercise[] = [
           "Sperrzone",
           "Quer über die Mitte einen 10 m tiefen Streifen markieren, in dem niemand den Ball berühren darf. Er muss durchspielt werden, die Spieler laufen zur Unterstützung hinüber.",
         ],
-        redraw: "-line us them run; zone 42,26 58,74; us 16,42* 36,66 72,40; them 28,54 64,54 81,44; run 36,66 59,68",
+        redraw: "-line us them run; zone 42,26 58,74; us 16,42* 36,66 72,40; them 28,54 62,50 81,44; run 36,66 59,68",
       },
       {
         en: [
@@ -273,7 +273,8 @@ export const FINAL_GAMES_SENIORS: Exercise[] = [
           "Tiefe Anspieler",
           "Jedes Team hat einen Spieler neben dem gegnerischen Tor. Ein Treffer direkt nach seiner Ablage zählt dreifach.",
         ],
-        redraw: "-pass run; us 97,33; them 3,67; pass 16,42 44,32 97,33 78,60; run 42,66 75,63; shot 80,61 94,55",
+        redraw:
+          "-pass run us; us 16,42* 42,66 68,48 97,33; them 3,67; pass 16,42 97,33; pass 97,33 78,60; run 42,66 75,63; shot 80,61 94,55",
         minPlayers: 8,
       },
     ],

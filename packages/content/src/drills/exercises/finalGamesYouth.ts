@@ -8,7 +8,7 @@ export const FINAL_GAMES_YOUTH: Exercise[] = [
     ages: [8, 20],
     players: [8, 24],
     minutes: [10, 24, 40],
-    title: ["Champions ladder", "Champions-League-Turnier"],
+    title: ["Champions ladder", "Kaiserturnier"],
     setUp: [
       "Build two to four pitches of 25 × 18 m side by side, with two goals each, and rank them from top to bottom. Make teams of two to four; extra players swap in after each goal.",
       "Zwei bis vier Felder von 25 × 18 m mit je zwei Toren nebeneinander aufbauen und von oben nach unten ordnen. Teams zu zwei bis vier bilden; Überzählige wechseln nach jedem Tor ein.",
@@ -22,7 +22,7 @@ export const FINAL_GAMES_YOUTH: Exercise[] = [
       "In der Angriffshälfte das Duell suchen. Den verlorenen Ball selbst zurückholen. Nach jedem Spiel abklatschen.",
     ],
     diagram:
-      "grid; area 4,8 46,92 54,8 96,92; mini down@25,8 up@25,92 down@75,8 up@75,92; us 16,62* 34,54 66,68 86,58; them 18,44 34,34 68,42* 86,34; dribble 16,62 9,44 20,20; dribble 68,42 60,62 72,82",
+      "grid; box 4,8 46,92 54,8 96,92; mini down@25,8 up@25,92 down@75,8 up@75,92; us 16,62* 34,54 66,68 86,58; them 18,44 34,34 68,42* 86,34; dribble 16,62 9,44 20,20; dribble 68,42 58,66 72,84",
     progressions: [
       {
         en: [
@@ -237,7 +237,7 @@ export const FINAL_GAMES_YOUTH: Exercise[] = [
           "Steil-Klatsch-Bonus",
           "Ein Tor zählt doppelt, wenn der Angriff einen Steilpass, einen direkten Klatschball und einen weiteren Pass nach vorn enthielt.",
         ],
-        redraw: "pass 60,66 82,42",
+        redraw: "pass 60,66 66,30; run 48,20 63,26",
       },
       {
         en: [
@@ -271,7 +271,7 @@ export const FINAL_GAMES_YOUTH: Exercise[] = [
           "Die Form umdrehen, an der Mittellinie eng, an den Enden breit. Breit aufbauen, durch die Engstelle spielen und wieder auffächern.",
         ],
         redraw:
-          "grid; line 5,6 50,32 95,6; line 5,94 50,68 95,94; cone 50,32 50,68; goal 5,50 95,50; us 18,26* 22,72 62,50; them 32,34 44,44 74,56; pass 18,26 22,72 62,50 82,26; run 18,26 50,38 78,24",
+          "grid; line 5,6 50,32 95,6; line 5,94 50,68 95,94; cone 50,32 50,68; goal 5,50 95,50; us 18,26* 22,72 62,50; them 32,34 44,44 74,56; pass 18,26 22,72 62,50; dribble 62,50 82,30",
       },
     ],
   },

@@ -89,7 +89,7 @@ export const FIRST_TOUCH_CHILDREN: Exercise[] = [
       "Mit dem ganzen Körper hinter den Ball kommen. Den Fuß nach außen drehen und weich wie ein Kissen machen. Dem Ball bis zum Fuß nachschauen.",
     ],
     diagram:
-      "grid; area 16,8 36,32 16,68 36,92 64,8 84,32 64,68 84,92; us 26,80* 26,20 74,20* 74,80; pass 26,80 26,20; pass 74,20 74,80",
+      "grid; box 16,8 36,32 16,68 36,92 64,8 84,32 64,68 84,92; us 26,80* 26,20 74,20* 74,80; pass 26,80 26,20; pass 74,20 74,80",
     progressions: [
       {
         en: [
@@ -112,7 +112,7 @@ export const FIRST_TOUCH_CHILDREN: Exercise[] = [
           "Neben jeden Platz kommt ein zweiter. Im einen annehmen und den Ball mit dem ersten Kontakt in den anderen lenken.",
         ],
         redraw:
-          "-area us pass; zone 6,8 24,32 26,8 44,32 6,68 24,92 26,68 44,92 56,8 74,32 76,8 94,32 56,68 74,92 76,68 94,92; us 15,80* 15,20 85,20* 85,80; pass 15,80 15,20; dribble 15,20 36,20; pass 85,20 85,80; dribble 85,80 64,80",
+          "-box us pass; zone 6,8 24,32 26,8 44,32 6,68 24,92 26,68 44,92 56,8 74,32 76,8 94,32 56,68 74,92 76,68 94,92; us 15,80* 15,20 85,20* 85,80; pass 15,80 15,20; dribble 15,20 36,20; pass 85,20 85,80; dribble 85,80 64,80",
       },
       {
         en: [
@@ -281,8 +281,8 @@ export const FIRST_TOUCH_CHILDREN: Exercise[] = [
     minutes: [6, 12, 20],
     title: ["Hot potato", "Heiße Kartoffel"],
     setUp: [
-      "Mark two 6 × 6 m boxes 4 m apart for every four children, with a pair in each and one ball. Boxes can hold three when numbers are uneven.",
-      "Pro vier Kinder zwei Felder von 6 × 6 m mit 4 m Abstand markieren, in jedem ein Paar, dazu ein Ball. Bei ungerader Zahl spielen drei in einem Feld.",
+      "Mark two 6 × 6 m boxes 4 m apart for every four children, with a pair in each and one ball. Extra children join a box as a third or fourth player.",
+      "Pro vier Kinder zwei Felder von 6 × 6 m mit 4 m Abstand markieren, in jedem ein Paar, dazu ein Ball. Übrige Kinder kommen als Dritte oder Vierte in ein Feld.",
     ],
     rules: [
       "Pass along the ground through the other box. That pair must control the ball and send it back before it stops or rolls out; otherwise you score. Passes that miss the box score for them. Play to seven, then change opponents.",
@@ -293,7 +293,7 @@ export const FIRST_TOUCH_CHILDREN: Exercise[] = [
       "Federnd und bereit stehen. Das Tempo herausnehmen, ohne den Ball zu stoppen. Ihn so zur Seite legen, dass du auf eine Lücke zielen kannst.",
     ],
     diagram:
-      "grid; area 6,24 42,76 58,24 94,76; us 20,38* 22,64; them 80,36 78,64; pass 20,38 78,64; dribble 78,64 66,56",
+      "grid; box 6,24 42,76 58,24 94,76; us 20,38* 22,64; them 80,36 78,64; pass 20,38 78,64; dribble 78,64 64,70",
     progressions: [
       {
         en: [
@@ -304,7 +304,7 @@ export const FIRST_TOUCH_CHILDREN: Exercise[] = [
           "Kartoffel teilen",
           "Ein Kind nimmt an, der Partner muss zurückspielen; der erste Kontakt ist also eine kleine Vorlage.",
         ],
-        redraw: "-dribble; pass 78,64 70,42 26,68",
+        redraw: "-dribble; pass 78,64 80,36 10,52",
       },
       {
         en: [

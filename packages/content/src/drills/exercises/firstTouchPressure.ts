@@ -305,8 +305,7 @@ export const FIRST_TOUCH_PRESSURE: Exercise[] = [
           "Kurz kommen, tief gehen",
           "Der Flügelspieler lockt den Verteidiger kurz heraus und startet in seinen Rücken. Der Pass geht in diesen Raum und wird in vollem Tempo mitgenommen.",
         ],
-        redraw:
-          "-pass run dribble; run 86,66 82,78 88,60 86,32; run 70,36 76,58; pass 26,80 62,52 82,30; dribble 84,27 82,3",
+        redraw: "-pass run dribble them; them 72,56; run 86,66 78,74 82,56 86,34; pass 26,80 82,32; dribble 84,27 82,3",
       },
       {
         en: [

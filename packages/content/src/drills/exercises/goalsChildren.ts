@@ -43,7 +43,7 @@ export const GOALS_CHILDREN: Exercise[] = [
           "Seitentaschen",
           "Je 1 m neben den Stangen ein Hütchen ins Tor stellen. Nur Treffer durch diese Taschen zählen, also mit der Innenseite platzieren.",
         ],
-        redraw: "cone 44,50 56,50",
+        redraw: "-cone shot; cone 34,50 42,50 58,50 66,50; shot 53,70 64,44",
       },
       {
         en: [
@@ -65,7 +65,7 @@ export const GOALS_CHILDREN: Exercise[] = [
           "Torhüter ausspielen",
           "Die Schützen beider Seiten sind ein Team. Sie dürfen sich den Ball am Tor vorbei zupassen und schießen, bevor der Torhüter wieder richtig steht.",
         ],
-        redraw: "-dribble shot; pass 46,86 80,30; run 54,12 78,24; shot 76,30 54,60",
+        redraw: "-dribble shot; pass 46,86 80,30; run 54,12 78,24; shot 76,30 50,58; -keeper; keeper 46,52",
       },
     ],
   },

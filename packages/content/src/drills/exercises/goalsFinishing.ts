@@ -101,7 +101,7 @@ export const GOALS_FINISHING: Exercise[] = [
           "Drehschuss",
           "Ohne Annahme. Einen weichen Pass am Standbein vorbeilaufen lassen, eindrehen und in einer Bewegung abziehen.",
         ],
-        redraw: "-dribble pass; pass 22,56 56,30",
+        redraw: "-dribble pass; pass 22,56 55,27; -us; us 52,39",
       },
       {
         en: [

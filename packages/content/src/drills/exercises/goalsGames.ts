@@ -30,7 +30,7 @@ export const GOALS_GAMES: Exercise[] = [
           "A team has six seconds from winning the ball to shoot, counted down by its keeper. Otherwise the other keeper starts.",
         ],
         de: [
-          "Wurfuhr",
+          "Schussuhr",
           "Ab Ballgewinn bleiben sechs Sekunden bis zum Schuss, der eigene Torhüter zählt herunter. Sonst eröffnet der andere Torhüter.",
         ],
       },
@@ -90,7 +90,7 @@ export const GOALS_GAMES: Exercise[] = [
       "Einen Verteidiger andribbeln, damit ein 2 gegen 1 entsteht. Die Außen bleiben außerhalb der Verteidiger. Den letzten Pass in den Lauf spielen.",
     ],
     diagram:
-      "half; goal 50,0; keeper 50,6; mini up@34,92 up@66,92; them 42,38 58,38; us 20,78 50,80* 80,78; dribble 50,80 56,52; pass 58,50 70,26; run 80,78 73,27; run 20,78 32,26; shot 69,22 45,2",
+      "half; goal 50,0; keeper 50,6; mini up@34,92 up@66,92; them 42,38 58,38; us 20,78 50,80* 80,78; dribble 50,80 56,52; pass 58,50 70,26; run 80,78 73,27; run 20,78 32,26; shot 69,22 56,2",
     progressions: [
       {
         en: [
@@ -230,7 +230,7 @@ export const GOALS_GAMES: Exercise[] = [
       "Schneller ums Dreieck passen, als der Torhüter verschieben kann. Schussbereit sein, wenn der Ball kommt. Einer besetzt immer die ferne Seite.",
     ],
     diagram:
-      "grid; area 10,4 90,96; zone 33,28 67,72; cone 50,36 40,60 60,60; keeper 48,62; us 36,86* 80,48; them 26,72 68,18; pass 36,86 70,78 80,48; shot 80,48 54,49",
+      "grid; area 10,4 90,96; zone 33,28 67,72; cone 50,36 40,60 60,60; keeper 48,62; us 46,90* 80,48; them 28,78 68,18; pass 46,90 80,48; shot 80,48 54,47",
     progressions: [
       {
         en: [
@@ -262,7 +262,7 @@ export const GOALS_GAMES: Exercise[] = [
           "Über das Dreieck",
           "Pässe dürfen über das Dreieck gechippt werden. Ein Tor mit höchstens zwei Kontakten danach zählt dreifach.",
         ],
-        redraw: "-pass shot us; us 22,86* 74,34; pass 22,86 74,34; shot 74,34 56,46",
+        redraw: "-pass shot us; us 18,56* 82,38; pass 18,56 82,38; shot 80,44 57,52",
       },
       {
         en: [
@@ -273,7 +273,7 @@ export const GOALS_GAMES: Exercise[] = [
           "Rein in die Zone",
           "Wer einen Gegner ausdribbelt, darf allein in die Tabuzone und hat drei Sekunden gegen den Torhüter.",
         ],
-        redraw: "-pass shot; dribble 36,86 34,66 36,46; shot 38,46 49,50",
+        redraw: "-pass shot; dribble 46,90 35,68 35,46; shot 38,46 49,50",
       },
     ],
   },
@@ -298,7 +298,7 @@ export const GOALS_GAMES: Exercise[] = [
       "Ein Zeichen und den ersten Laufweg absprechen. Nicht dort starten, wo man abschließen will. Einer bleibt für den zweiten Ball im Rückraum.",
     ],
     diagram:
-      "half; goal 50,0; keeper 50,5; mini up@24,86 up@76,86; us 95,7* 52,28 40,28 54,48; them 60,17 42,16; pass 95,7 68,11; run 52,28 66,24 67,14; shot 65,10 57,2",
+      "half; goal 50,0; keeper 50,5; mini up@24,86 up@76,86; us 95,7* 52,28 40,28 54,48; them 58,14 42,16 44,40; pass 95,7 68,11; run 52,28 66,24 67,14; shot 66,9 57,1",
     progressions: [
       {
         en: [
@@ -320,7 +320,7 @@ export const GOALS_GAMES: Exercise[] = [
           "Durchlassen",
           "Der Läufer am kurzen Pfosten lässt den flachen Ball durch die Beine zu einem Mitspieler laufen, der dahinter einläuft.",
         ],
-        redraw: "-pass shot; pass 95,7 53,22; run 40,28 49,23; shot 51,19 44,2",
+        redraw: "-pass shot run; run 52,28 68,19; pass 95,7 53,23; run 40,28 49,23; shot 51,19 44,2",
       },
       {
         en: [
@@ -331,7 +331,8 @@ export const GOALS_GAMES: Exercise[] = [
           "Rückraum freiziehen",
           "Alle starten zum Tor und ziehen die Verteidiger mit. Die Ecke kommt für einen Direktschuss an die Strafraumgrenze.",
         ],
-        redraw: "-pass shot; run 40,28 34,10; pass 95,7 60,36; run 54,48 58,39; shot 57,34 44,2",
+        redraw:
+          "-pass shot us run; us 95,7* 66,22 36,28 54,48; run 66,22 66,8; run 36,28 34,10; pass 95,7 60,36; run 54,48 58,39; shot 58,33 45,2",
       },
       {
         en: [

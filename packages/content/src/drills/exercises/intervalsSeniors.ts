@@ -22,7 +22,7 @@ export const INTERVALS_SENIORS: Exercise[] = [
       "Belastung 8 bis 9 von 10, gleichmäßig bis zum Schluss. Nach jedem Pass neu anbieten. In den Pausen coachen, damit das Spiel nie steht.",
     ],
     diagram:
-      "grid; area 6,10 94,90; line 50,10 50,90; mini 6,28 6,72 94,28 94,72; ball 28,4 72,4 28,96 72,96; us 34,66* 40,30 62,18 66,74; them 44,60 56,36 72,28 76,64; pass 34,66 40,30 62,18; run 34,66 58,52",
+      "grid; area 6,10 94,90; line 50,10 50,90; mini 6,28 6,72 94,28 94,72; ball 28,4 72,4 28,96 72,96; us 34,66* 40,30 62,18 66,74; them 44,60 56,36 72,28 76,64; pass 34,66 40,30 62,18; run 34,66 46,72 58,54",
     progressions: [
       {
         en: [
@@ -161,7 +161,7 @@ export const INTERVALS_SENIORS: Exercise[] = [
       "Binnen acht Sekunden abschließen. Auf dem kürzesten Weg zum eigenen Tor zurück. Vor den Sprints müssen alle gründlich warm sein.",
     ],
     diagram:
-      "grid; area 8,10 92,90; goal 8,50 92,50; keeper 87,50; us 44,34* 46,70; them 66,40 68,62; neutral 95,24* 95,76; dribble 44,34 58,28; pass 60,30 76,72; run 46,70 73,76; shot 78,71 90,58",
+      "grid; area 8,10 92,90; goal 8,50 92,50; keeper 87,50; us 44,34* 46,70; them 62,46 66,60; neutral 95,24* 95,76; dribble 44,34 72,28; pass 73,31 76,72; run 46,70 73,76; shot 78,71 90,58",
     progressions: [
       {
         en: [
@@ -173,7 +173,7 @@ export const INTERVALS_SENIORS: Exercise[] = [
           "Das neue Paar eröffnet mit einem langen Pass auf den bereits gestarteten Partner. Die Zurückeilenden müssen noch früher umschalten.",
         ],
         redraw:
-          "-dribble pass run shot us them; us 78,36 80,62; run 95,76 48,78; pass 95,24 46,72; run 78,36 38,44; run 80,62 52,60; them 60,5 68,5",
+          "-dribble pass run shot us them; us 74,26 80,62; run 95,76 48,78; pass 95,24 46,72; run 74,26 38,40; run 80,62 66,64; them 60,5 68,5",
       },
       {
         en: [
@@ -185,7 +185,7 @@ export const INTERVALS_SENIORS: Exercise[] = [
           "Tore müssen nach einer flachen Hereingabe aus der Außenspur fallen; einer läuft also außen, der andere die ganze Länge durchs Zentrum.",
         ],
         redraw:
-          "-dribble pass run shot; zone 50,10 88,24 50,76 88,90; dribble 44,34 58,18 82,18; pass 82,21 79,52; run 46,70 76,56",
+          "-dribble pass run shot; zone 50,10 88,24 50,76 88,90; dribble 44,34 58,18 82,18; pass 82,21 79,52; run 46,70 72,72 78,56",
       },
       {
         en: [
@@ -197,7 +197,7 @@ export const INTERVALS_SENIORS: Exercise[] = [
           "Einer der bisherigen Verteidiger schließt sich dem neuen Paar von hinten an; holt er auf, entsteht ein 3 gegen 2.",
         ],
         redraw:
-          "-dribble pass run shot; dribble 95,24 58,20; run 95,76 56,82; run 68,62 36,54; run 44,34 24,42; run 46,70 24,60",
+          "-dribble pass run shot; dribble 95,24 58,20; run 95,76 56,82; run 66,60 36,54; run 44,34 24,42; run 46,70 24,60",
       },
       {
         en: [
@@ -232,7 +232,7 @@ export const INTERVALS_SENIORS: Exercise[] = [
       "Auf den Pfiff mit den ersten drei Schritten reagieren. Wer Zweiter ist, schützt zuerst das Tor. Den müden Gegner im Dribbling fordern.",
     ],
     diagram:
-      "grid; area 4,14 38,86 62,14 96,86; mini down@21,14 up@21,86 down@79,14 up@79,86; us 14,60* 30,40; them 14,42 30,58; ball 79,50; run 30,40 73,46; run 30,58 72,56",
+      "grid; box 4,14 38,86 62,14 96,86; mini down@21,14 up@21,86 down@79,14 up@79,86; us 14,60* 30,40; them 14,42 30,58; ball 79,50; run 30,40 73,46; run 30,58 72,56",
     progressions: [
       {
         en: [

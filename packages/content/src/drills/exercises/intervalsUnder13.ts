@@ -74,15 +74,15 @@ export const INTERVALS_UNDER13: Exercise[] = [
     focus: "firstTouch",
     ages: [12, 13],
     players: [4, 24],
-    minutes: [7, 12, 20],
+    minutes: [8, 12, 22],
     title: ["Loop and hand over", "Runde und Übergabe"],
     setUp: [
       "For every four players, lay out a 50 m loop with a slalom, a turning cone and a straight. Partners share a ball, and two pairs share a loop. An odd player runs alongside someone with a ball of their own.",
       "Pro vier Spieler eine 50 m lange Runde mit Slalom, Wendehütchen und Gerade aufbauen. Die Partner teilen sich einen Ball, zwei Paare eine Runde. Ein Überzähliger läuft mit eigenem Ball bei jemandem mit.",
     ],
     rules: [
-      "One partner dribbles laps briskly for a minute, playing a one-two with the resting partner at the start of each lap. Then swap. Do 4 to 6 turns each, and try to match your first distance every time.",
-      "Ein Partner dribbelt eine Minute zügig Runden und spielt zu Beginn jeder Runde einen Doppelpass mit dem Pausierenden. Dann tauschen. Jeder macht 4 bis 6 Durchgänge und versucht, immer die Strecke des ersten zu schaffen.",
+      "One partner dribbles laps briskly for 1 to 2 minutes, playing a one-two with the resting partner at the start of each lap. Then swap. Do 4 to 6 turns each, and try to match your first distance every time.",
+      "Ein Partner dribbelt 1 bis 2 Minuten zügig Runden und spielt zu Beginn jeder Runde einen Doppelpass mit dem Pausierenden. Dann tauschen. Jeder macht 4 bis 6 Durchgänge und versucht, immer die Strecke des ersten zu schaffen.",
     ],
     coaching: [
       "Take the return in your stride. Small touches in the slalom, long ones on the straight. Fast, but still able to say a few words.",
@@ -141,15 +141,15 @@ export const INTERVALS_UNDER13: Exercise[] = [
     focus: "goals",
     ages: [12, 13],
     players: [4, 24],
-    minutes: [7, 12, 20],
+    minutes: [8, 12, 22],
     title: ["Goal rush", "Torrausch"],
     setUp: [
       "For every 4 to 8 players, put two mini goals 25 m apart with a pile of balls halfway. Half the players work, and the others stand behind the goals and pass balls back to the pile.",
       "Pro 4 bis 8 Spieler zwei Minitore im Abstand von 25 m aufstellen, in der Mitte ein Balldepot. Die Hälfte arbeitet, die anderen stehen hinter den Toren und passen die Bälle zurück ins Depot.",
     ],
     rules: [
-      "Take a ball, dribble, score from 6 m, sprint back and attack the other goal. Work for a minute, then swap with the collectors. Play 4 to 6 rounds each and add up the team's goals.",
-      "Einen Ball holen, andribbeln, aus 6 m treffen, zurücksprinten und das andere Tor angreifen. Eine Minute arbeiten, dann mit den Ballsammlern tauschen. Jeder macht 4 bis 6 Runden, die Tore werden im Team addiert.",
+      "Take a ball, dribble, score from 6 m, sprint back and attack the other goal. Work for 1 to 2 minutes, then swap with the collectors. Play 4 to 6 rounds each and add up the team's goals.",
+      "Einen Ball holen, andribbeln, aus 6 m treffen, zurücksprinten und das andere Tor angreifen. 1 bis 2 Minuten arbeiten, dann mit den Ballsammlern tauschen. Jeder macht 4 bis 6 Runden, die Tore werden im Team addiert.",
     ],
     coaching: [
       "Steady yourself for the last step. Turn as soon as you have shot. If shots start flying wide, slow down or end the round.",
@@ -213,15 +213,15 @@ export const INTERVALS_UNDER13: Exercise[] = [
     focus: "circulation",
     ages: [12, 13],
     players: [4, 24],
-    minutes: [7, 12, 20],
+    minutes: [8, 12, 22],
     title: ["Pass and dash", "Passen und sprinten"],
     setUp: [
       "One 15 × 15 m square for every 4 to 8 players. Half work inside with a ball each; the others rest on the sides as wall players.",
       "Pro 4 bis 8 Spieler ein Quadrat von 15 × 15 m. Die Hälfte arbeitet innen mit je einem Ball, die anderen pausieren als Wandspieler an den Seiten.",
     ],
     rules: [
-      "Pass to a wall player, dash 5 m to one side for the return, then carry the ball quickly to another wall. Count your one-twos for a minute and swap. Play 4 to 6 rounds each.",
-      "Einen Wandspieler anspielen, für den Rückpass 5 m zur Seite sprinten und den Ball zügig zur nächsten Wand treiben. Eine Minute lang Doppelpässe zählen, dann tauschen. Jeder macht 4 bis 6 Runden.",
+      "Pass to a wall player, dash 5 m to one side for the return, then carry the ball quickly to another wall. Count your one-twos for 1 to 2 minutes and swap. Play 4 to 6 rounds each.",
+      "Einen Wandspieler anspielen, für den Rückpass 5 m zur Seite sprinten und den Ball zügig zur nächsten Wand treiben. 1 bis 2 Minuten lang Doppelpässe zählen, dann tauschen. Jeder macht 4 bis 6 Runden.",
     ],
     coaching: [
       "Explode after the pass and ease off with the ball. Choose a wall who is looking at you. Keep passes clean when you are tired.",

@@ -7,11 +7,11 @@ export const INTERVALS_UNDER15: Exercise[] = [
     focus: "goals",
     ages: [14, 15],
     players: [6, 24],
-    minutes: [8, 15, 20],
+    minutes: [8, 15, 18],
     title: ["Non-stop three-a-side", "Drei gegen drei ohne Pause"],
     setUp: [
-      "One 28 × 20 m pitch with two goals for every six players, and spare balls all round it. Extra players keep goal or feed balls, and swap in each round.",
-      "Pro sechs Spieler ein Feld von 28 × 20 m mit zwei Toren, rundherum Ersatzbälle. Überzählige gehen ins Tor oder spielen Bälle ein und wechseln jede Runde ins Feld.",
+      "One 28 × 20 m pitch with two goals for every six players, and spare balls all round it. Four or five left over play on a smaller pitch; fewer keep goal and swap in each round.",
+      "Pro sechs Spieler ein Feld von 28 × 20 m mit zwei Toren, rundherum Ersatzbälle. Vier oder fünf Übrige spielen auf einem kleineren Feld; weniger gehen ins Tor und wechseln jede Runde ein.",
     ],
     rules: [
       "Play 3 to 4 rounds of 2 to 3 minutes at full effort, with 1 to 2 minutes of walking between. When a ball goes out, take the nearest one. A goal counts only with all three attackers over halfway.",
@@ -65,7 +65,7 @@ export const INTERVALS_UNDER15: Exercise[] = [
           "Den Ball überlaufen",
           "Der Torschütze muss den Vorlagengeber vorher überlaufen haben. Vorn zu warten bringt nichts.",
         ],
-        redraw: "-pass run; run 40,44 62,48 78,50; pass 56,68 64,26 80,46",
+        redraw: "-pass run; run 40,44 70,52; pass 56,68 64,26 72,48",
       },
     ],
   },
@@ -75,7 +75,7 @@ export const INTERVALS_UNDER15: Exercise[] = [
     focus: "circulation",
     ages: [14, 15],
     players: [4, 24],
-    minutes: [8, 14, 20],
+    minutes: [8, 14, 18],
     title: ["Box to box in pairs", "Paarweise von Box zu Box"],
     setUp: [
       "Mark a 40 m lane, 12 m wide, with a turning box at each end and three cones down the middle. Up to three pairs share a lane, each with a ball; one trio is fine.",
@@ -90,7 +90,7 @@ export const INTERVALS_UNDER15: Exercise[] = [
       "Weit in den Lauf des Partners spielen. Aufrecht und mit lockeren Schultern laufen. Spieler mit ähnlichem Tempo zusammenstellen.",
     ],
     diagram:
-      "grid; zone 3,24 15,70 85,24 97,70; cone 32,47 52,47 72,47; us 10,32* 10,62; them 70,86* 80,90; pass 10,32 32,64 52,30 72,64 90,36; run 10,62 28,66; run 16,28 48,27; dribble 70,86 20,86",
+      "grid; zone 3,24 15,70 85,24 97,70; cone 32,47 52,47 72,47; us 10,32* 10,62; them 70,86* 80,90; pass 10,32 32,64 52,30 72,64 90,36; run 10,62 32,68 68,68; run 10,32 52,26 86,30; dribble 70,86 20,86",
     progressions: [
       {
         en: ["Weave", "After each pass, run behind your partner to the other side while they carry the ball across."],
@@ -133,7 +133,7 @@ export const INTERVALS_UNDER15: Exercise[] = [
           "Gegenverkehr",
           "Die Paare starten gleichzeitig von beiden Enden und laufen auch zurück durch die Bahn. Aufschauen und die Pässe durch den Verkehr timen.",
         ],
-        redraw: "-them dribble pass; them 90,34 90,62*; pass 10,32 32,64 46,32; pass 90,62 70,30 56,62",
+        redraw: "-them dribble pass; them 90,34 90,62*; pass 10,32 32,64 46,32; pass 90,62 70,32; run 90,34 73,28",
       },
     ],
   },
@@ -150,8 +150,8 @@ export const INTERVALS_UNDER15: Exercise[] = [
       "Pro 4 bis 8 Spieler ein Quadrat von 18 × 18 m. Die Hälfte, aufgerundet, hat einen Ball, die anderen sind Jäger.",
     ],
     rules: [
-      "Hunters win a ball and keep it; whoever loses one hunts a different player. At your whistle, every 30 seconds, each player with a ball scores. Play 3 to 4 rounds of 2 minutes, with 1 to 2 minutes of rest.",
-      "Die Jäger erobern einen Ball und behalten ihn; wer ihn verliert, jagt einen anderen Spieler. Bei deinem Pfiff alle 30 Sekunden punktet jeder, der einen Ball hat. 3 bis 4 Runden à 2 Minuten mit 1 bis 2 Minuten Pause.",
+      "Hunters win a ball and keep it; whoever loses one hunts a different player. At your whistle, every 30 seconds, each player with a ball scores. Play 3 to 4 rounds of 2 to 3 minutes, with 1 to 2 minutes of rest.",
+      "Die Jäger erobern einen Ball und behalten ihn; wer ihn verliert, jagt einen anderen Spieler. Bei deinem Pfiff alle 30 Sekunden punktet jeder, der einen Ball hat. 3 bis 4 Runden à 2 bis 3 Minuten mit 1 bis 2 Minuten Pause.",
     ],
     coaching: [
       "Steer the dribbler into a corner. Escape into open space and breathe there. Stay on your feet when you are tired.",
@@ -170,7 +170,7 @@ export const INTERVALS_UNDER15: Exercise[] = [
           "10 m entfernt ein zweites Quadrat bauen. Bei jedem Pfiff wechseln alle hinüber, und unterwegs darf der Ball erobert werden.",
         ],
         redraw:
-          "grid; area 4,22 40,78 60,22 96,78; us 26,36* 24,66*; them 14,42 12,70; dribble 26,36 72,38; dribble 24,66 70,62; run 14,42 54,48",
+          "grid; box 4,22 40,78 60,22 96,78; us 26,36* 24,66*; them 14,42 12,70; dribble 26,36 72,38; dribble 24,66 70,62; run 14,42 54,48",
       },
       {
         en: [
@@ -214,15 +214,15 @@ export const INTERVALS_UNDER15: Exercise[] = [
     focus: "firstTouch",
     ages: [14, 15],
     players: [4, 24],
-    minutes: [8, 14, 20],
+    minutes: [12, 16, 20],
     title: ["Four-station run", "Vier-Stationen-Lauf"],
     setUp: [
       "One 20 × 20 m square for every 4 to 8 players, with a cone in the centre. Half are servers, each on a corner with a ball; the others work. An odd player works too.",
       "Pro 4 bis 8 Spieler ein Quadrat von 20 × 20 m mit einem Hütchen in der Mitte. Die Hälfte steht als Zuspieler mit Ball an den Ecken, die anderen arbeiten. Ein Überzähliger arbeitet mit.",
     ],
     rules: [
-      "Run hard from the centre towards a free server, take the pass to one side, return it and run back round the centre to another. Work for 2 minutes, then serve for 2. Do 3 to 4 rounds each; in a short block, work for 90 seconds.",
-      "Von der Mitte scharf auf einen freien Zuspieler zulaufen, den Pass seitlich mitnehmen, zurückspielen und um die Mitte zum nächsten laufen. 2 Minuten arbeiten, 2 Minuten zuspielen. Jeder macht 3 bis 4 Runden; in einem kurzen Block 90 Sekunden arbeiten.",
+      "Run hard from the centre towards a free server, take the pass to one side, return it and run back round the centre to another. Work for 2 to 3 minutes, then serve for as long. Do 3 to 4 rounds each.",
+      "Von der Mitte scharf auf einen freien Zuspieler zulaufen, den Pass seitlich mitnehmen, zurückspielen und um die Mitte zum nächsten laufen. 2 bis 3 Minuten arbeiten, ebenso lange zuspielen. Jeder macht 3 bis 4 Runden.",
     ],
     coaching: [
       "Brake with short steps before the ball. Keep the touch as clean in the last run as in the first. Push off hard after the return.",

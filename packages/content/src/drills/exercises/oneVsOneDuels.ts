@@ -91,7 +91,7 @@ export const ONE_VS_ONE_DUELS: Exercise[] = [
       "Herausfinden, welche Seite dem Gegner nicht liegt. Nach Ballgewinn sofort angreifen. Im Stehen verteidigen.",
     ],
     diagram:
-      "grid; area 8,10 44,90 56,10 92,90; gate 26,10 26,90 74,10 74,90; us 24,66* 74,62; them 26,42 72,34*; dribble 24,66 14,44 26,20 26,4; dribble 72,34 86,54 75,82",
+      "grid; box 8,10 44,90 56,10 92,90; gate 26,10 26,90 74,10 74,90; us 24,66* 74,62; them 26,42 72,34*; dribble 24,66 14,44 26,20 26,4; dribble 72,34 86,54 75,82",
     progressions: [
       {
         en: [
@@ -455,7 +455,7 @@ export const ONE_VS_ONE_DUELS: Exercise[] = [
           "Aus der Halbspur",
           "Außen auf Höhe der Strafraumecke starten. Nach innen ziehen, um den Winkel zu öffnen, und dann kurze oder lange Ecke wählen.",
         ],
-        redraw: "-us dribble shot run; us 16,60* 8,74* 20,82*; dribble 16,60 36,26; run 50,8 44,15; shot 38,25 57,2",
+        redraw: "-us dribble shot run; us 16,60* 8,74* 20,82*; dribble 16,60 36,26; shot 37,23 43,2",
       },
       {
         en: [

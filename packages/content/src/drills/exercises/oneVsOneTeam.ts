@@ -44,7 +44,7 @@ export const ONE_VS_ONE_TEAM: Exercise[] = [
           "Inverser Flügel",
           "Auf der Seite spielen, auf der der starke Fuß innen ist. Der Stürmer zieht weg und öffnet den Raum; ein Tor nach dem Zug nach innen zählt doppelt.",
         ],
-        redraw: "-dribble pass run; dribble 88,62 90,46 68,38; shot 66,36 44,2; run 50,46 34,22",
+        redraw: "-dribble pass run; dribble 88,62 90,46 68,38; shot 66,36 56,2; run 50,46 34,22",
       },
       {
         en: [
@@ -81,8 +81,8 @@ export const ONE_VS_ONE_TEAM: Exercise[] = [
     minutes: [8, 15, 25],
     title: ["Three lanes", "Drei Bahnen"],
     setUp: [
-      "Divide 25 × 24 m into three lanes, each with a mini goal at both ends and one player from each team. One pitch for every six players; the rest wait at the side and swap in every two minutes.",
-      "25 × 24 m in drei Bahnen teilen, jede mit einem Minitor an beiden Enden und einem Spieler pro Team. Ein Feld pro sechs Spieler; die Übrigen warten am Rand und wechseln alle zwei Minuten ein.",
+      "Divide 25 × 24 m into three lanes, each with a mini goal at both ends and one player from each team. One pitch for every six players; four or five left over play on two lanes, and fewer swap in every two minutes.",
+      "25 × 24 m in drei Bahnen teilen, jede mit einem Minitor an beiden Enden und einem Spieler pro Team. Ein Feld pro sechs Spieler; vier oder fünf Übrige spielen auf zwei Bahnen, weniger wechseln alle zwei Minuten ein.",
     ],
     rules: [
       "Play 3 v 3 with one ball. Players stay in their lanes. Passes may go sideways or back, so ground is gained only by dribbling. Score in your own lane's goal from within 5 m.",
@@ -185,7 +185,7 @@ export const ONE_VS_ONE_TEAM: Exercise[] = [
           "Kreuzen und übergeben",
           "Die Angreifer laufen eng aneinander vorbei, um ihre Bewacher abzustreifen. Die Verteidiger dürfen nur auf das Kommando „Übergeben“ tauschen.",
         ],
-        redraw: "-run dribble; run 58,26 56,48 78,66; run 56,78 62,52 80,38; pass 32,54 50,40 76,38",
+        redraw: "-run dribble; run 58,26 56,48 78,66; run 56,78 62,52 80,38; dribble 32,54 40,38; pass 42,38 77,39",
       },
       {
         en: [

@@ -161,7 +161,7 @@ export const VERTICAL_GAMES: Exercise[] = [
       "Hinten die Überzahl nutzen, bis einer nach vorn schaut. Mittelfeldspieler und Stürmer stehen in verschiedenen Spuren. Passen und mit Tempo nachrücken.",
     ],
     diagram:
-      "grid; area 4,10 96,90; line 35,10 35,90; line 65,10 65,90; goal 4,50 96,50; us 14,30* 16,72 48,66 74,36; them 26,38 54,50 82,28 82,66; pass 14,30 16,72 48,66 74,36; run 16,72 42,82",
+      "grid; area 4,10 96,90; line 35,10 35,90; line 65,10 65,90; goal 4,50 96,50; us 14,30* 16,72 48,66 74,36; them 26,44 54,46 82,28 82,66; pass 14,30 16,72 48,66 74,36; run 16,72 42,82",
     progressions: [
       {
         en: [
@@ -172,7 +172,7 @@ export const VERTICAL_GAMES: Exercise[] = [
           "Mittelfeld überspielen",
           "Ein Pass von hinten direkt auf den Stürmer erlaubt allen Mittelfeldspielern, für die Ablage ins letzte Drittel nachzurücken.",
         ],
-        redraw: "-pass run; pass 14,30 16,72 74,36 72,60; run 48,66 69,64",
+        redraw: "-pass run; pass 14,30 74,36 72,60; run 48,66 69,64",
       },
       {
         en: [
@@ -204,7 +204,7 @@ export const VERTICAL_GAMES: Exercise[] = [
           "Herausspringen",
           "Ein verteidigender Mittelfeldspieler darf ins erste Drittel durchschieben. Den frei gewordenen Mann finden, direkt oder über die Ablage des Stürmers.",
         ],
-        redraw: "-pass run; run 54,50 24,66; pass 14,30 34,22 74,36 48,66",
+        redraw: "-pass run; run 54,50 24,66; pass 14,30 74,36 48,66",
       },
     ],
   },
@@ -288,8 +288,8 @@ export const VERTICAL_GAMES: Exercise[] = [
     minutes: [8, 18, 30],
     title: ["First pass forward", "Erster Pass in die Tiefe"],
     setUp: [
-      "Use half a pitch, narrowed to 40 m, with a goal and keeper at the top and two mini goals on halfway. Three to seven defend the mini goals and leave a striker up; the other team attacks them with as many. From 17 players use both halves; an odd player joins the attackers.",
-      "Eine auf 40 m verengte Spielhälfte nutzen, oben ein Tor mit Torhüter, an der Mittellinie zwei Minitore. Drei bis sieben Spieler verteidigen die Minitore und lassen einen Stürmer vorn; das andere Team greift sie in Gleichzahl an. Ab 17 Spielern beide Hälften nutzen, ein Überzähliger stürmt mit.",
+      "Use half a pitch, narrowed to 40 m, with a goal and keeper at the top and two mini goals on halfway. Four to eight defend the mini goals and leave a striker up; the other team attacks them with as many, keeper included. From 17 players use both halves; an odd player joins the attackers.",
+      "Eine auf 40 m verengte Spielhälfte nutzen, oben ein Tor mit Torhüter, an der Mittellinie zwei Minitore. Vier bis acht Spieler verteidigen die Minitore und lassen einen Stürmer vorn; das andere Team greift sie samt Torhüter in Gleichzahl an. Ab 17 Spielern beide Hälften nutzen, ein Überzähliger stürmt mit.",
     ],
     rules: [
       "The keeper's team builds up and scores in the mini goals. When the defenders win the ball, their first or second pass must go forward, and they have ten seconds to score in the big goal. Swap roles every five minutes.",
@@ -300,7 +300,7 @@ export const VERTICAL_GAMES: Exercise[] = [
       "Schon vor dem Ballgewinn wissen, wo der Stürmer steht. Der Stürmer lauert ballfern. Jedes Mal überlaufen zwei Spieler den Ball.",
     ],
     diagram:
-      "half; goal 50,0; keeper 50,6; mini 30,98 70,98; us 40,74* 66,78 24,66 58,40; them 48,82 30,84 42,34; pass 40,74 58,40 72,28; run 66,78 76,32; run 24,66 28,26; shot 71,24 55,2",
+      "half; goal 50,0; keeper 50,6; mini 30,98 70,98; us 40,74* 66,78 24,66 58,40; them 48,82 30,84 42,34; pass 40,74 58,40 72,28; run 66,78 76,32; run 24,66 27,28; shot 71,24 55,2",
     progressions: [
       {
         en: [
@@ -323,7 +323,7 @@ export const VERTICAL_GAMES: Exercise[] = [
           "Der Stürmer muss am Flügel angespielt werden und zieht so den letzten Verteidiger heraus. Das Tor muss ein Läufer durchs Zentrum erzielen.",
         ],
         redraw:
-          "-pass run shot; zone 68,20 84,60; run 58,40 75,38; pass 40,74 76,42 54,22; run 24,66 50,25; shot 52,19 45,2",
+          "-pass run shot; zone 68,20 84,60; run 58,40 75,38; pass 40,74 76,42 54,22; run 24,66 30,30 50,22; shot 52,19 45,2",
       },
       {
         en: [
@@ -334,7 +334,7 @@ export const VERTICAL_GAMES: Exercise[] = [
           "Konter im Dribbling",
           "Der Eroberer darf erst passen, wenn er einen Gegner gebunden hat. In den Raum stoßen, während die anderen davor auffächern.",
         ],
-        redraw: "-pass; dribble 40,74 44,46; pass 46,44 72,28",
+        redraw: "-pass shot; shot 30,22 44,2; dribble 40,74 42,48; pass 41,46 30,26",
       },
       {
         en: [
@@ -393,7 +393,7 @@ export const VERTICAL_GAMES: Exercise[] = [
           "Von Halbraum zu Halbraum",
           "Eine Mitnahme nach innen und ein Pass ins andere Feld verdoppeln das Tor. Der ferne Spieler hält so lange seine Position.",
         ],
-        redraw: "-pass dribble run; pass 62,86 70,52 30,52; dribble 30,52 30,28; shot 31,25 44,2",
+        redraw: "-pass dribble run; pass 36,86 62,86 70,52 30,52; dribble 30,52 30,28; shot 31,25 44,2",
       },
       {
         en: [
@@ -404,7 +404,7 @@ export const VERTICAL_GAMES: Exercise[] = [
           "Innenverteidiger locken",
           "Bei jedem Anspiel muss ein Verteidiger ins Feld herausrücken. Den Ball mit einem Kontakt in die Lücke weiterleiten, die er hinterlässt.",
         ],
-        redraw: "-pass dribble run; run 60,28 65,44; pass 62,86 70,52 70,22; run 48,36 52,22 66,20",
+        redraw: "-pass dribble run; run 60,28 65,44; pass 36,86 62,86 70,52 70,22; run 48,36 52,22 66,20",
       },
       {
         en: [

@@ -23,7 +23,7 @@ export const VERTICAL_PATTERNS: Exercise[] = [
       "Der erste Blick geht tief. Scharf steil, weich klatschen. B wartet und kommt mit Blick nach vorn; der Läufer startet mit dem Klatschball.",
     ],
     diagram:
-      "grid; mini 50,4; cone 42,88 24,60 44,32; us A@50,86* 56,96 B@31,60 C@50,38; pass 50,86 50,38 31,60; pass 31,60 66,24; run 50,86 72,56 69,26; shot 65,20 53,6",
+      "grid; mini 50,4; cone 42,88 24,60 44,32; us A@50,86* 56,96 B@31,60 C@50,38; pass 50,86 50,38 31,60; pass 31,60 72,36; run 50,86 72,62 74,40; shot 72,32 53,6",
     progressions: [
       {
         en: [
@@ -34,7 +34,7 @@ export const VERTICAL_PATTERNS: Exercise[] = [
           "Der Stürmer dreht ab",
           "C dreht nach dem Klatschen ums Hütchen ab, B spielt den tiefen Ball auf C. A rückt für den Querpass nach und schließt ab.",
         ],
-        redraw: "-pass; pass 50,86 50,38 31,60 34,20 64,22; run 50,38 48,24 38,18",
+        redraw: "-pass; pass 50,86 50,38 31,60 34,20 70,33; run 50,38 48,24 38,18",
       },
       {
         en: [
@@ -45,7 +45,7 @@ export const VERTICAL_PATTERNS: Exercise[] = [
           "Doppelt klatschen",
           "A spielt erst kurz auf B und bekommt den Ball zurück, dann steil auf C. B muss drehen und für den zweiten Klatschball wieder unter den Ball kommen.",
         ],
-        redraw: "-pass; pass 50,86 31,60 46,72 50,38 38,50 66,24; run 31,60 33,50",
+        redraw: "-pass; pass 50,86 31,60 55,72 50,38 38,54 72,36; run 31,60 35,52; run 50,86 56,76",
       },
       {
         en: [
@@ -67,7 +67,7 @@ export const VERTICAL_PATTERNS: Exercise[] = [
           "Riegel davor",
           "Zwischen A und C steht ein Verteidiger. A und B passen, bis der Weg frei ist; wer nicht steil spielt, bekommt den Klatschball.",
         ],
-        redraw: "-pass run; them 50,62; pass 50,86 31,60 50,38 68,56 68,26; run 50,86 68,60; run 31,60 34,30 62,24",
+        redraw: "-pass run; them 50,62; pass 50,86 31,60 50,38 68,56 72,36; run 50,86 68,60; run 31,60 34,24 68,30",
       },
     ],
   },
@@ -238,7 +238,7 @@ export const VERTICAL_PATTERNS: Exercise[] = [
       "Der ferne Stürmer reagiert auf den nahen. Erst an der Linie entlang, dann in die Tiefe laufen. Passen, wenn der Läufer es anzeigt.",
     ],
     diagram:
-      "half; goal 50,0; keeper 50,6; cone 38,40 62,40; us A@54,88* B@62,49 C@38,49; dribble 54,88 52,72; run 62,49 68,66; run 38,49 52,46 58,28; pass 52,70 61,26; shot 60,22 45,2",
+      "half; goal 50,0; keeper 50,6; cone 38,40 62,40; us A@54,88* B@62,49 C@38,49; dribble 54,88 52,72; run 62,49 68,66; run 38,49 52,46 58,28; pass 52,70 61,26; shot 60,22 56,2",
     progressions: [
       {
         en: [
@@ -260,7 +260,7 @@ export const VERTICAL_PATTERNS: Exercise[] = [
           "Um die Ecke",
           "Der Pass geht auf den kurz kommenden Stürmer, der ihn direkt um die Ecke auf den Partner weiterleitet.",
         ],
-        redraw: "-pass; pass 52,70 67,66 56,32",
+        redraw: "-pass run dribble; run 62,49 62,66; run 38,49 42,34 52,25; pass 54,88 60,68 54,27",
       },
       {
         en: [
@@ -272,7 +272,7 @@ export const VERTICAL_PATTERNS: Exercise[] = [
           "Beide Stürmer ziehen nach außen. Der Mittelfeldspieler spielt einen an, sprintet durchs Zentrum und bekommt den Ball zurück.",
         ],
         redraw:
-          "-dribble run pass shot; run 62,49 76,54; run 38,49 22,52; pass 54,88 77,57 53,28; run 54,88 49,30; shot 50,25 44,2",
+          "-dribble run pass shot; run 62,49 78,44; run 38,49 22,46; pass 54,88 80,46 53,24; run 54,88 49,30; shot 50,25 44,2",
       },
       {
         en: [

@@ -358,7 +358,7 @@ export const WARM_UPS_SENIORS: Exercise[] = [
       "Seitlich, tief und breit stehen. Den Gegner mit dem Unterarm spüren. Die Füße bewegen, statt sich anzulehnen.",
     ],
     diagram:
-      "grid; area 8,24 44,76 56,24 92,76; us 26,50* 74,50*; them 19,58 67,58; run 19,58 16,40 25,32; run 67,58 78,66 85,52",
+      "grid; box 8,24 44,76 56,24 92,76; us 26,50* 74,50*; them 19,58 67,58; run 19,58 16,40 25,32; run 67,58 78,66 85,52",
     progressions: [
       {
         en: [

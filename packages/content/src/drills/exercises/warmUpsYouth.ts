@@ -303,7 +303,7 @@ export const WARM_UPS_YOUTH: Exercise[] = [
           "Stellen und schlagen",
           "Wer den ankommenden Ball annimmt, darf ihn nicht zurückspielen, sondern stellt ihn für einen Partner am Netz.",
         ],
-        redraw: "pass 82,36 70,62 22,34",
+        redraw: "pass 82,36 70,62 16,48",
       },
       {
         en: ["Beach rules", "After its first bounce the ball must stay in the air until it has crossed the net again."],
@@ -396,7 +396,7 @@ export const WARM_UPS_YOUTH: Exercise[] = [
           "Wachsende Meute",
           "Zwei Jäger beginnen, alle anderen sind Hasen. Wer getroffen wird, jagt mit, bis nur noch einer übrig ist.",
         ],
-        redraw: "-us pass; us 28,72* 72,40; them 34,26 52,84; pass 28,72 40,44 72,40",
+        redraw: "-us pass; us 24,56* 72,40; them 34,26 52,84; pass 24,56 72,40",
       },
     ],
   },
