@@ -1,5 +1,5 @@
 import type { BuiltinDrill, Diagram, DrillRole, Focus, Language, Translated } from "@coach/domain";
-import { drawSketch } from "./sketch";
+import { drawSketch, readSketch } from "./sketch";
 
 type Wording = readonly [en: string, de: string];
 type Span = readonly [least: number, most: number];
@@ -43,11 +43,10 @@ function describe(exercise: Exercise, language: Language, change?: string): stri
   return paragraphs.join("\n\n");
 }
 
-function drillOf(exercise: Exercise, step: number): BuiltinDrill {
+function drillOf(exercise: Exercise, step: number, draw: () => Diagram): BuiltinDrill {
   const progression = exercise.progressions[step - 1];
   const [en, de] = exercise.title;
   const [shortestMin, durationMin, longestMin] = exercise.minutes;
-  let drawn: Diagram | undefined;
   return {
     id: progression ? `${exercise.id}-${step}` : exercise.id,
     exerciseId: exercise.id,
@@ -66,13 +65,22 @@ function drillOf(exercise: Exercise, step: number): BuiltinDrill {
     description: { en: describe(exercise, "en", progression?.en[1]), de: describe(exercise, "de", progression?.de[1]) },
     // Drawn when first read: the diagrams are most of the work, and a screen shows only a few.
     get diagram(): Diagram {
-      drawn ??= drawSketch(progression?.redraw ? `${exercise.diagram}; ${progression.redraw}` : exercise.diagram);
-      return drawn;
+      return draw();
     },
   };
 }
 
+function once<Value>(make: () => Value): () => Value {
+  let value: Value | undefined;
+  return () => (value ??= make());
+}
+
 /** The exercise itself, followed by its progressions. */
 export function drillsOf(exercise: Exercise): BuiltinDrill[] {
-  return [drillOf(exercise, 0), ...exercise.progressions.map((_, index) => drillOf(exercise, index + 1))];
+  const sketch = once(() => readSketch(exercise.diagram));
+  const draw = once(() => drawSketch(sketch()));
+  const progressions = exercise.progressions.map(({ redraw }, index) =>
+    drillOf(exercise, index + 1, redraw ? once(() => drawSketch(readSketch(redraw, sketch()))) : draw),
+  );
+  return [drillOf(exercise, 0, draw), ...progressions];
 }

@@ -6,13 +6,18 @@ type Draw = (places: string[]) => DiagramItem[];
 type Player = Extract<DiagramItem, { kind: "player" }>;
 type Goal = Extract<DiagramItem, { kind: "goal" }>;
 
+/** `flat()`, several times faster without a JIT. */
+export function joined(lists: DiagramItem[][]): DiagramItem[] {
+  return ([] as DiagramItem[]).concat(...lists);
+}
+
 function pointOf(place: string): Point {
   const comma = place.indexOf(",");
   return [Number.parseFloat(place), Number.parseFloat(place.slice(comma + 1))];
 }
 
 function each(draw: (x: number, y: number) => DiagramItem[]): Draw {
-  return (places) => places.flatMap((place) => draw(...pointOf(place)));
+  return (places) => joined(places.map((place) => draw(...pointOf(place))));
 }
 
 /** Takes its places two at a time, as the top left and bottom right corners of rectangles. */
@@ -36,13 +41,15 @@ function zone(...[x, y, right, bottom]: Edges): DiagramItem {
 /** "A@20,80*" is a player with the label A and a ball, which `drawSketch` moves to their feet. */
 function players(side: Player["side"]): Draw {
   return (places) =>
-    places.flatMap((place): DiagramItem[] => {
-      const at = place.indexOf("@");
-      const [x, y] = pointOf(place.slice(at + 1));
-      const player: Player = { kind: "player", side, x, y };
-      if (at > 0) player.label = place.slice(0, at);
-      return place.endsWith("*") ? [player, { kind: "ball", x, y }] : [player];
-    });
+    joined(
+      places.map((place): DiagramItem[] => {
+        const at = place.indexOf("@");
+        const [x, y] = pointOf(place.slice(at + 1));
+        const player: Player = { kind: "player", side, x, y };
+        if (at > 0) player.label = place.slice(0, at);
+        return place.endsWith("*") ? [player, { kind: "ball", x, y }] : [player];
+      }),
+    );
 }
 
 /** A goal opens away from the nearest edge, unless its place says otherwise: "up@50,50". */

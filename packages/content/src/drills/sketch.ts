@@ -1,5 +1,5 @@
 import type { Diagram, DiagramItem } from "@coach/domain";
-import { PIECES } from "./pieces";
+import { joined, PIECES } from "./pieces";
 
 /** Height ÷ width of each playing area. */
 export const HEIGHT_SCALE = { grid: 0.75, half: 0.75, full: 1.44 };
@@ -7,9 +7,14 @@ export const HEIGHT_SCALE = { grid: 0.75, half: 0.75, full: 1.44 };
 const BALL_DISTANCE = 4.8;
 
 /** Moves a ball from under its player towards where they play it, or else to their right. */
-function toFeet(ball: DiagramItem & { x: number; y: number }, items: DiagramItem[], heightScale: number): DiagramItem {
+function toFeet(
+  ball: DiagramItem & { x: number; y: number },
+  holder: DiagramItem | undefined,
+  items: DiagramItem[],
+  heightScale: number,
+): DiagramItem {
   const { x, y } = ball;
-  if (!items.some((item) => item.kind === "player" && item.x === x && item.y === y)) return ball;
+  if (holder?.kind !== "player" || holder.x !== x || holder.y !== y) return ball;
   const move = items.find(
     (item) => "points" in item && item.kind !== "run" && item.points[0]?.[0] === x && item.points[0][1] === y,
   );
@@ -18,17 +23,22 @@ function toFeet(ball: DiagramItem & { x: number; y: number }, items: DiagramItem
   return { kind: "ball", x: Math.round(x + (toX - x) * share), y: Math.round(y + (toY - y) * share) };
 }
 
+export interface Sketch {
+  pitch: Diagram["pitch"];
+  layers: { word: string; items: DiagramItem[] }[];
+}
+
 /**
- * Draws a diagram written in one line: statements that "; " separates, each a word and its places as "x,y" in percent.
+ * Reads a diagram written in one line: statements that "; " separates, each a word and its places as "x,y" in percent.
  *
  *     grid; area 10,10 90,90; us A@20,80* B@80,20; them 50,60; pass 20,80 80,20
  *
  * `grid`, `half` or `full` starts a new drawing. "-them pass" takes out what those words drew, which is how a
  * progression changes its exercise's diagram. `pieces.ts` has the other words.
  */
-export function drawSketch(notation: string): Diagram {
-  let pitch: Diagram["pitch"] = "grid";
-  let layers: { word: string; items: DiagramItem[] }[] = [];
+export function readSketch(notation: string, base: Sketch = { pitch: "grid", layers: [] }): Sketch {
+  let { pitch } = base;
+  let layers = [...base.layers];
   for (const statement of notation.split("; ")) {
     if (statement === "grid" || statement === "half" || statement === "full") {
       pitch = statement;
@@ -43,9 +53,13 @@ export function drawSketch(notation: string): Diagram {
       layers.push({ word, items: draw(places) });
     }
   }
-  const items = layers.flatMap((layer) => layer.items);
-  return {
-    pitch,
-    items: items.map((item) => (item.kind === "ball" ? toFeet(item, items, HEIGHT_SCALE[pitch]) : item)),
-  };
+  return { pitch, layers };
+}
+
+export function drawSketch({ pitch, layers }: Sketch): Diagram {
+  const items = joined(layers.map((layer) => layer.items));
+  items.forEach((item, index) => {
+    if (item.kind === "ball") items[index] = toFeet(item, items[index - 1], items, HEIGHT_SCALE[pitch]);
+  });
+  return { pitch, items };
 }
