@@ -1,15 +1,8 @@
 import fc from "fast-check";
 import ical from "node-ical";
 import { writeCalendar } from "../src/icalendar";
+import { CALENDAR_LABELS as labels } from "./labels";
 
-const labels = {
-  training: "Training",
-  match: "Match",
-  tournament: "Tournament",
-  other: "Event",
-  cancelled: "Cancelled",
-  meet: "Meet",
-};
 const write = (events, timeZone = "Europe/Berlin", name = "SV Talheim") =>
   writeCalendar({ team: { id: "team", name, timeZone }, events, labels, now: 0 });
 const readIndependently = (text) => Object.values(ical.sync.parseICS(text)).filter(({ type }) => type === "VEVENT");
@@ -29,7 +22,7 @@ test("the home side stands first, and a cancelled event says so twice", () => {
     uid: "a.team@soccer-coaching-planner",
     summary: "Cancelled: FC Au – SV Talheim",
     status: "CANCELLED",
-    description: "Meet 10:45",
+    description: "Meet at 10:45",
     start: new Date("2027-03-28T09:30Z"),
     end: new Date("2027-03-28T10:50Z"),
   });

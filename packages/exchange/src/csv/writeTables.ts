@@ -32,9 +32,11 @@ export interface CsvLabels {
  */
 function toCsv(rows: Cell[][], { language }: CsvLabels): string {
   const delimiter = language === "de" ? ";" : ",";
-  // Quoted, so that an Excel that splits at the other separator cannot start a cell in the middle of a text.
+  // An Excel that splits at the other separator starts a cell in the middle of a text, quoted or not.
+  const inert = (cell: Cell): Cell => (typeof cell === "string" ? cell.replace(/([,;\t])(?=[ "]*[=+\-@])/g, "$1'") : cell);
   const quotes = (cell: unknown): boolean => /[,;\t]/.test(String(cell));
-  return `\ufeff${Papa.unparse(rows, { delimiter, quotes, escapeFormulae: /^\s*[=+\-@]|^[\t\r\n]/ })}\r\n`;
+  const csv = Papa.unparse(rows.map((row) => row.map(inert)), { delimiter, quotes, escapeFormulae: /^\s*[=+\-@]|^[\t\r\n]/ });
+  return `\ufeff${csv}\r\n`;
 }
 
 export function writeScheduleCsv(events: CalendarEvent[], results: TeamRecords["result"], labels: CsvLabels): string {

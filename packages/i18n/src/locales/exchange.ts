@@ -40,6 +40,19 @@ export const exchange = defineMessages({
       noName: "No player’s name",
       notAPlayer: "Staff or family, not a player",
     },
+    column: {
+      date: "Date", weekday: "Weekday", endDate: "End date", time: "Time", endTime: "End time", meetTime: "Meeting time",
+      duration: "Duration (min)", homeAway: "Home or away", home: "Home team", away: "Away team", opponent: "Opponent",
+      type: "Type", title: "Title", place: "Place", competition: "Competition", ageClass: "Age class", score: "Score",
+      homeScore: "Home goals", awayScore: "Away goals", scoreFor: "Goals for", scoreAgainst: "Goals against",
+      outcome: "Won or lost", status: "Status", key: "Match ID", firstName: "First name", lastName: "Last name",
+      fullName: "Full name", number: "Number", position: "Position", birthdate: "Birthdate", role: "Role",
+    },
+    value: {
+      training: "Training", match: "Match", tournament: "Tournament", other: "Other", home: "Home", away: "Away",
+      planned: "Planned", done: "Done", cancelled: "Cancelled", removed: "Left out", present: "Present", absent: "Absent",
+      excused: "Excused", meet: "Meet at",
+    },
   },
   de: {
     problem: {
@@ -82,6 +95,19 @@ export const exchange = defineMessages({
       extraCells: "Mehr Zellen als Überschriften",
       noName: "Kein Spielername",
       notAPlayer: "Trainerteam oder Familie, kein Spieler",
+    },
+    column: {
+      date: "Datum", weekday: "Wochentag", endDate: "Enddatum", time: "Uhrzeit", endTime: "Ende", meetTime: "Treffzeit",
+      duration: "Dauer (Min.)", homeAway: "Heim oder auswärts", home: "Heimmannschaft", away: "Gastmannschaft", opponent: "Gegner",
+      type: "Art", title: "Titel", place: "Ort", competition: "Wettbewerb", ageClass: "Altersklasse", score: "Ergebnis",
+      homeScore: "Tore Heim", awayScore: "Tore Gast", scoreFor: "Eigene Tore", scoreAgainst: "Gegentore",
+      outcome: "Sieg oder Niederlage", status: "Status", key: "Spielkennung", firstName: "Vorname", lastName: "Nachname",
+      fullName: "Vor- und Nachname", number: "Nummer", position: "Position", birthdate: "Geburtsdatum", role: "Rolle",
+    },
+    value: {
+      training: "Training", match: "Spiel", tournament: "Turnier", other: "Sonstiges", home: "Heim", away: "Auswärts",
+      planned: "Geplant", done: "Beendet", cancelled: "Abgesagt", removed: "Entfällt", present: "Anwesend", absent: "Abwesend",
+      excused: "Entschuldigt", meet: "Treffen um",
     },
   },
 });

@@ -76,11 +76,15 @@ function repeating(master: RawEvent, start: Moment, overrides: RawEvent[], conte
     !first.breakEnd &&
     !first.cancelled;
   const pattern = mayBeSeries ? weeklyPattern(starts, rule.interval ?? 1) : undefined;
-  const end = occurrences.at(-1)?.plannedDay ?? first.day;
-  const regular = pattern
-    ? [{ ...first, weekly: { ...pattern, end, occurrences } }]
-    : occurrences.map(({ entry }) => entry);
-  return [...regular, ...extras].filter((entry) => entry !== undefined);
+  if (!pattern) return [...occurrences.map(({ entry }) => entry), ...extras].filter((entry) => entry !== undefined);
+
+  // A training that was turned into a friendly leaves its series.
+  for (const own of occurrences.filter(({ entry }) => entry?.type === "match")) {
+    extras.push(own.entry);
+    own.entry = undefined;
+  }
+  const weekly = { ...pattern, end: occurrences.at(-1)?.plannedDay ?? first.day, occurrences };
+  return [{ ...first, weekly }, ...extras.filter((entry) => entry !== undefined)];
 }
 
 /** Events that share a UID. Some feeds give many events the same one, so only a rising SEQUENCE makes a revision. */

@@ -84,7 +84,7 @@ function exceptionChanges(series: ImportedSeries, parts: Series[], context: Plan
     if (!known || isPlayed(known)) return [];
     if (!event)
       return [[[{ field: "status", before: known.status, after: "removed", on: plannedDay }], deleteEvent(known)]];
-    const { changes, edits } = knownEventRow(event, known, false, context);
+    const { changes, edits } = knownEventRow({ ...event, competition: undefined }, known, false, context);
     return [[changes.map((change) => ({ ...change, on: plannedDay })), edits]];
   });
 }

@@ -13,7 +13,6 @@ import { dateOrderOf } from "../cells/dateOrder";
 import { dayOf, readTypedDate } from "../cells/dates";
 import { fold, isPlaceholder } from "../cells/text";
 import { findTable, shiftedRowTest, type Table } from "../tables/findTable";
-import { scheduleTable } from "../tables/scheduleTable";
 import { isName, namesStaff, readPosition, readShirtNumber, squadTable } from "./squadTable";
 
 type Name = Pick<ImportedPlayer, "firstName" | "lastName" | "number">;
@@ -51,11 +50,7 @@ export function readSquad(source: Source, options: ReadOptions): Reading<Importe
   if (source.kind === "calendar") throw new ImportError("noNameColumn");
   const { table, question } = findTable(source.sheets, squadTable, options);
   if (question) return { question, items: [], skipped: [] };
-  const isSchedule = (): boolean => findTable(source.sheets, scheduleTable, {}).table.headingOf("date") !== "";
-  const isGuessed = table.headings.length < 2 && !options.fields;
-  if (!squadTable.isUsable(table.columns.map(({ field }) => field)) || (isGuessed && isSchedule())) {
-    throw new ImportError("noNameColumn");
-  }
+  if (!squadTable.isUsable(table.columns.map(({ field }) => field))) throw new ImportError("noNameColumn");
 
   const years = { latestYear: Number(options.today.slice(0, 4)) };
   const dateCells = table.rows.map((row) => {
@@ -79,7 +74,7 @@ export function readSquad(source: Source, options: ReadOptions): Reading<Importe
     const isHeading =
       usuallyFilled &&
       row.cells.length === 1 &&
-      (FOOTER.test(text) || /:|^#/.test(text) || Boolean(readPosition(text) && !name.lastName));
+      (FOOTER.test(text) || text.startsWith("#") || Boolean(readPosition(text) && !name.lastName));
     // A year alone is what many youth lists give, and is no mistake.
     const isBadDate = birthdate ? birthdate > options.today : /\d/.test(dateText) && !/^\d{4}$/.test(dateText);
     if (!isName(text) || isHeading) skipped.push({ line, text: text || (row.cells[0] ?? ""), reason: "noName" });

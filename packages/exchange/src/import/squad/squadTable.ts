@@ -22,7 +22,7 @@ export function readPosition(text: string): Position | undefined {
 }
 
 export function readShirtNumber(text: string): number | undefined {
-  const digits = /^(?:#|n[or]\.? ?)?(\d{1,3})(?:[.,]0*)?$/i.exec(text)?.[1];
+  const digits = /^(?:#|n[or]\.? ?)?(\d{1,3})(?:[.,]0*)?$/i.exec(text.normalize("NFKC"))?.[1];
   return digits === undefined ? undefined : Number(digits);
 }
 
@@ -34,7 +34,7 @@ export function namesStaff(text: string): boolean {
 
 const isBirthdate = (cell: string): boolean => readTypedDate(cell)?.year !== undefined;
 const isNumber = (cell: string): boolean => readShirtNumber(cell) !== undefined;
-export const isName = (cell: string): boolean => /\p{L}/u.test(cell) && !/[@=]|\d{3}/.test(cell);
+export const isName = (cell: string): boolean => /\p{L}/u.test(cell) && !/[@=:{]|\d{3}/.test(cell) && cell.split(" ").length < 9;
 
 const WHOSE = "(players?|spieler(in)?|child|childs|member|athlete|participant)?";
 
@@ -73,20 +73,22 @@ const rules: FieldRule[] = [
 ];
 
 function guess(fields: (Field | undefined)[], samples: string[][], hasHeadings: boolean): void {
-  const take = (field: Field, fits: (cell: string) => boolean): boolean => {
+  const take = (field: Field, fits: (cell: string) => boolean): void => {
     const index = samples.findIndex((cells, at) => !fields[at] && mostly(cells, fits));
     if (index >= 0) fields[index] = field;
-    return index >= 0;
+    
   };
-  if (!hasHeadings) {
+  // Rows with a time of day are fixtures.
+  if (!hasHeadings && !samples.some((cells) => mostly(cells, (cell) => /\d:\d\d/.test(cell)))) {
     take("birthdate", isBirthdate);
     take("number", isNumber);
     take(
       "position",
       (cell) => cell.split(" ").length < 3 && !/^\p{Lu}\p{Ll}+ \p{Lu}/u.test(cell) && Boolean(readPosition(cell)),
     );
-    if (take("firstName", (cell) => isName(cell) && !cell.includes(" "))) take("lastName", isName);
-    else take("fullName", isName);
+    take("fullName", isName);
+    const next = fields.indexOf("fullName") + 1;
+    if (next > 0 && !fields[next] && mostly(samples[next] ?? [], isName)) fields[next] = "lastName";
   }
   // Beside "Vorname", a column headed "Name" holds the family name, and beside "Surname" the first name.
   const full = fields.indexOf("fullName");
@@ -98,6 +100,7 @@ function guess(fields: (Field | undefined)[], samples: string[][], hasHeadings: 
 export const squadTable: TableKind = {
   rules,
   guess,
+  otherKind: /^(opponent|opposition|gegner|(home|away)team|(heim|gast)mannschaft|gast|kickoff|anstoss)(name)?$/,
   isData: (cells) => cells.some((cell) => isBirthdate(cell) || isNumber(cell)),
   isUsable: (fields) => fields.some((field) => field?.endsWith("Name")),
 };

@@ -12,6 +12,8 @@ export interface FieldRule {
 export interface TableKind {
   /** An earlier rule chooses its column first. */
   rules: FieldRule[];
+  /** A heading that only the other kind of list has. It keeps a squad from passing as a schedule of birthdays. */
+  otherKind: RegExp;
   /** Whether a row holds data, which headings never do. */
   isData(cells: string[]): boolean;
   /** Fills in what the headings left open, from what the columns hold. */
@@ -93,7 +95,9 @@ function tableOf({ name, rows: all }: Sheet, kind: TableKind, byHand?: (Field | 
   const samples = Array.from({ length: width }, (_, column) =>
     telling.map(({ cells }) => cells[column] ?? "").filter((cell) => !isPlaceholder(cell)),
   );
-  const fields = byHand ?? assignFields(names, samples, kind);
+  const firstRow = (all[Math.max(index, 0)]?.cells ?? []).map(headingKey);
+  const isOtherKind = firstRow.some((key) => kind.otherKind.test(key));
+  const fields = byHand ?? (isOtherKind ? [] : assignFields(names, samples, kind));
   const indexes = new Map(fields.map((field, column) => [field, column]));
   return {
     name,

@@ -13,6 +13,7 @@ const isScore = (cell: string): boolean => readScore(cell, true) !== undefined;
 const isGoals = (cell: string): boolean => /^\d{1,3}$/.test(cell);
 const isText = (cell: string): boolean => /\p{L}{2}/u.test(cell);
 const isSide = (cell: string): boolean => readSide(cell) !== undefined;
+const isVersus = (cell: string): boolean => /^vs?\.?$/i.test(cell);
 /** "10.30" and "2-1" could be dates, but with no heading they are a time and a score. */
 const isPlainlyDate = (cell: string): boolean =>
   isDate(cell) && !/^\d\d?( ?- ?\d\d?|\.\d\d?( \D.*)?)$|^\d+$/.test(cell);
@@ -41,8 +42,7 @@ const rules: FieldRule[] = [
   { field: "date", headings: headings("(match|game|fixture|spiel)?(date|datum)") },
   {
     field: "meetTime",
-    headings: headings("(meet(ing|up)?|arriv(e|al)|treff(en|punkt)?)(time|zeit|at|um)?"),
-    fits: isTime,
+    headings: headings("(meet(ing|up)?|arriv(e|al)|treff(en|punkt)?)(time|zeit|at|um)?"), fits: (cell) => isTime(cell) || /^\d+ ?(min|$)/.test(cell),
   },
   { field: "endTime", headings: headings("end(s|e)?(time|zeit)?|endetum|finish(time)?|bis|to|until"), fits: isTime },
   { field: "time", headings: headings(`${KICK_OFF}(time|zeit)|(match|game|spiel)?time|(uhr)?zeit|uhr|beginntum`) },
@@ -50,7 +50,7 @@ const rules: FieldRule[] = [
   { field: "duration", headings: headings("duration.*|length|(spiel)?dauer.*|minutes|minuten") },
   {
     field: "homeAway",
-    headings: headings(`(${HOME})(or|oder)?(${AWAY})|h(or)?[ag]|side`, "venue|where|wo|(spiel)?ort|location|loc|site|"),
+    headings: headings(`(${HOME})(or|oder)?(${AWAY})|h(or)?[ag]|side`, "venue|where|wo|(spiel)?ort|location|loc|site"),
     fits: isSide,
   },
   {
@@ -84,11 +84,12 @@ const rules: FieldRule[] = [
   { field: "opponent", headings: headings("vs?|versus|against|gegen"), fits: (cell) => isText(cell) && !isSide(cell) },
   {
     field: "score",
-    headings: headings("(final|ft|full ?time)?(score|results?)|ft|(end)?ergebnis|erg|endstand|resultat", "vs?|"),
+    headings: headings("(final|ft|full ?time)?(score|results?)|ft|(end)?ergebnis|erg|endstand|resultat"),
     fits: (cell) => isScore(cell) || statesCancelled(cell),
   },
-  {
-    field: "outcome",
+  { field: "score", headings: headings("vs?|"), fits: (cell) => isScore(cell) && !startsWithTime(cell) },
+  { field: "homeAway", headings: headings(""), fits: (cell) => isSide(cell) && !isVersus(cell) },
+  { field: "outcome",
     headings: headings("results?|outcome|w[ld][ldt]?|ausgang"),
     fits: (cell) => Boolean(readOutcome(cell)),
   },
@@ -151,8 +152,7 @@ function guess(fields: (Field | undefined)[], samples: string[][], hasHeadings: 
     if (index !== undefined && !fields.includes(field)) fields[index] = field;
   };
   const namesEvents = ["opponent", "home", "title", "type"].some((field) => fields.includes(field as Field));
-  // Without that, a squad list would pass as a schedule of birthdays.
-  if (hasHeadings && !namesEvents && !fields.includes("date")) return;
+  
   take("date", isPlainlyDate);
   if (hasHeadings && fields.includes("away") && !fields.includes("home") && !fields.includes("opponent")) {
     fields[fields.indexOf("away")] = "opponent";
@@ -160,7 +160,7 @@ function guess(fields: (Field | undefined)[], samples: string[][], hasHeadings: 
   if (hasHeadings && namesEvents) return;
   take("weekday", (cell) => Boolean(readWeekday(cell)));
   take("time", (cell) => startsWithTime(cell) && !readTypedTime(cell)?.rest);
-  take("homeAway", (cell) => isSide(cell) && !/^vs?\.?$/i.test(cell));
+  take("homeAway", (cell) => isSide(cell) && !isVersus(cell));
   take("score", isScore);
   take("title", (cell) => readTitle(cell).type === "match" && /\s/.test(cell) && !typeNamedIn(cell.replace(/.* /, "")));
   take(hasHeadings ? "title" : "type", (cell) => Boolean(typeNamedIn(cell)));
@@ -177,6 +177,7 @@ function guess(fields: (Field | undefined)[], samples: string[][], hasHeadings: 
 export const scheduleTable: TableKind = {
   rules,
   guess,
+  otherKind: /^(dateofbirth|birth(date|day)|dob|born|geb(urts)?(datum|tag)?|geboren)$/,
   isData: (cells) => cells.some(isPlainlyDate),
   isUsable: (fields) => fields.includes("date"),
 };

@@ -85,10 +85,10 @@ function scoreOf(cell: Cells, namesBothSides: boolean): Score | undefined {
 }
 
 /** Hand-kept lists put "Training", "Half term" or "@ Hill Town" where the opponent goes. */
-function factsOfOpponent(text: string): TitleFacts {
+function factsOfOpponent(text: string, isMatch = false): TitleFacts {
   if (ONE_SIDE.test(text)) return readTitle(text);
   const type = typeNamedIn(text);
-  const isNoTeam = !looksLikeClub(text) && ((type && type !== "match") || namesBreak(text));
+  const isNoTeam = !isMatch && !looksLikeClub(text) && ((type && type !== "match") || namesBreak(text));
   return isNoTeam ? { title: text, type } : { title: "", type: "match", opponent: text };
 }
 
@@ -96,10 +96,13 @@ function factsOf(cell: Cells, looseText: string): TitleFacts {
   const [home, away, typeText] = [cell("home"), cell("away"), cell("type")];
   const stated = typeText ? typeNamedIn(typeText) : undefined;
   const isGame = stated !== "training" && stated !== "other";
+  // "Cup" in a type column is a cup tie wherever an opponent is named.
+  const isTournament = stated === "tournament" && !namesCompetition(typeText);
   const title = cell("title") || looseText;
   if (home && away && isGame) return { title, type: "match", pairings: [{ home, away }] };
-  if (cell("opponent") && isGame && !/turnier|tournament/i.test(typeText)) {
-    const facts = factsOfOpponent(cell("opponent"));
+  if (cell("opponent") && isGame && !isTournament) {
+    const hasSide = readSide(cell("homeAway")) && !/training|practice|turnier|tournament/i.test(cell("opponent"));
+    const facts = factsOfOpponent(cell("opponent"), stated === "match" || Boolean(hasSide));
     return { ...facts, title: facts.type === "match" ? title : facts.title };
   }
   const lone = home || away;
@@ -108,7 +111,7 @@ function factsOf(cell: Cells, looseText: string): TitleFacts {
     return { title, type: "match", pairings: [{ home, away }] };
   }
   const facts = readTitle(title || cell("opponent") || lone);
-  if (!isGame) return { title: facts.title, cancelled: facts.cancelled, type: stated };
+  if (!isGame || isTournament) return { title: facts.title, cancelled: facts.cancelled, type: stated };
   const type = facts.type === "match" && (facts.pairings || facts.opponent) ? "match" : (stated ?? facts.type);
   return { ...facts, type, title: facts.title || (stated ? "" : typeText) };
 }

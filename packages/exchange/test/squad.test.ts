@@ -1,0 +1,44 @@
+import { setRecord } from "@coach/domain";
+import { Club, readPlayers } from "./support";
+
+const MIA = { firstName: "Mia Sophie", lastName: "von Roth", number: 7, position: "MID", birthdate: "2014-03-22" };
+
+test.each([
+  "Nr.;Name;Vorname;Position;Geb.-Datum;E-Mail\n7;von Roth ;Mia Sophie (w);Offensives Mittelfeld;22.03.14;m@example.org",
+  "Player,#,Pos,DOB\nMia Sophie von Roth,#7,CM / RW,3/22/2014",
+  'Squad 2026\n\nName,Shirt Number,Position,Date of Birth\n"von Roth, Mia Sophie",07,Midfielder,22 March 2014\nTotal: 1',
+  "Parent First Name,Player First Name,Player Last Name,Jersey #,Role,Position,Birthdate\nAnn,Mia Sophie,von Roth,7,Player,M,2014-03-22\n,Tom,Berg,,Coach,,",
+  "7\tMia Sophie\tvon Roth\tMID\t22.03.2014",
+  "7\tMia Sophie von Roth\tMID\t22.03.2014",
+])("reads %j", (text) => {
+  expect(readPlayers(text).items).toEqual([{ kind: "player", ref: expect.any(String), ...MIA }]);
+});
+
+test("a pasted list of names", () => {
+  const names = readPlayers("1. Mia Roth\n9 Ben Kurz\nLeo").items.map(({ firstName, lastName, number }) => [firstName, lastName, number]);
+  expect(names).toEqual([["Mia", "Roth", undefined], ["Ben", "Kurz", 9], ["Leo", "", undefined]]);
+});
+
+test("an impossible birthdate skips its row, and an unclear one is a question", () => {
+  const { items, skipped } = readPlayers("Name,Born\nMia Roth,31.02.2014\nBen Kurz,2014\nLeo Au,01.01.2040");
+  expect(items).toMatchObject([{ firstName: "Ben", birthdate: undefined }]);
+  expect(skipped).toMatchObject([{ line: 2, reason: "badDate", value: "31.02.2014" }, { line: 4, reason: "badDate" }]);
+  expect(readPlayers("Name,Born\nMia Roth,03/02/2014").question.about).toBe("dateOrder");
+});
+
+test.each(["Date,Time,Opponent\n2026-10-24,10:00,Lions", "Date,Name,Opponent\n2026-10-24,Cup,Lions", "BEGIN:VCALENDAR"])("%j is no squad", (text) => {
+  expect(() => readPlayers(text)).toThrow("noNameColumn");
+});
+
+test("players that the coach typed are matched and filled in, and namesakes stay two", () => {
+  const club = new Club();
+  club.write([
+    setRecord("team", "player", "a", { firstName: "Rene", lastName: "Mueller", skill: 5 }),
+    setRecord("team", "player", "b", { firstName: "Zoë" }),
+  ]);
+  const file = "Vorname;Name;Nr\nRené Luca;Müller;4\nZoë;Öz;\nBen;Kurz;2\nBen;Kurz;3";
+  expect(club.importSquad(file).rows.map(({ state }) => state)).toEqual(["changed", "changed", "new", "new"]);
+  expect(club.records.player).toMatchObject({ a: { firstName: "Rene", number: 4, skill: 5 }, b: { lastName: "Öz" } });
+  expect(club.importSquad(file).rows.flatMap(({ edits }) => edits)).toEqual([]);
+  expect(Object.keys(club.records.player)).toHaveLength(4);
+});
