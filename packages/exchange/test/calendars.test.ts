@@ -13,7 +13,9 @@ test.each([
   ["DTSTART;TZID=Nowhere:20261024T103000", [], "10:30"],
   [
     "DTSTART;TZID=Own zone:20261024T103000",
-    "BEGIN:VTIMEZONE|TZID:Own zone|BEGIN:STANDARD|DTSTART:16010101T020000|TZOFFSETFROM:-0400|TZOFFSETTO:-0500|RRULE:FREQ=YEARLY;BYDAY=1SU;BYMONTH=11|END:STANDARD|BEGIN:DAYLIGHT|DTSTART:16010101T020000|TZOFFSETFROM:-0500|TZOFFSETTO:-0400|RRULE:FREQ=YEARLY;BYDAY=2SU;BYMONTH=3|END:DAYLIGHT|END:VTIMEZONE".split("|"),
+    "BEGIN:VTIMEZONE|TZID:Own zone|BEGIN:STANDARD|DTSTART:16010101T020000|TZOFFSETFROM:-0400|TZOFFSETTO:-0500|RRULE:FREQ=YEARLY;BYDAY=1SU;BYMONTH=11|END:STANDARD|BEGIN:DAYLIGHT|DTSTART:16010101T020000|TZOFFSETFROM:-0500|TZOFFSETTO:-0400|RRULE:FREQ=YEARLY;BYDAY=2SU;BYMONTH=3|END:DAYLIGHT|END:VTIMEZONE".split(
+      "|",
+    ),
     "16:30",
   ],
 ])("%s is read in its zone", (line, head, time) => {
@@ -49,7 +51,10 @@ test.each([
 
 test("a weekly rule in UTC shifts with the clocks, so it is no series", () => {
   const file = calendar(["SUMMARY:Training|DTSTART:20261020T170000Z|RRULE:FREQ=WEEKLY;COUNT=2"]);
-  expect(read(file).items).toMatchObject([{ kind: "event", time: "19:00" }, { kind: "event", time: "18:00" }]);
+  expect(read(file).items).toMatchObject([
+    { kind: "event", time: "19:00" },
+    { kind: "event", time: "18:00" },
+  ]);
 });
 
 test("an endless rule stops a year after its start or today, whichever is later", () => {
@@ -82,7 +87,9 @@ describe("whole days", () => {
   const span = (title, start, end) => `SUMMARY:${title}|DTSTART;VALUE=DATE:${start}|DTEND;VALUE=DATE:${end}`;
 
   test("holidays are breaks that end the day before DTEND, and a camp is an event", () => {
-    const { items } = read(calendar([span("Herbstferien - Bayern", 20261102, 20261107), span("Feriencamp", 20261103, 20261105)]));
+    const { items } = read(
+      calendar([span("Herbstferien - Bayern", 20261102, 20261107), span("Feriencamp", 20261103, 20261105)]),
+    );
     expect(items).toMatchObject([
       { kind: "break", name: "Herbstferien - Bayern", start: "2026-11-02", end: "2026-11-06" },
       { kind: "event", type: "other", day: "2026-11-03", time: undefined },
@@ -95,7 +102,9 @@ describe("whole days", () => {
   });
 
   test("every day of a holiday calendar is a break", () => {
-    expect(read(calendar([span("Neujahr", 20270101, 20270102)], ["X-WR-CALNAME:Feiertage"])).items[0].kind).toBe("break");
+    expect(read(calendar([span("Neujahr", 20270101, 20270102)], ["X-WR-CALNAME:Feiertage"])).items[0].kind).toBe(
+      "break",
+    );
   });
 });
 

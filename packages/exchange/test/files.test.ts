@@ -7,8 +7,17 @@ const RELATION = "http://schemas.openxmlformats.org/officeDocument/2006/relation
 
 /** Numbers are styled as dates, and text is inline. A sheet is its rows, or its XML. */
 function workbook(sheets) {
-  const cell = (value, at) => (typeof value === "number" ? `<c r="${at}" s="1"><v>${value}</v></c>` : `<c r="${at}" t="inlineStr"><is><t>${value}</t></is></c>`);
-  const xmlOf = (rows) => rows.map((cells, row) => `<row r="${row + 1}">${cells.map((value, at) => cell(value, "ABCDE"[at] + (row + 1))).join("")}</row>`).join("");
+  const cell = (value, at) =>
+    typeof value === "number"
+      ? `<c r="${at}" s="1"><v>${value}</v></c>`
+      : `<c r="${at}" t="inlineStr"><is><t>${value}</t></is></c>`;
+  const xmlOf = (rows) =>
+    rows
+      .map(
+        (cells, row) =>
+          `<row r="${row + 1}">${cells.map((value, at) => cell(value, "ABCDE"[at] + (row + 1))).join("")}</row>`,
+      )
+      .join("");
   const names = Object.keys(sheets);
   const parts = {
     "xl/workbook.xml": `<workbook xmlns="${MAIN}" xmlns:r="${RELATION}"><sheets>${names.map((name, id) => `<sheet name="${name}" sheetId="${id + 1}" r:id="r${id}"/>`).join("")}</sheets></workbook>`,
@@ -16,7 +25,8 @@ function workbook(sheets) {
     "xl/styles.xml": '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="22"/></cellXfs></styleSheet>',
   };
   for (const [id, rows] of Object.values(sheets).entries()) {
-    parts[`xl/worksheets/sheet${id}.xml`] = `<worksheet><sheetData>${Array.isArray(rows) ? xmlOf(rows) : rows}</sheetData></worksheet>`;
+    parts[`xl/worksheets/sheet${id}.xml`] =
+      `<worksheet><sheetData>${Array.isArray(rows) ? xmlOf(rows) : rows}</sheetData></worksheet>`;
   }
   return zipSync(Object.fromEntries(Object.entries(parts).map(([name, xml]) => [name, strToU8(xml)])), { level: 1 });
 }
@@ -35,8 +45,13 @@ test.each([
 });
 
 test("reads Excel's dates and times, and a score that Excel took for a time", async () => {
-  const file = workbook({ Info: [["Stand: Oktober"]], Plan: [HEADINGS, [46319, 0.583333333, "Au", "A", 1 / 24 + 3 / 1440]] });
-  expect((await readFile(file)).items).toMatchObject([{ day: "2026-10-24", time: "14:00", scoreFor: 3, scoreAgainst: 1 }]);
+  const file = workbook({
+    Info: [["Stand: Oktober"]],
+    Plan: [HEADINGS, [46319, 0.583333333, "Au", "A", 1 / 24 + 3 / 1440]],
+  });
+  expect((await readFile(file)).items).toMatchObject([
+    { day: "2026-10-24", time: "14:00", scoreFor: 3, scoreAgainst: 1 },
+  ]);
 });
 
 test("asks which sheet where several would do", async () => {

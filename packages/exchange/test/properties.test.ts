@@ -10,11 +10,29 @@ import { Club, calendar, OPTIONS } from "./support";
 
 const optional = (arbitrary) => fc.option(arbitrary, { nil: undefined });
 const clockTime = fc.constantFrom("04:05", "09:00", "12:30", "19:00", "23:45");
-const text = fc.constantFrom("Süd, Platz 2", 'Am "Wald"; links', "=SUM(A1)", "Çınar \\ Łąka", "-5 Grad", "+49 Halle", "@Halle");
-const opponent = fc.constantFrom("FC Rot-Weiß Lind", "TSV Großaue II", "St. Mary's, Rovers", "SG A / B - C", "Camp Hill", "1. FC Au", "Easter Road");
+const text = fc.constantFrom(
+  "Süd, Platz 2",
+  'Am "Wald"; links',
+  "=SUM(A1)",
+  "Çınar \\ Łąka",
+  "-5 Grad",
+  "+49 Halle",
+  "@Halle",
+);
+const opponent = fc.constantFrom(
+  "FC Rot-Weiß Lind",
+  "TSV Großaue II",
+  "St. Mary's, Rovers",
+  "SG A / B - C",
+  "Camp Hill",
+  "1. FC Au",
+  "Easter Road",
+);
 const shared = {
   day: fc.integer({ min: 0, max: 500 }).map((days) => addDays("2026-07-01", days)),
-  timing: optional(fc.record({ time: clockTime, durationMin: fc.integer({ min: 10, max: 600 }), meetTime: optional(clockTime) })),
+  timing: optional(
+    fc.record({ time: clockTime, durationMin: fc.integer({ min: 10, max: 600 }), meetTime: optional(clockTime) }),
+  ),
   place: optional(text),
   // In a table, a match with no opponent and the title "@Halle" is a match at Halle.
   title: optional(text.filter((title) => !title.startsWith("@"))),
@@ -30,7 +48,11 @@ const event = fc.oneof(
     competition: optional(fc.constantFrom("Kreisliga A", "County Cup")),
   }),
 );
-const schedule = fc.uniqueArray(event, { minLength: 1, maxLength: 12, selector: ({ day, timing }) => day + timing?.time });
+const schedule = fc.uniqueArray(event, {
+  minLength: 1,
+  maxLength: 12,
+  selector: ({ day, timing }) => day + timing?.time,
+});
 const zone = fc.constantFrom("Europe/Berlin", "Europe/London", "America/New_York", "Australia/Sydney");
 
 function clubWith(events) {
@@ -44,7 +66,8 @@ function clubWith(events) {
 
 const factsOf = (club) => club.events.map(({ id, importKey, ...facts }) => facts);
 const WRITERS = {
-  ics: (club, timeZone) => writeCalendar({ team: { ...club.team, timeZone }, events: club.events, labels: CALENDAR_LABELS, now: 0 }),
+  ics: (club, timeZone) =>
+    writeCalendar({ team: { ...club.team, timeZone }, events: club.events, labels: CALENDAR_LABELS, now: 0 }),
   "English CSV": (club) => writeScheduleCsv(club.events, {}, CSV_LABELS.en),
   "German CSV": (club) => writeScheduleCsv(club.events, {}, CSV_LABELS.de),
 };
@@ -83,7 +106,10 @@ const SAMPLES = [
 const damage = fc.record({
   at: fc.nat(),
   cut: fc.nat(6),
-  put: fc.oneof(fc.uint8Array({ maxLength: 3 }), fc.constantFrom('"', ";", "\n", "9", "0", "-", "99999", ":").map((piece) => Buffer.from(piece))),
+  put: fc.oneof(
+    fc.uint8Array({ maxLength: 3 }),
+    fc.constantFrom('"', ";", "\n", "9", "0", "-", "99999", ":").map((piece) => Buffer.from(piece)),
+  ),
 });
 
 test("mangled input gives a message or a valid plan, which a second import leaves as it is", async () => {
@@ -91,7 +117,10 @@ test("mangled input gives a message or a valid plan, which a second import leave
     fc.asyncProperty(fc.constantFrom(...SAMPLES), fc.array(damage, { maxLength: 5 }), async (sample, damages) => {
       const bytes = [...Buffer.from(sample)];
       for (const { at, cut, put } of damages) bytes.splice(at % bytes.length, cut, ...put);
-      for (const [read, plan] of [[readSchedule, planSchedule], [readSquad, planSquad]]) {
+      for (const [read, plan] of [
+        [readSchedule, planSchedule],
+        [readSquad, planSquad],
+      ]) {
         try {
           const { items } = read(await openFile(Uint8Array.from(bytes)), { ...OPTIONS, team: "SV Talheim" });
           const club = new Club();

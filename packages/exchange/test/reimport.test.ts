@@ -7,7 +7,7 @@ const HOME = game("a", "20261010T1030", "Heimspiel gegen TSV Großaue, Kreisliga
 const AWAY = game("b", "20261017T0900", "Auswärts bei FC Lind, Kreisliga");
 const states = ({ rows }) => rows.map(({ state, note }) => note ?? state);
 
-let club;
+let club: Club;
 beforeEach(() => {
   club = new Club();
 });
@@ -35,7 +35,9 @@ test.each(["a", "another"])("a moved match keeps its id and meets as early as be
 test("a match typed by hand is found under its shorter name", () => {
   club.write(createEvent("team", "typed", { type: "match", day: "2026-10-11", durationMin: 70, opponent: "Grossaue" }));
   club.import(calendar([HOME]));
-  expect(club.events).toMatchObject([{ id: "typed", day: "2026-10-10", opponent: "Grossaue", homeAway: "home", durationMin: 70 }]);
+  expect(club.events).toMatchObject([
+    { id: "typed", day: "2026-10-10", opponent: "Grossaue", homeAway: "home", durationMin: 70 },
+  ]);
 });
 
 test("a cup tie, a second team and next season's match are not the league match", () => {
@@ -57,7 +59,11 @@ test("of two meetings on one ground, the nearer one moves", () => {
 
 test("numbered UIDs that shift by one do not swap the matches", () => {
   club.import(calendar([HOME, AWAY]));
-  const shifted = [game("a", "20261003T1000", "Heimspiel gegen SG Neu"), HOME.replace("UID:a", "UID:b"), AWAY.replace("UID:b", "UID:c")];
+  const shifted = [
+    game("a", "20261003T1000", "Heimspiel gegen SG Neu"),
+    HOME.replace("UID:a", "UID:b"),
+    AWAY.replace("UID:b", "UID:c"),
+  ];
   expect(states(club.import(calendar(shifted)))).toEqual(["new", "unchanged", "unchanged"]);
 });
 
@@ -106,11 +112,15 @@ test("a break is updated in place", () => {
 });
 
 describe("a weekly rule", () => {
-  const weekly = (time, more = "", until = "20261103") => `UID:t|SUMMARY:Training|DTSTART:20261013T${time}00|RRULE:FREQ=WEEKLY;UNTIL=${until}${more}`;
+  const weekly = (time, more = "", until = "20261103") =>
+    `UID:t|SUMMARY:Training|DTSTART:20261013T${time}00|RRULE:FREQ=WEEKLY;UNTIL=${until}${more}`;
   const starts = () => club.events.map(({ day, time }) => `${day.slice(5)} ${time}`);
 
   test("is stored as one series and its exceptions", () => {
-    const file = calendar([weekly(1900, "|EXDATE:20261020T190000"), "UID:t|RECURRENCE-ID:20261027T190000|DTSTART:20261028T180000"]);
+    const file = calendar([
+      weekly(1900, "|EXDATE:20261020T190000"),
+      "UID:t|RECURRENCE-ID:20261027T190000|DTSTART:20261028T180000",
+    ]);
     club.import(file);
     expect(starts()).toEqual(["10-13 19:00", "10-28 18:00", "11-03 19:00"]);
     expect([Object.keys(club.records.series).length, Object.keys(club.records.event).length]).toEqual([1, 2]);
@@ -128,7 +138,12 @@ describe("a weekly rule", () => {
 
   test("may be ended and continued under a new UID", () => {
     club.import(calendar([weekly(1900)]));
-    club.import(calendar([weekly(1900, "", "20261020"), "UID:u|SUMMARY:Training|DTSTART:20261027T180000|RRULE:FREQ=WEEKLY;COUNT=2"]));
+    club.import(
+      calendar([
+        weekly(1900, "", "20261020"),
+        "UID:u|SUMMARY:Training|DTSTART:20261027T180000|RRULE:FREQ=WEEKLY;COUNT=2",
+      ]),
+    );
     expect(starts()).toEqual(["10-13 19:00", "10-20 19:00", "10-27 18:00", "11-03 18:00"]);
   });
 

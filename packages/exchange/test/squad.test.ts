@@ -15,18 +15,33 @@ test.each([
 });
 
 test("a pasted list of names", () => {
-  const names = readPlayers("1. Mia Roth\n9 Ben Kurz\nLeo").items.map(({ firstName, lastName, number }) => [firstName, lastName, number]);
-  expect(names).toEqual([["Mia", "Roth", undefined], ["Ben", "Kurz", 9], ["Leo", "", undefined]]);
+  const names = readPlayers("1. Mia Roth\n9 Ben Kurz\nLeo").items.map(({ firstName, lastName, number }) => [
+    firstName,
+    lastName,
+    number,
+  ]);
+  expect(names).toEqual([
+    ["Mia", "Roth", undefined],
+    ["Ben", "Kurz", 9],
+    ["Leo", "", undefined],
+  ]);
 });
 
 test("an impossible birthdate skips its row, and an unclear one is a question", () => {
   const { items, skipped } = readPlayers("Name,Born\nMia Roth,31.02.2014\nBen Kurz,2014\nLeo Au,01.01.2040");
   expect(items).toMatchObject([{ firstName: "Ben", birthdate: undefined }]);
-  expect(skipped).toMatchObject([{ line: 2, reason: "badDate", value: "31.02.2014" }, { line: 4, reason: "badDate" }]);
+  expect(skipped).toMatchObject([
+    { line: 2, reason: "badDate", value: "31.02.2014" },
+    { line: 4, reason: "badDate" },
+  ]);
   expect(readPlayers("Name,Born\nMia Roth,03/02/2014").question.about).toBe("dateOrder");
 });
 
-test.each(["Date,Time,Opponent\n2026-10-24,10:00,Lions", "Date,Name,Opponent\n2026-10-24,Cup,Lions", "BEGIN:VCALENDAR"])("%j is no squad", (text) => {
+test.each([
+  "Date,Time,Opponent\n2026-10-24,10:00,Lions",
+  "Date,Name,Opponent\n2026-10-24,Cup,Lions",
+  "BEGIN:VCALENDAR",
+])("%j is no squad", (text) => {
   expect(() => readPlayers(text)).toThrow("noNameColumn");
 });
 

@@ -4,14 +4,47 @@ import { eventsOf, read, startsOf } from "./support";
 const row = (date, time = "") => `Date\tTime\tOpponent\n${date}\t${time}\tHill Town`;
 
 test.each([
-  "2026-10-24", "2026/10/24", "20261024", "24.10.2026", "24.10.26", "24. 10. 2026", "24/10/26", "10/24/2026", "24-10-2026",
-  "Sa, 24.10.2026", "Sa. 24.10.", "24.10.2026 (Sa)", "Samstag, den 24. Oktober 2026", "24. Okt. 26", "24-Oct-26", "24 Oct",
-  "Saturday 24th October 2026", "Sat, Oct 24, 2026", "October 24th", "Sat 10/24", "46319",
+  "2026-10-24",
+  "2026/10/24",
+  "20261024",
+  "24.10.2026",
+  "24.10.26",
+  "24. 10. 2026",
+  "24/10/26",
+  "10/24/2026",
+  "24-10-2026",
+  "Sa, 24.10.2026",
+  "Sa. 24.10.",
+  "24.10.2026 (Sa)",
+  "Samstag, den 24. Oktober 2026",
+  "24. Okt. 26",
+  "24-Oct-26",
+  "24 Oct",
+  "Saturday 24th October 2026",
+  "Sat, Oct 24, 2026",
+  "October 24th",
+  "Sat 10/24",
+  "46319",
 ])("%s is 24 October 2026", (date) => expect(startsOf(row(date))).toEqual(["2026-10-24"]));
 
 test.each([
-  "14:30", "14.30", "14:30:00", "14:30 Uhr", "14h30", "1430", "2:30 PM", "2.30pm", "2:30 p.m.", "2:30p", "2:30", "14.3",
-  "0.604166667", "KO 14:30", "2:30 PM EDT", "2:30-4pm", "14:30 - 16:00",
+  "14:30",
+  "14.30",
+  "14:30:00",
+  "14:30 Uhr",
+  "14h30",
+  "1430",
+  "2:30 PM",
+  "2.30pm",
+  "2:30 p.m.",
+  "2:30p",
+  "2:30",
+  "14.3",
+  "0.604166667",
+  "KO 14:30",
+  "2:30 PM EDT",
+  "2:30-4pm",
+  "14:30 - 16:00",
 ])("%s is half past two", (time) => expect(startsOf(row("2026-10-24", time))).toEqual(["2026-10-24 14:30"]));
 
 test.each([
@@ -69,7 +102,12 @@ test("a hand-kept list with a title, gaps and remarks where the opponent goes", 
     { kind: "break", name: "Half term", start: "2025-10-25", end: "2025-10-25" },
     { type: "training", day: "2026-03-14", time: "18:00", durationMin: 90 },
   ]);
-  expect(skipped.map(({ line, reason }) => `${line} ${reason}`)).toEqual(["6 bye", "8 badDate", "9 badTime", "11 noDate"]);
+  expect(skipped.map(({ line, reason }) => `${line} ${reason}`)).toEqual([
+    "6 bye",
+    "8 badDate",
+    "9 badTime",
+    "11 noDate",
+  ]);
 });
 
 describe("a whole club in one file", () => {
@@ -83,22 +121,33 @@ describe("a whole club in one file", () => {
 
   test("asks for the team, our club's first, and then for the age class", () => {
     expect(read(file, { ownName: "Talheim" }).question.choices.slice(0, 2)).toEqual(["SV Talheim", "SV Talheim II"]);
-    expect(read(file, { team: "sv talheim" }).question).toEqual({ about: "ageClass", choices: ["D-Junioren", "Herren"] });
+    expect(read(file, { team: "sv talheim" }).question).toEqual({
+      about: "ageClass",
+      choices: ["D-Junioren", "Herren"],
+    });
     expect(read(file, { team: "FC Nowhere" }).question.about).toBe("team");
   });
 
   test("keeps our matches with the score from our side, and no referee", () => {
     const reading = read(file, { team: "SV Talheim", ageClass: "D-Jugend" });
-    expect(reading.items).toMatchObject([{ opponent: "TSV Au", scoreFor: 4, scoreAgainst: 1, key: "410021015", competition: "Pokal" }]);
+    expect(reading.items).toMatchObject([
+      { opponent: "TSV Au", scoreFor: 4, scoreAgainst: 1, key: "410021015", competition: "Pokal" },
+    ]);
     expect(reading.skipped.map(({ reason }) => reason)).toEqual(["otherAgeClass", "otherTeams", "otherTeams"]);
     expect(JSON.stringify(reading)).not.toContain("Pfeifer");
   });
 });
 
 test.each([
-  ["Type,Date / Time,Home Team,,Away Team,Venue,Competition,Status / Notes\nL,24/10/26 14:30,Lions,VS,Tigers,Park,Div 1,"],
-  ["Match #,Date,Time,Home Team,Results,Away Team,Location,Division\n7,10/24/2026,2:30 PM,Lions,-,Tigers,Park,U12 Boys"],
-  ["Subject,Start Date,Start Time,End Date,End Time,Location\nTigers at Lions,10/24/2026,2:30 PM,10/24/2026,4:00 PM,Park"],
+  [
+    "Type,Date / Time,Home Team,,Away Team,Venue,Competition,Status / Notes\nL,24/10/26 14:30,Lions,VS,Tigers,Park,Div 1,",
+  ],
+  [
+    "Match #,Date,Time,Home Team,Results,Away Team,Location,Division\n7,10/24/2026,2:30 PM,Lions,-,Tigers,Park,U12 Boys",
+  ],
+  [
+    "Subject,Start Date,Start Time,End Date,End Time,Location\nTigers at Lions,10/24/2026,2:30 PM,10/24/2026,4:00 PM,Park",
+  ],
   ["Start_Date,Start_Time,Title,Location,Event_Type,Team1_Name,Team2_Name\n10/24/2026,14:30,,Park,Game,Lions,Tigers"],
   ["Spieltag;Anstoß;Begegnung;Spielort\n5;24.10.2026 14:30;Lions - Tigers;Park"],
   ["Tag;Beginn;Gegner;Heimspiel;Ort\n24.10.26;14.30 Uhr;Lions;nein;Park"],
@@ -122,7 +171,11 @@ test("rows with two teams and no headings", () => {
 });
 
 test("lines pasted from a chat", () => {
-  expect(eventsOf("Sa 24.10. 14:30 Uhr FC Au - SV Talheim\nDi 27.10. 17:30-19:00 Training\nSa 31.10. 11:00 SV Talheim - SG Lind")).toMatchObject([
+  expect(
+    eventsOf(
+      "Sa 24.10. 14:30 Uhr FC Au - SV Talheim\nDi 27.10. 17:30-19:00 Training\nSa 31.10. 11:00 SV Talheim - SG Lind",
+    ),
+  ).toMatchObject([
     { time: "14:30", opponent: "FC Au", homeAway: "away" },
     { type: "training", time: "17:30", durationMin: 90 },
     { opponent: "SG Lind", homeAway: "home" },
@@ -145,10 +198,14 @@ test("a stray quote, a stray comma and a repeated row spoil nothing else", () =>
 test("columns can be reassigned", () => {
   const text = "Date,Opponent,Wer\n2026-10-03,Park,Lions";
   expect(scheduleColumns(openText(text), {}).map(({ field }) => field)).toEqual(["date", "opponent", undefined]);
-  expect(eventsOf(text, { fields: ["date", "place", "opponent"] })).toMatchObject([{ opponent: "Lions", place: "Park" }]);
+  expect(eventsOf(text, { fields: ["date", "place", "opponent"] })).toMatchObject([
+    { opponent: "Lions", place: "Park" },
+  ]);
 });
 
-test.each(["Name,Date of birth\nMia Roth,2014-03-02", "Vorname;Nachname;Geb.\nMia;Roth;02.03.2014", "Dear parents,\nsee you soon.", '{"a": 1}'])(
-  "%j is no schedule",
-  (text) => expect(() => read(text)).toThrow("noDateColumn"),
-);
+test.each([
+  "Name,Date of birth\nMia Roth,2014-03-02",
+  "Vorname;Nachname;Geb.\nMia;Roth;02.03.2014",
+  "Dear parents,\nsee you soon.",
+  '{"a": 1}',
+])("%j is no schedule", (text) => expect(() => read(text)).toThrow("noDateColumn"));

@@ -1,7 +1,9 @@
 import { calendar, eventsOf, read } from "./support";
 
 const titled = (...titles) =>
-  calendar(titles.map((title, index) => `DTSTART:202610${10 + index}T110000|SUMMARY:${title.replace(/[,;]/g, "\\$&")}`));
+  calendar(
+    titles.map((title, index) => `DTSTART:202610${10 + index}T110000|SUMMARY:${title.replace(/[,;]/g, "\\$&")}`),
+  );
 const readOne = (title) => eventsOf(titled(title), { team: "SV Talheim" })[0];
 
 test.each([
@@ -61,10 +63,12 @@ test.each([
   expect([event.type, event.opponent, event.title]).toEqual([type, undefined, title]);
 });
 
-test.each(["CANCELLED: SV Talheim v Lions", "[Canceled] Game vs Lions", "SV Talheim - Lions (abgesagt)", "SV Talheim - Lions fällt aus"])(
-  "%s is cancelled",
-  (title) => expect(readOne(title)).toMatchObject({ opponent: "Lions", cancelled: true }),
-);
+test.each([
+  "CANCELLED: SV Talheim v Lions",
+  "[Canceled] Game vs Lions",
+  "SV Talheim - Lions (abgesagt)",
+  "SV Talheim - Lions fällt aus",
+])("%s is cancelled", (title) => expect(readOne(title)).toMatchObject({ opponent: "Lions", cancelled: true }));
 
 test.each(["FC Au - SV Talheim (1:3)", "FC Au 1-3 SV Talheim", "FC Au v SV Talheim 1 - 3", "@ FC Au (W 3-1)"])(
   "%s was won 3 to 1",

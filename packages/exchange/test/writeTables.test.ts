@@ -15,8 +15,17 @@ test.each(["en", "de"])("a squad and a score are read back from the %s files", (
 
 test("no cell can act as a formula, whichever separator Excel splits at", () => {
   const names = ["=1+1", " +1", "-1\n=2", "@SUM(A1)", "x,=1"];
-  const csv = writeSquadCsv(names.map((firstName) => ({ firstName, lastName: "" })), CSV_LABELS.de);
-  expect(csv.split("\r\n").slice(1, -1)).toEqual([`;"'=1+1";;;`, `;"' +1";;;`, `;"'-1\n=2";;;`, `;"'@SUM(A1)";;;`, `;"x,'=1";;;`]);
+  const csv = writeSquadCsv(
+    names.map((firstName) => ({ firstName, lastName: "" })),
+    CSV_LABELS.de,
+  );
+  expect(csv.split("\r\n").slice(1, -1)).toEqual([
+    `;"'=1+1";;;`,
+    `;"' +1";;;`,
+    `;"'-1\n=2";;;`,
+    `;"'@SUM(A1)";;;`,
+    `;"x,'=1";;;`,
+  ]);
 });
 
 test("attendance has a column for each marked event that was not cancelled", () => {

@@ -33,9 +33,13 @@ export interface CsvLabels {
 function toCsv(rows: Cell[][], { language }: CsvLabels): string {
   const delimiter = language === "de" ? ";" : ",";
   // An Excel that splits at the other separator starts a cell in the middle of a text, quoted or not.
-  const inert = (cell: Cell): Cell => (typeof cell === "string" ? cell.replace(/([,;\t])(?=[ "]*[=+\-@])/g, "$1'") : cell);
+  const inert = (cell: Cell): Cell =>
+    typeof cell === "string" ? cell.replace(/([,;\t])(?=[ "]*[=+\-@])/g, "$1'") : cell;
   const quotes = (cell: unknown): boolean => /[,;\t]/.test(String(cell));
-  const csv = Papa.unparse(rows.map((row) => row.map(inert)), { delimiter, quotes, escapeFormulae: /^\s*[=+\-@]|^[\t\r\n]/ });
+  const csv = Papa.unparse(
+    rows.map((row) => row.map(inert)),
+    { delimiter, quotes, escapeFormulae: /^\s*[=+\-@]|^[\t\r\n]/ },
+  );
   return `\ufeff${csv}\r\n`;
 }
 

@@ -58,7 +58,7 @@ const JOINTS: [RegExp, Fixture["joint"]][] = [
 const MOST_PAIRINGS = 8;
 
 function trimmed(text: string): string {
-  return text.replace(/ {2,}/g, " ").replace(/^[\s:,|·–-]+|[\s:,|·–-]+$/g, "");
+  return text.replace(/ {2,}/g, " ").replace(/^([\s:,|·–]|-(?!\d))+|[\s:,|·–-]+$/g, "");
 }
 
 /** "Hill Town at Riverside Park" is Hill Town. */

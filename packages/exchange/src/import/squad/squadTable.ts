@@ -34,7 +34,8 @@ export function namesStaff(text: string): boolean {
 
 const isBirthdate = (cell: string): boolean => readTypedDate(cell)?.year !== undefined;
 const isNumber = (cell: string): boolean => readShirtNumber(cell) !== undefined;
-export const isName = (cell: string): boolean => /\p{L}/u.test(cell) && !/[@=:{]|\d{3}/.test(cell) && cell.split(" ").length < 9;
+export const isName = (cell: string): boolean =>
+  /\p{L}/u.test(cell) && !/[@=:{]|\d{3}/.test(cell) && cell.split(" ").length < 9;
 
 const WHOSE = "(players?|spieler(in)?|child|childs|member|athlete|participant)?";
 
@@ -76,7 +77,6 @@ function guess(fields: (Field | undefined)[], samples: string[][], hasHeadings: 
   const take = (field: Field, fits: (cell: string) => boolean): void => {
     const index = samples.findIndex((cells, at) => !fields[at] && mostly(cells, fits));
     if (index >= 0) fields[index] = field;
-    
   };
   // Rows with a time of day are fixtures.
   if (!hasHeadings && !samples.some((cells) => mostly(cells, (cell) => /\d:\d\d/.test(cell)))) {

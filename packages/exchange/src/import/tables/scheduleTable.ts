@@ -42,7 +42,8 @@ const rules: FieldRule[] = [
   { field: "date", headings: headings("(match|game|fixture|spiel)?(date|datum)") },
   {
     field: "meetTime",
-    headings: headings("(meet(ing|up)?|arriv(e|al)|treff(en|punkt)?)(time|zeit|at|um)?"), fits: (cell) => isTime(cell) || /^\d+ ?(min|$)/.test(cell),
+    headings: headings("(meet(ing|up)?|arriv(e|al)|treff(en|punkt)?)(time|zeit|at|um)?"),
+    fits: (cell) => isTime(cell) || /^\d+ ?(min|$)/.test(cell),
   },
   { field: "endTime", headings: headings("end(s|e)?(time|zeit)?|endetum|finish(time)?|bis|to|until"), fits: isTime },
   { field: "time", headings: headings(`${KICK_OFF}(time|zeit)|(match|game|spiel)?time|(uhr)?zeit|uhr|beginntum`) },
@@ -89,7 +90,8 @@ const rules: FieldRule[] = [
   },
   { field: "score", headings: headings("vs?|"), fits: (cell) => isScore(cell) && !startsWithTime(cell) },
   { field: "homeAway", headings: headings(""), fits: (cell) => isSide(cell) && !isVersus(cell) },
-  { field: "outcome",
+  {
+    field: "outcome",
     headings: headings("results?|outcome|w[ld][ldt]?|ausgang"),
     fits: (cell) => Boolean(readOutcome(cell)),
   },
@@ -152,7 +154,7 @@ function guess(fields: (Field | undefined)[], samples: string[][], hasHeadings: 
     if (index !== undefined && !fields.includes(field)) fields[index] = field;
   };
   const namesEvents = ["opponent", "home", "title", "type"].some((field) => fields.includes(field as Field));
-  
+
   take("date", isPlainlyDate);
   if (hasHeadings && fields.includes("away") && !fields.includes("home") && !fields.includes("opponent")) {
     fields[fields.indexOf("away")] = "opponent";
