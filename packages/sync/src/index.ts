@@ -1,13 +1,15 @@
 export { type Backup, BackupError, MAX_BACKUP_BYTES, readBackupFile, writeBackupFile } from "./backup/backupFile";
 export { exportRecords, importRecords } from "./backup/backupRecords";
+export { Lifetime } from "./engine/lifetime";
 export type { RejectedEdit, SyncStatus, TeamStatus } from "./engine/status";
 export { createSyncEngine, type SyncEngine } from "./engine/syncEngine";
-export type { Timers } from "./engine/task";
+export { startTask, type Task, type Timers } from "./engine/task";
 export { codeOf, ServerError, type Transport } from "./engine/transport";
 export type { StoreChange } from "./store/database";
 export type { SqlDriver, SqlValue } from "./store/driver";
 export type { LoadFilter } from "./store/loadRecords";
 export { type LocalStore, openLocalStore } from "./store/localStore";
+export { neededMediaIds, sharedMediaIds } from "./store/mentionedMedia";
 export { NewerFormatError } from "./store/migrations";
 export { ReadOnlyTeamError } from "./store/writeEdits";
 export type { ReplacedEdit } from "./versions/replacedEdits";

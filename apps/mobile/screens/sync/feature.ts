@@ -7,4 +7,6 @@ export type SyncParams = {
   Backup: undefined;
 };
 
-export const syncFeature: Feature<SyncParams> = { screens: {} };
+export const syncFeature: Feature<SyncParams> = {
+  screens: { Account: { path: "account", teamless: true, load: () => require("./AccountScreen").AccountScreen } },
+};

@@ -1,22 +1,58 @@
-import { createSlice } from "@reduxjs/toolkit";
+import type { Role, User } from "@coach/domain/api";
+import type { SyncStatus, TeamStatus } from "@coach/sync";
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-type Role = "owner" | "staff" | "viewer";
+export interface Upload {
+  teamId: string;
+  mediaId: string;
+  /** The server's code, if it refused the picture for good. */
+  refused?: string;
+}
 
 interface SyncState {
-  roles: Record<string, Role>;
-  hiddenTeamIds: string[];
+  /** An origin such as `https://coach.example.org`, or nothing in a build that names none. */
+  server?: string;
+  user?: User;
+  status: SyncStatus;
+  uploads: Upload[];
 }
 
-const initialState: SyncState = { roles: {}, hiddenTeamIds: [] };
+type State = { sync: SyncState };
 
-export const syncSlice = createSlice({ name: "sync", initialState, reducers: {} });
+const initialState: SyncState = { status: { teams: {}, listing: false, removals: [] }, uploads: [] };
+
+/** What the sync services report. None of it is stored from here. */
+export const syncSlice = createSlice({
+  name: "sync",
+  initialState,
+  reducers: {
+    syncChanged: (state, { payload }: PayloadAction<Partial<SyncState>>) => ({ ...state, ...payload }),
+  },
+});
+
+export const { syncChanged } = syncSlice.actions;
+
+/** Nothing while signed out. */
+export function selectUser(state: State): User | undefined {
+  return state.sync.user;
+}
+
+export function selectServer(state: State): string | undefined {
+  return state.sync.server;
+}
 
 /** Nothing for a team that is not shared. */
-export function selectTeamRole(state: { sync: SyncState }, teamId: string): Role | undefined {
-  return state.sync.roles[teamId];
+export function selectTeamStatus(state: State, teamId: string): TeamStatus | undefined {
+  return state.sync.status.teams[teamId];
 }
 
-/** Teams that another account shared on this device. The same array for as long as they stay the same. */
-export function selectHiddenTeamIds(state: { sync: SyncState }): string[] {
-  return state.sync.hiddenTeamIds;
+/** Nothing for a team that is not shared. */
+export function selectTeamRole(state: State, teamId: string): Role | undefined {
+  return selectTeamStatus(state, teamId)?.role;
+}
+
+const NO_TEAMS: string[] = [];
+
+export function selectHiddenTeamIds(_state: State): string[] {
+  return NO_TEAMS;
 }
