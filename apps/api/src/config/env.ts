@@ -1,9 +1,14 @@
+import { isIP } from "node:net";
 import { resolve } from "node:path";
 import { z } from "zod";
 import { OperatorError } from "../lib/errors";
 import { DEFAULT_WEB_DIR } from "./paths";
 
 const pathSchema = z.string().transform((path) => resolve(path));
+
+function isProxyList(list: string): boolean {
+  return list.split(",").every((each) => each.trim() === "loopback" || isIP(each.trim().replace(/\/\d+$/, "")));
+}
 
 const envSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
@@ -20,6 +25,7 @@ const envSchema = z.object({
   TRUST_PROXY: z
     .string()
     .transform((value) => (/^\d+$/.test(value) ? Number(value) : value))
+    .refine((value) => typeof value === "number" || isProxyList(value), "must be a count, loopback, or addresses")
     .optional(),
   RATE_LIMITS: z.enum(["on", "off"]).default("on"),
   MEDIA_QUOTA_MB: z.coerce.number().positive().default(200),
