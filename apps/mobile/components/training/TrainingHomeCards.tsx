@@ -1,5 +1,49 @@
+import { tipOfTheDay } from "@coach/content/tips";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { DrillOfTheDay } from "@/components/training/drills/DrillOfTheDay";
+import { WithDrills } from "@/components/training/drills/WithDrills";
+import { TopScoutingNote } from "@/components/training/matchPlan/TopScoutingNote";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Eyebrow } from "@/components/ui/Eyebrow";
+import { Row } from "@/components/ui/Row";
+import { Text } from "@/components/ui/Text";
+import { useToday } from "@/hooks/useClock";
+import { useFormat } from "@/hooks/useFormat";
+import { useAppSelector } from "@/store/hooks";
 
-export function TrainingHomeCards(): ReactElement | null {
-  return null;
+export function TrainingHomeCards(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { language } = useFormat();
+  const tone = useAppSelector((state) => state.settings.tone);
+  const today = useToday();
+  return (
+    <>
+      <WithDrills>{({ builtin }) => <DrillOfTheDay drills={builtin} />}</WithDrills>
+      <TopScoutingNote />
+      <Card testID="tip-of-the-day">
+        <Eyebrow icon="bulb-outline" label={t("drills.tipOfTheDay")} />
+        <Text>{tipOfTheDay(today)[tone][language]}</Text>
+      </Card>
+      <Row>
+        <Button
+          grow
+          variant="soft"
+          icon="easel-outline"
+          label={t("pitch.whiteboard")}
+          onPress={() => navigation.navigate("Whiteboard")}
+        />
+        <Button
+          grow
+          variant="soft"
+          icon="albums-outline"
+          label={t("sessions.drills")}
+          onPress={() => navigation.navigate("DrillLibrary")}
+        />
+      </Row>
+    </>
+  );
 }

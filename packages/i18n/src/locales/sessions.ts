@@ -1,3 +1,164 @@
 import { defineMessages } from "../defineMessages";
 
-export const sessions = defineMessages({ en: {}, de: {} });
+export const sessions = defineMessages({
+  en: {
+    title: "Session",
+    drills: "Drills",
+    none: { title: "No session yet", message: "Get a warm-up, drills and a final game that suit your team." },
+    generate: "Generate session",
+    change: "Change session",
+    remove: "Remove session",
+    removed: "Session removed",
+    otherFocus: "Other focus",
+    unknownDrill: "This drill is not on this device yet",
+    intervalSets: "{{sets}} × {{workMin}} min, {{restMin}} min rest",
+    rules: "Rules for the final game",
+    rulesExample: "For example: goals after a lay-off count double",
+    exportPdf: "Export PDF",
+    exportFailed: "The PDF could not be made. Try again.",
+    generator: {
+      title: "Session generator",
+      duration: "Duration",
+      fitness: "Interval fitness",
+      fitnessHint: "Adds an interval block before the final game",
+      settings: "Change the settings",
+      again: "New mix",
+      impossible: "Too few drills suit this group. Change the player count or the duration.",
+      change: "Swap or move {{title}}",
+      earlier: "Earlier",
+      later: "Later",
+      swapFor: "Swap for",
+      noSwap: "No other drill suits this place and time.",
+      showMore: "Show more",
+      saveTo: "Save to which training?",
+      newTraining: "A new training today",
+      replaces: "Replaces its session",
+      saved: "Session saved",
+    },
+    notices: {
+      tooYoung: "No interval block up to U11: children get their fitness from the ball games.",
+      nearMatch: "No interval block: there is a match within 48 hours.",
+      shorterSets: "The intervals are shorter than for adults, to suit this age group.",
+      noneFits: "No interval block fits this group and duration.",
+    },
+    fill: {
+      done_one: "{{count}} session made",
+      done_other: "{{count}} sessions made",
+      nothing: "This period has no coming training without a session.",
+    },
+    pdf: {
+      title: "Training plan",
+      legend:
+        "Solid arrow: pass · dashed: run · wavy: dribble · heavy: shot. Circle: us · square: opponent · diamond: neutral · hexagon: goalkeeper · pentagon: coach.",
+      attendance: "Attendance",
+      present: "{{present}} of {{total}} present",
+    },
+    pillars: {
+      title: "The four pillars",
+      intro: "Single drills fade. A session sticks when every part serves one idea, so each is built on four pillars.",
+      vertical: {
+        title: "Vertical combination play",
+        text: "Pass along the length of the pitch to break lines: look deep first, lay off to a third player, follow up. It is not long balls. The generator includes such a drill whenever a fresh one suits the focus.",
+      },
+      intervals: {
+        title: "Interval fitness",
+        text: "Short, hard spells with the ball, and real rest between them. There is none up to U11, sets are shorter up to U15, and it is left out within 48 hours of a match. These are cautious defaults of ours, not a federation's rules.",
+      },
+      focus: {
+        title: "Four focus areas",
+        text: "Ball circulation, first touch, 1v1 and goals. Stay with one for two to six weeks: plan a focus period in the calendar, and the generator follows it.",
+      },
+      game: {
+        title: "The final game",
+        text: "Everything leads to the game at the end. Add one special rule that rewards what you trained, then stand back and let them play.",
+      },
+    },
+  },
+  de: {
+    title: "Einheit",
+    drills: "Übungen",
+    none: { title: "Noch keine Einheit", message: "Hol dir Aufwärmen, Übungen und Abschlussspiel, passend zum Team." },
+    generate: "Einheit erstellen",
+    change: "Einheit ändern",
+    remove: "Einheit entfernen",
+    removed: "Einheit entfernt",
+    otherFocus: "Anderer Schwerpunkt",
+    unknownDrill: "Diese Übung ist noch nicht auf diesem Gerät",
+    intervalSets: "{{sets}} × {{workMin}} Min., {{restMin}} Min. Pause",
+    rules: "Regeln fürs Abschlussspiel",
+    rulesExample: "Zum Beispiel: Tore nach Ablage zählen doppelt",
+    exportPdf: "PDF exportieren",
+    exportFailed: "Das PDF konnte nicht erstellt werden. Versuch es noch einmal.",
+    generator: {
+      title: "Trainingsgenerator",
+      duration: "Dauer",
+      fitness: "Intervalltraining",
+      fitnessHint: "Ergänzt einen Intervallblock vor dem Abschlussspiel",
+      settings: "Vorgaben ändern",
+      again: "Neu mischen",
+      impossible: "Zu wenige Übungen passen zu dieser Gruppe. Ändere Spielerzahl oder Dauer.",
+      change: "{{title}} tauschen oder verschieben",
+      earlier: "Früher",
+      later: "Später",
+      swapFor: "Tauschen gegen",
+      noSwap: "Keine andere Übung passt an diese Stelle und in die Zeit.",
+      showMore: "Mehr anzeigen",
+      saveTo: "Für welches Training?",
+      newTraining: "Ein neues Training heute",
+      replaces: "Ersetzt die bisherige Einheit",
+      saved: "Einheit gespeichert",
+    },
+    notices: {
+      tooYoung: "Kein Intervallblock bis zur U11: Kinder holen sich ihre Ausdauer in den Spielformen.",
+      nearMatch: "Kein Intervallblock: Ein Spiel liegt weniger als 48 Stunden entfernt.",
+      shorterSets: "Die Intervalle sind kürzer als bei Erwachsenen, passend zur Altersklasse.",
+      noneFits: "Zu dieser Gruppe und Dauer passt kein Intervallblock.",
+    },
+    fill: {
+      done_one: "{{count}} Einheit erstellt",
+      done_other: "{{count}} Einheiten erstellt",
+      nothing: "In diesem Zeitraum steht kein Training ohne Einheit mehr an.",
+    },
+    pdf: {
+      title: "Trainingsplan",
+      legend:
+        "Pfeil: Pass · gestrichelt: Laufweg · gewellt: Dribbling · dick: Schuss. Kreis: wir · Quadrat: Gegner · Raute: Joker · Sechseck: Torwart · Fünfeck: Trainer.",
+      attendance: "Anwesenheit",
+      present: "{{present}} von {{total}} anwesend",
+    },
+    pillars: {
+      title: "Die vier Säulen",
+      intro:
+        "Einzelne Übungen verpuffen. Eine Einheit wirkt, wenn jeder Teil derselben Idee dient. Darum steht jede auf vier Säulen.",
+      vertical: {
+        title: "Vertikalspiel",
+        text: "Pässe in die Tiefe überspielen Linien: erst tief schauen, auf den Dritten klatschen lassen, nachrücken. Lange Bälle sind damit nicht gemeint. Der Generator baut so eine Übung ein, wenn eine neue zum Schwerpunkt passt.",
+      },
+      intervals: {
+        title: "Intervalltraining",
+        text: "Kurze, intensive Phasen mit Ball und echte Pausen dazwischen. Bis zur U11 entfällt es, bis zur U15 sind die Sätze kürzer, und 48 Stunden vor und nach einem Spiel bleibt es weg. Das sind unsere vorsichtigen Vorgaben, keine Verbandsregeln.",
+      },
+      focus: {
+        title: "Vier Schwerpunkte",
+        text: "Ballzirkulation, erster Kontakt, 1 gegen 1 und Torabschluss. Bleib zwei bis sechs Wochen bei einem: Plane den Schwerpunkt im Kalender, und der Generator richtet sich danach.",
+      },
+      game: {
+        title: "Das Abschlussspiel",
+        text: "Alles führt zum Spiel am Ende. Gib eine Sonderregel vor, die das Geübte belohnt. Dann tritt zurück und lass sie spielen.",
+      },
+    },
+  },
+  punk: {
+    en: {
+      none: { title: "Winging it again?", message: "Two taps, and it looks like you planned all week." },
+      generator: { saved: "Sorted. Now fetch the cones." },
+    },
+    de: {
+      none: {
+        title: "Schon wieder improvisieren?",
+        message: "Zweimal tippen, und es sieht nach einer Woche Planung aus.",
+      },
+      generator: { saved: "Steht. Jetzt hol die Hütchen." },
+    },
+  },
+});

@@ -1,0 +1,8 @@
+import type { Diagram } from "@coach/domain";
+import { pitchAspect } from "@coach/graphics/pitch";
+import type { ReactElement } from "react";
+import { PitchDiagram } from "./PitchDiagram";
+
+export function PitchThumbnail({ diagram }: { diagram: Diagram }): ReactElement {
+  return <PitchDiagram diagram={diagram} width={92} aspect={pitchAspect("grid")} />;
+}

@@ -1,0 +1,116 @@
+import { removeRecord, setRecord } from "@coach/domain";
+import type { CalendarEvent } from "@coach/domain/calendar";
+import { totalMinutes } from "@coach/domain/training";
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { EventHeader } from "@/components/calendar/EventHeader";
+import { AttendanceChecklist } from "@/components/team/AttendanceChecklist";
+import { WithDrills } from "@/components/training/drills/WithDrills";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { IconButton } from "@/components/ui/IconButton";
+import { ListRow } from "@/components/ui/ListRow";
+import { Row } from "@/components/ui/Row";
+import { Screen } from "@/components/ui/Screen";
+import { SectionTitle } from "@/components/ui/SectionTitle";
+import { TextField } from "@/components/ui/TextField";
+import { useAutosavedText } from "@/hooks/training/useAutosavedText";
+import { useDrillLibrary } from "@/hooks/training/useDrillLibrary";
+import { useFormat } from "@/hooks/useFormat";
+import { useCanEdit, useRecords, useTeam } from "@/hooks/useTeam";
+import { showToast } from "@/services/toast";
+import { sessionHtml } from "@/services/training/printedSession";
+import { sharePdf } from "@/services/training/printing";
+import { save } from "@/store/save";
+import { SessionDrillRow } from "./SessionDrillRow";
+
+export function SessionView({ event }: { event: CalendarEvent }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const team = useTeam();
+  const records = useRecords();
+  const canEdit = useCanEdit();
+  const { library } = useDrillLibrary();
+  const [exporting, setExporting] = useState(false);
+  const session = records.session[event.id];
+  const rules = useAutosavedText(session?.finalGameRules ?? "", async (finalGameRules) =>
+    // Writing to a session that has just been removed would bring it back.
+    session ? save([setRecord(team.id, "session", event.id, { finalGameRules })]) : true,
+  );
+  const parts = session?.drills.map(({ drillId, ...part }) => ({ ...part, drill: library?.find(drillId) })) ?? [];
+  const openGenerator = (): void => navigation.navigate("Generator", { eventId: event.id });
+
+  const exportPdf = async (): Promise<void> => {
+    setExporting(true);
+    const html = sessionHtml({ team, records, event, parts, rules: rules.value }, t, format);
+    await sharePdf(html, `${t("sessions.pdf.title")} ${event.day}`).catch(() =>
+      showToast(t("sessions.exportFailed"), { tone: "danger" }),
+    );
+    setExporting(false);
+  };
+
+  const footer = session ? (
+    <Button
+      size="large"
+      icon="share-outline"
+      label={t("sessions.exportPdf")}
+      disabled={!library}
+      busy={exporting}
+      onPress={exportPdf}
+    />
+  ) : (
+    canEdit && <Button size="large" icon="flash" label={t("sessions.generate")} onPress={openGenerator} />
+  );
+
+  return (
+    <Screen title={t("sessions.title")} footer={footer}>
+      <EventHeader event={event} />
+      {session ? (
+        <>
+          <SectionTitle title={t("sessions.drills")} aside={t("common.minutes", { count: totalMinutes(parts) })} />
+          <WithDrills>
+            {() => (
+              <Card list>
+                {parts.map((part, place) => (
+                  <SessionDrillRow key={session.drills[place]?.drillId} part={part} focus={session.focus} />
+                ))}
+              </Card>
+            )}
+          </WithDrills>
+          {canEdit && (
+            <Row>
+              <Button grow variant="soft" icon="swap-horizontal" label={t("sessions.change")} onPress={openGenerator} />
+              <IconButton
+                icon="trash-outline"
+                size={48}
+                label={t("sessions.remove")}
+                onPress={() => save([removeRecord(team.id, "session", event.id)], { undoable: t("sessions.removed") })}
+              />
+            </Row>
+          )}
+          <Card>
+            <TextField
+              multiline
+              label={t("sessions.rules")}
+              placeholder={canEdit ? t("sessions.rulesExample") : undefined}
+              maxLength={4000}
+              readOnly={!canEdit}
+              {...rules}
+            />
+          </Card>
+        </>
+      ) : (
+        <Card list>
+          <ListRow
+            icon="clipboard-outline"
+            title={t("sessions.none.title")}
+            subtitle={canEdit ? t("sessions.none.message") : undefined}
+          />
+        </Card>
+      )}
+      <AttendanceChecklist event={event} />
+    </Screen>
+  );
+}

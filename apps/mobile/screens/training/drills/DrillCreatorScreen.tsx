@@ -1,0 +1,19 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { DrillEditor } from "@/components/training/drills/DrillEditor";
+import { WithDrills } from "@/components/training/drills/WithDrills";
+import type { ScreenProps } from "@/navigation/types";
+
+export function DrillCreatorScreen({ route, navigation }: ScreenProps<"DrillCreator">): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <WithDrills screenTitle={t("drills.creator.title")}>
+      {(library) => (
+        <DrillEditor
+          original={library.find(route.params?.drillId ?? "")}
+          onSaved={(drillId) => navigation.popTo("Drill", { drillId })}
+        />
+      )}
+    </WithDrills>
+  );
+}
