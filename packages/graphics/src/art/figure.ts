@@ -33,7 +33,7 @@ const PIPING =
   "M226 310C190 330 150 338 120 350C88 364 70 398 60 440M374 310C410 330 450 338 480 350C512 364 530 398 540 440";
 
 /** A player's silhouette from the top of the box, as wide as the box and 1.27 times as high as that. */
-export function figure(sheet: Sheet, box: Box, colors: FigureColors, chest?: Badge | string): void {
+export function figure(sheet: Sheet, box: Box, colors: FigureColors, badge?: Badge): void {
   const { skin, shirt: cloth, trim, rim, striped } = colors;
   sheet.transformed(placement([box.x, box.y], box.w / 600), () => {
     sheet.stroke(ARMS + NECK + HEAD + JERSEY, rim, 12);
@@ -45,8 +45,7 @@ export function figure(sheet: Sheet, box: Box, colors: FigureColors, chest?: Bad
     sheet.fill(FOLDS, BLACK, 0.22);
     sheet.stroke(PIPING, trim, 7);
     sheet.fill(COLLAR + CUFFS, trim);
-    if (typeof chest === "object") crest(sheet, chest, around([392, 456], 72, 80));
-    else sheet.text(chest, around([300, 520], 280, 190), { font: "serif", color: trim, align: "middle" });
+    if (badge) crest(sheet, badge, around([392, 456], 72, 80));
   });
 }
 

@@ -73,3 +73,10 @@ export function brandPalette(colors: readonly [string, string]): Palette {
     onSpot: spot === dark ? WHITE : ink,
   };
 }
+
+/** A dim second colour would leave a photo behind it barely visible, so it is raised. */
+export function overPhoto(palette: Palette): Palette {
+  const light = brighten(palette.light, palette.deep, 8);
+  const spot = palette.spot === palette.light ? light : palette.spot;
+  return { ...palette, light, spot, accent: brighten(palette.accent, palette.night, 11.5) };
+}

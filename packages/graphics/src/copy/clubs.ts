@@ -24,6 +24,9 @@ export interface BaseCopy {
 
 const SQUAD = /^(?:[IVX]{1,4}|U-?\d{1,2}|[1-9]|[A-G]\d)$/i;
 
+/** Initials that no club wants on a shield. */
+const UNFORTUNATE = /^(?:SS|SA|NS|HJ|KZ|HH|AH|NO|WC|KKK|NSU|NPD|ASS|SEX|FAG|FUC|FUK|CUM|TIT|NIG|NEG|POO|WTF|DIE)$/i;
+
 /** A short name keeps what tells a club's teams apart. */
 export function shortNameOf({ name, shortName }: Club): string | undefined {
   if (!shortName?.trim()) return undefined;
@@ -39,7 +42,8 @@ function monogramOf({ name, shortName }: Club): string {
   const telling = words.filter((word) => !/^\p{Ll}|\d|^.$/u.test(word) && !(word.length <= 5 && /.\p{Lu}/u.test(word)));
   const chosen = telling.length ? telling : words;
   const letters = chosen.length === 1 ? [...(chosen[0] ?? "")] : chosen.map((word) => [...word][0]);
-  return letters.slice(0, 3).join("");
+  const monogram = letters.slice(0, 3).join("");
+  return UNFORTUNATE.test(monogram) ? (letters[0] ?? "") : monogram;
 }
 
 export function badgeOf(club: Club, ours: boolean): Badge {

@@ -32,6 +32,7 @@ export interface ScoreCopy extends MatchCopy {
 export interface ResultCopy extends ScoreCopy {
   /** A word or two on the outcome, where `tagline` is a sentence. */
   verdict?: Copy;
+  lost: boolean;
 }
 
 function scoreText({ t }: Wording, match: Match, { us, them }: Score): string {
@@ -116,6 +117,7 @@ export function resultCopy(words: Wording, facts: ResultFacts): ResultCopy {
       matchCopy(words, match, words.t("moments.fullTime"), words.t(`stories.${story}`)),
     ),
     note: words.editable("note", note),
+    lost: verdict === "loss",
     verdict: words.editable("title", words.t(`verdicts.${verdict}`)),
   };
 }

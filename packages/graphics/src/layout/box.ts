@@ -120,3 +120,8 @@ export function grid<Item>(box: Box, items: readonly Item[], across: number, spa
 export function times<Value>(count: number, make: (index: number) => Value): Value[] {
   return Array.from({ length: Math.max(0, Math.ceil(count)) }, (_, index) => make(index));
 }
+
+/** A row of a fixed height, and the rest. */
+export function takeTop(box: Box, height: number, gap = 0): [top: Box, rest: Box] {
+  return rows(box, [height, box.h - height - gap], gap);
+}

@@ -1,7 +1,7 @@
+import { escape as escapeXml } from "html-escaper";
 import type { Box, Point } from "./box";
 import { combined, IDENTITY, type Matrix } from "./matrix";
 import { rectangle, round } from "./paths";
-import { escapeXml } from "./xml";
 
 export interface Stroke {
   opacity?: number;
@@ -52,11 +52,12 @@ export class Canvas {
     this.body += `<image ${frame} preserveAspectRatio="xMidYMid meet"${opacityAttribute("opacity", opacity)} href="${escapeXml(href)}"/>`;
   }
 
-  transformed(matrix: Matrix, draw: () => void): void {
+  transformed<Result>(matrix: Matrix, draw: () => Result): Result {
     const outer = this.matrix;
     this.matrix = combined(outer, matrix);
-    this.group(`transform="matrix(${matrix.map((value) => +value.toFixed(4)).join(" ")})"`, draw);
+    const result = this.group(`transform="matrix(${matrix.map((value) => +value.toFixed(4)).join(" ")})"`, draw);
     this.matrix = outer;
+    return result;
   }
 
   clipped(path: string, draw: () => void): void {
@@ -79,10 +80,11 @@ export class Canvas {
     return `<svg xmlns="http://www.w3.org/2000/svg" ${size}><defs>${definitions}</defs>${this.body}</svg>`;
   }
 
-  private group(attributes: string, draw: () => void): void {
+  private group<Result>(attributes: string, draw: () => Result): Result {
     this.body += `<g ${attributes}>`;
-    draw();
+    const result = draw();
     this.body += "</g>";
+    return result;
   }
 
   private gradient(tag: string, attributes: string, stops: readonly Stop[]): string {

@@ -1,5 +1,5 @@
-import { brandPalette, type Palette } from "../color/palette";
-import { luminance, mix, WHITE } from "../color/rgb";
+import { brandPalette, overPhoto, type Palette } from "../color/palette";
+import { BLACK, contrast, luminance, mix, WHITE } from "../color/rgb";
 import { type Copy, plainText, type TextKey, textOf } from "../copy/wording";
 import type { Brand, GraphicStyle, Photo } from "../facts";
 import { FORMATS, type Format } from "../formats";
@@ -18,6 +18,11 @@ export interface SheetSetup {
   brand: Brand;
   fonts: Fonts;
   photo?: Photo;
+}
+
+/** The room that a text took. */
+export interface Ink extends Box {
+  lastLine: Box;
 }
 
 const SPONSOR_STRIP = 96;
@@ -40,7 +45,8 @@ export class Sheet extends Canvas {
   constructor(private readonly setup: SheetSetup) {
     super();
     const { height, top, bottom } = FORMATS[setup.format];
-    this.colors = brandPalette(setup.brand.colors);
+    const palette = brandPalette(setup.brand.colors);
+    this.colors = setup.photo ? overPhoto(palette) : palette;
     this.style = setup.style;
     this.isStory = setup.format === "story";
     this.isSquare = setup.format === "square";
@@ -55,16 +61,16 @@ export class Sheet extends Canvas {
   }
 
   /** Fits the text into the box, and returns the room that it took. */
-  text(copy: Copy | undefined, box: Box, style: TextStyle): Box {
+  text(copy: Copy | undefined, box: Box, style: TextStyle): Ink {
     if (typeof copy === "object" && copy.key) this.editable.set(copy.key, plainText(copy.text));
-    if (!copy || !cleanText(textOf(copy))) return around(pointIn(box), 0);
+    if (!copy || !cleanText(textOf(copy))) return { ...around(pointIn(box), 0), lastLine: around(pointIn(box), 0) };
     const paint = (color: string): string => (style.gloss ? this.gloss(color) : color);
     const lines = typeset(this.setup.fonts, copy, box, style, paint);
     for (const { markup, ink, ...line } of lines) {
       this.body += markup;
       this.texts.push({ ...line, corners: cornersOf(ink).map((corner) => applied(this.matrix, corner)) });
     }
-    return inkOf(lines);
+    return { ...inkOf(lines), lastLine: inkOf(lines.slice(-1)) };
   }
 
   /** The room that the text would take, for what is drawn behind it. */
@@ -107,12 +113,24 @@ export class Sheet extends Canvas {
     this.clipped(outline, () => this.image(href, frame, opacity));
   }
 
+  /** The photo as a tint of `ground`, as strong as it can be while `text` stays readable on any part of it. */
+  tintedPhoto(box: Box, outline: string, ground: string, text: string): void {
+    if (!this.hasPhoto) return;
+    const worst = luminance(text) > luminance(ground) ? WHITE : BLACK;
+    const opacity = [0.42, 0.36, 0.3, 0.25, 0.2, 0.15].find(
+      (share) => contrast(mix(ground, worst, share), text) >= 4.5,
+    );
+    this.fill(outline, ground);
+    this.photo(box, outline, opacity ?? 0.1);
+  }
+
   /** Logos come in any colours, so they stand on white. */
   sponsors(): void {
     const logos = this.setup.brand.sponsors?.slice(0, MOST_SPONSORS) ?? [];
     if (!logos.length) return;
     const top = bottomOf(this.safe) + (this.isStory ? 44 : 0);
     const strip = fullWidth(top, top + SPONSOR_STRIP);
+    this.rect(inset(strip, 0, -2), this.colors.deep);
     this.rect(strip, WHITE);
     for (const [logo, cell] of spread(inset(strip, 60, 16), logos, { gap: 44, max: 220 })) this.image(logo, cell);
   }

@@ -40,7 +40,7 @@ const YOUTH_MATCHES: ScheduleEntry[] = [
   { day: "2027-05-09", time: "12:30", team: "Reserves", opponent: { name: "TuS Falkenau 04" }, homeAway: "away" },
 ];
 
-export function sampleFacts(purpose: Purpose, opponent = "SG Niederhausen/Oberdorf II"): Facts {
+export function sampleFacts(purpose: Purpose, opponent = "SG Niederhausen/Oberdorf-Kirchberg II"): Facts {
   const occasion = { day: "2027-05-09", time: "15:00", place: "Sportpark Am Forst" };
   const match: Match = {
     ...occasion,

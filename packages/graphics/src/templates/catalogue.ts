@@ -1,6 +1,8 @@
 import { type Facts, GRAPHIC_STYLES, type GraphicStyle, type GraphicType, type Purpose, purposeOf } from "../facts";
 import type { Designs } from "./designs";
 import { floodlight } from "./floodlight";
+import { programme } from "./programme";
+import { terrace } from "./terrace";
 
 export interface Template {
   /** `STYLE-TYPE-NAME`, such as `floodlight-player-card-shield`. */
@@ -13,7 +15,7 @@ export interface Template {
   free: boolean;
 }
 
-export const DESIGNS: Record<GraphicStyle, Designs> = { floodlight, terrace: floodlight, programme: floodlight };
+export const DESIGNS: Record<GraphicStyle, Designs> = { floodlight, terrace, programme };
 
 /** Each purpose's type, and the style whose first composition for it is free. */
 const PURPOSES: Record<Purpose, [GraphicType, GraphicStyle]> = {

@@ -16,6 +16,8 @@ export interface TextStyle {
   valign?: Align;
   /** The most lines that it may wrap to. */
   lines?: number;
+  /** Breaks into lines even if that makes it somewhat smaller. */
+  stacked?: boolean;
   /** The gap between lines, as a share of the size. */
   leading?: number;
   /** The colour of the last line, or of a single line's last word. */
@@ -74,7 +76,7 @@ function wrapAndShrink(fonts: Fonts, raw: string, box: Box, style: TextStyle): F
   const widths = pieces.map((piece) => shapeLine(fonts, style.font, piece, style.tracking ?? 0).width);
   for (let count = 2; count <= Math.min(style.lines, pieces.length) && best.size !== style.size; count++) {
     const wrapped = measure(fonts, balanceLines(pieces, widths, count), box, style);
-    if (wrapped.size > best.size * WRAP_GAIN) best = wrapped;
+    if (wrapped.size > best.size * (style.stacked ? 0.6 : WRAP_GAIN)) best = wrapped;
   }
   return best;
 }

@@ -1,4 +1,5 @@
 import opentype, { type Font, type Glyph as FontGlyph } from "opentype.js";
+import type { Point } from "../layout/box";
 
 /** The files that `createFonts` needs, as module paths. */
 export const FONT_FILES = {
@@ -20,6 +21,10 @@ export interface Glyph {
   /** How far the ink reaches above and below the baseline. */
   above: number;
   below: number;
+  /** The middle of the ink, its lowest point above the baseline, and where the outline ends: for stacking accents. */
+  middle: number;
+  floor: number;
+  end: Point;
   /** Relative commands only, so a line is its glyphs' outlines joined, with no arithmetic. */
   outline: string;
 }
@@ -33,7 +38,8 @@ export interface Face {
 export type Fonts = (name: FontName) => Face;
 
 function traceGlyph(source: FontGlyph, scale: number): Glyph {
-  let [x, y, above, below, outline] = [0, 0, 0, 0, ""];
+  let [x, y, outline] = [0, 0, ""];
+  const [xs, ys]: [number[], number[]] = [[], []];
   const offset = (toX: number, toY: number): string => `${Math.round(toX * scale) - x} ${Math.round(-toY * scale) - y}`;
   for (const command of source.path.commands) {
     if (command.type === "Z") continue;
@@ -43,10 +49,19 @@ function traceGlyph(source: FontGlyph, scale: number): Glyph {
     else if (end !== "0 0") outline += `l${end}`;
     x = Math.round(command.x * scale);
     y = Math.round(-command.y * scale);
-    above = Math.max(above, -y);
-    below = Math.max(below, y);
+    xs.push(x);
+    ys.push(y);
   }
-  return { source, advance: (source.advanceWidth ?? 0) * scale, above, below, outline: outline.replace(/ -/g, "-") };
+  return {
+    source,
+    advance: (source.advanceWidth ?? 0) * scale,
+    above: -Math.min(0, ...ys),
+    below: Math.max(0, ...ys),
+    middle: (Math.min(...xs) + Math.max(...xs)) / 2,
+    floor: -Math.max(...ys),
+    end: [x, y],
+    outline: outline.replace(/ -/g, "-"),
+  };
 }
 
 function faceOf(font: Font): Face {

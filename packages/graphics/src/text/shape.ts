@@ -1,4 +1,4 @@
-import { EM, type FontName, type Fonts, type Glyph } from "./fonts";
+import { EM, type Face, type FontName, type Fonts, type Glyph } from "./fonts";
 
 /** Characters that no bundled font has. The system draws them, centred in the room that is kept for them. */
 interface SystemRun {
@@ -37,6 +37,24 @@ function systemWidth(character: string): number {
   return character === character.toLowerCase() ? 700 : 840;
 }
 
+function borrowed(fonts: Fonts, character: string): Glyph | undefined {
+  return FALLBACKS.map((name) => fonts(name).glyph(character)).find(Boolean);
+}
+
+/** Builds a letter such as "ễ" from the face's own "ê" and an accent, which looks better than another face's. */
+function withAccent(fonts: Fonts, face: Face, character: string): Glyph | undefined {
+  const parts = character.normalize("NFD");
+  const accent = /[\u0300-\u030c\u0323]$/.exec(parts)?.[0];
+  const letter = parts.slice(0, -1).normalize("NFC");
+  const base = accent && letter.length === 1 && face.glyph(letter);
+  const mark = accent && (face.glyph(accent) ?? borrowed(fonts, accent));
+  if (!base || !mark) return undefined;
+  const lift = mark.floor > 0 ? base.above + 24 - mark.floor : 0;
+  const move = `m${Math.round(base.middle - mark.middle) - base.end[0]} ${-lift - base.end[1]}`;
+  const [above, below] = [Math.max(base.above, mark.above + lift), Math.max(base.below, mark.below)];
+  return { ...base, above, below, outline: base.outline + move + mark.outline };
+}
+
 export function shapeLine(fonts: Fonts, font: FontName, text: string, tracking: number): Shaped {
   const face = fonts(font);
   const line: Shaped = { width: 0, above: face.capHeight, below: 0, outline: "", system: [] };
@@ -45,7 +63,7 @@ export function shapeLine(fonts: Fonts, font: FontName, text: string, tracking: 
   for (const character of text) {
     if (character === "\u200b" || (!run && /\u200c|\u200d/.test(character))) continue;
     const own = face.glyph(character);
-    const glyph = own ?? FALLBACKS.map((name) => fonts(name).glyph(character)).find(Boolean);
+    const glyph = own ?? withAccent(fonts, face, character) ?? borrowed(fonts, character);
     // A space stays inside a system run, so that right-to-left words keep their order.
     if (!glyph || (run && (character === " " || JOINER.test(character)))) {
       if (!run) {

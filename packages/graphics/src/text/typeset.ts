@@ -1,7 +1,7 @@
+import { escape as escapeXml } from "html-escaper";
 import { type Copy, plainText } from "../copy/wording";
 import { type Align, type Box, boxAt, clamp, type Point, SHARES } from "../layout/box";
 import { round } from "../layout/paths";
-import { escapeXml } from "../layout/xml";
 import { type Fitted, fitText, type TextStyle } from "./fit";
 import { EM, type Fonts } from "./fonts";
 import { type Shaped, shapeLine } from "./shape";

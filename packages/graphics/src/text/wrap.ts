@@ -1,5 +1,7 @@
 /** What ends a team's name and must stay with it: "II", "U13", "2", "09". */
 const SQUAD_MARK = /^(?:[IVX]{1,4}|U-?\d{1,2}|\d{1,2}|[A-G]\d)$/;
+/** "SV", "1. FC", "vs" and "D-" would look lost at the end of a line. */
+const LEADS_ON = /^(?:\d\. )?(?:\p{L}{1,2}|T[SU][SVG]|VF[BLR]|\d\.) $|^\p{L}-$/iu;
 const LONGEST_WORD = 28;
 
 /** The pieces between which a line may break. Joined, they are the text again. */
@@ -7,7 +9,8 @@ export function breakablePieces(text: string, keepMarks: boolean): string[] {
   const words = text.match(new RegExp(`[^ /\u200b-]{1,${LONGEST_WORD}}[ /\u200b-]*|[ /\u200b-]+`, "gu")) ?? [];
   const pieces: string[] = [];
   for (const word of words) {
-    const clings = (keepMarks && SQUAD_MARK.test(word.trim())) || word.startsWith("·");
+    const bound = SQUAD_MARK.test(word.trim()) || LEADS_ON.test(pieces.at(-1) ?? "");
+    const clings = (keepMarks && bound) || /^(?:[·–×]|\d+’)/.test(word);
     pieces.push(clings && pieces.length ? `${pieces.pop()}${word}` : word);
   }
   return pieces;
@@ -32,5 +35,5 @@ export function balanceLines(pieces: string[], widths: number[], count: number):
     if (fill(limit).length > count) low = limit;
     else high = limit;
   }
-  return fill(high).map((line) => line.trim());
+  return fill(high).map((line) => line.replace(/ · $/, "").trim());
 }

@@ -8,7 +8,7 @@ import type { PersonCopy } from "../../copy/player";
 import type { EntryCopy, ScheduleCopy } from "../../copy/schedule";
 import type { ScoreCopy } from "../../copy/score";
 import type { Copy } from "../../copy/wording";
-import { type Align, around, type Box, columns, inset, pointIn, rows, spread } from "../../layout/box";
+import { type Align, around, type Box, columns, inset, moved, pointIn, rows, spread } from "../../layout/box";
 import { ifAny, listBelow, textList } from "../../layout/lists";
 import { leaning, rectangle, sunburst } from "../../layout/paths";
 import type { Sheet } from "../../layout/sheet";
@@ -86,12 +86,16 @@ export function sideColor(sheet: Sheet, side: Badge): string {
   return side.ours ? sheet.colors.accent : WHITE;
 }
 
-export function bigScore(sheet: Sheet, { sides }: ScoreCopy, box: Box): void {
+export function bigScore(sheet: Sheet, { sides, separator }: ScoreCopy, box: Box): void {
   const [left, dash, right] = columns(box, [5, 1, 5], box.w * 0.04);
   const size = Math.min(...sides.map((side) => sheet.evenSize([side.score], left, { ...DISPLAY, tracking: 0 })));
   headline(sheet, sides[0].score, left, { size, color: sideColor(sheet, sides[0]), align: "end" });
   headline(sheet, sides[1].score, right, { size, color: sideColor(sheet, sides[1]), align: "start" });
-  sheet.rect(around(pointIn(dash), Math.min(dash.w, size * 0.24), size * 0.07), WHITE);
+  const marks =
+    separator === ":"
+      ? [-0.16, 0.16].map((y) => moved(around(pointIn(dash), size * 0.11), 0, size * y))
+      : [around(pointIn(dash), Math.min(dash.w, size * 0.24), size * 0.07)];
+  for (const mark of marks) sheet.rect(mark, WHITE);
 }
 
 export function scorerColumns(sheet: Sheet, { sides }: ScoreCopy, box: Box): void {
@@ -126,7 +130,7 @@ export function figureColors(sheet: Sheet): FigureColors {
 }
 
 /** The photo, or else a silhouette against the light. */
-export function portrait(sheet: Sheet, club: Badge, box: Box, outline: string, silhouette = box): void {
+export function portrait(sheet: Sheet, club: Badge | undefined, box: Box, outline: string, silhouette = box): void {
   const { glow, beam, night } = sheet.colors;
   const head = pointIn(silhouette, 0.5, 0.34);
   if (sheet.hasPhoto) sheet.photo(box, outline);
@@ -166,7 +170,7 @@ export function scheduleTop(sheet: Sheet, schedule: ScheduleCopy, listHeight: nu
   stadium(sheet, { horizon: spare && list.y - 14 });
   kicker(sheet, schedule.club.name, club);
   headline(sheet, schedule.headline, title);
-  ruledLabel(sheet, schedule.dates, dates);
+  ruledLabel(sheet, schedule.dates, dates, WHITE);
   if (spare) crest(sheet, schedule.club, inset(spare, 0, spare.h * 0.1));
   return list;
 }

@@ -1,9 +1,9 @@
 import { ball } from "../../art/ball";
 import { recedingStripes } from "../../art/field";
-import { mix, WHITE } from "../../color/rgb";
+import { BLACK, mix, WHITE } from "../../color/rgb";
 import { around, type Box, fullWidth, type Point, partOf, pointIn, times } from "../../layout/box";
 import { combined, placement, rotation } from "../../layout/matrix";
-import { circle, noise, oval, svgPath } from "../../layout/paths";
+import { circle, noise, oval, rectangle, svgPath } from "../../layout/paths";
 import type { Sheet } from "../../layout/sheet";
 
 const BEAMS: [path: string, opacity: number][] = [
@@ -113,6 +113,12 @@ export function centreSpot(sheet: Sheet): void {
   ball(sheet, around([540, 1736], 140), sheet.gloss(WHITE), night);
 }
 
+/** The coach's photo, dimmed far enough for text in the lamps' light. */
+export function photoOnNight(sheet: Sheet, box: Box, outline = rectangle(box)): void {
+  const { night, glow, accent } = sheet.colors;
+  sheet.tintedPhoto(box, outline, mix(night, glow, 0.08), mix(accent, BLACK, 0.07));
+}
+
 export interface Stadium {
   /** Where the pitch meets the stands. */
   horizon?: number;
@@ -125,8 +131,8 @@ export function stadium(sheet: Sheet, { horizon, ownPhoto, lightsOff }: Stadium 
   const { night, glow, accent } = sheet.colors;
   const backdrop = sheet.hasPhoto && !ownPhoto;
   sheet.rect(sheet.page, night);
-  if (backdrop) sheet.photo(sheet.page, undefined, 0.3);
-  haze(sheet, pointIn(sheet.safe, 0.5, 0.44), 860, glow, backdrop || lightsOff ? 0.3 : 0.62);
+  if (backdrop) photoOnNight(sheet, sheet.page);
+  else haze(sheet, pointIn(sheet.safe, 0.5, 0.44), 860, glow, lightsOff ? 0.3 : 0.62);
   if (backdrop) fadeOut(sheet, partOf(sheet.page, 0, 0.45, 1, 0.55));
   if (horizon) ground(sheet, horizon);
   lamps(sheet, !lightsOff);

@@ -2,7 +2,7 @@ import { WHITE } from "../../color/rgb";
 import type { Copy } from "../../copy/wording";
 import { type Box, inset, pointIn, rightOf } from "../../layout/box";
 import { svgPath } from "../../layout/paths";
-import type { Sheet } from "../../layout/sheet";
+import type { Ink, Sheet } from "../../layout/sheet";
 import type { TextStyle } from "../../text/fit";
 
 type Overrides = Partial<TextStyle>;
@@ -21,12 +21,12 @@ export function frameOf(sheet: Sheet): Box {
   return sheet.frame(72, 66);
 }
 
-export function display(sheet: Sheet, copy: Copy | undefined, box: Box, style?: Overrides): Box {
+export function display(sheet: Sheet, copy: Copy | undefined, box: Box, style?: Overrides): Ink {
   return sheet.text(copy, box, { ...DISPLAY, ...style });
 }
 
 /** Huge, in steel, and ending in the club's colour. */
-export function headline(sheet: Sheet, copy: Copy | undefined, box: Box, style?: Overrides): Box {
+export function headline(sheet: Sheet, copy: Copy | undefined, box: Box, style?: Overrides): Ink {
   return display(sheet, copy, box, {
     gloss: true,
     accent: sheet.colors.accent,
@@ -47,10 +47,10 @@ export function kicker(sheet: Sheet, copy: Copy | undefined, row: Box): void {
 }
 
 /** A label between two rules. */
-export function ruledLabel(sheet: Sheet, copy: Copy | undefined, row: Box): void {
+export function ruledLabel(sheet: Sheet, copy: Copy | undefined, row: Box, color = sheet.colors.accent): void {
   if (!copy) return;
   const { accent } = sheet.colors;
-  const ink = label(sheet, copy, inset(row, row.w * 0.12, 0), { color: accent, lines: 2 });
+  const ink = label(sheet, copy, inset(row, row.w * 0.05, 0), { color, lines: 2 });
   const [y, length] = [pointIn(row)[1], (row.w - ink.w) / 2 - 24];
   sheet.stroke(svgPath`M${row.x} ${y}h${length}M${rightOf(row)} ${y}h${-length}`, accent, 2, { opacity: 0.6 });
 }

@@ -13,7 +13,7 @@ export function calledOff(sheet: Sheet, notice: NoticeCopy): void {
   stadium(sheet, { horizon: tape.y + tape.h / 2, lightsOff: true });
   sheet.stroke(rain(sheet.page, 150), beam, 2, { opacity: 0.2 });
   crest(sheet, notice.club, badge);
-  headline(sheet, notice.headline, title);
+  headline(sheet, notice.headline, title, { stacked: true });
   const band = fullWidth(tape.y, bottomOf(tape));
   sheet.rect(band, accent);
   const hatching = [band.y, bottomOf(band) - 16].flatMap((y) =>

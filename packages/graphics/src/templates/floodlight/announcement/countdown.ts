@@ -5,7 +5,7 @@ import { around, contained, inset, partOf, pointIn, rows } from "../../../layout
 import { arc, circle, spokes } from "../../../layout/paths";
 import type { Sheet } from "../../../layout/sheet";
 import { faceOff, glowingLine, pane, plate } from "../../../styles/floodlight/parts";
-import { stadium } from "../../../styles/floodlight/stadium";
+import { photoOnNight, stadium } from "../../../styles/floodlight/stadium";
 import { display, frameOf, headline, kicker, label } from "../../../styles/floodlight/type";
 
 export function countdown(sheet: Sheet, match: MatchCopy): void {
@@ -15,7 +15,7 @@ export function countdown(sheet: Sheet, match: MatchCopy): void {
   stadium(sheet, { horizon: teams.y - 60, ownPhoto: true });
   kicker(sheet, match.kicker, top);
   pane(sheet, circle(centre, radius - 50));
-  sheet.photo(face, circle(centre, radius - 50), 0.32);
+  photoOnNight(sheet, face, circle(centre, radius - 50));
   sheet.stroke(spokes(centre, radius - 26, radius - 4, 60), WHITE, 5, { opacity: 0.5 });
   sheet.stroke(spokes(centre, radius - 30, radius, 12), sheet.colors.accent, 10);
   glowingLine(sheet, arc(centre, radius - 50, 0.92), 8);

@@ -9,11 +9,11 @@ import { centreSpot, haze, stadium } from "../../../styles/floodlight/stadium";
 import { frameOf, headline, ruledLabel } from "../../../styles/floodlight/type";
 
 const BURSTS = [
-  [0.1, 0.3, 170],
-  [0.9, 0.22, 150],
+  [0.06, 0.26, 160],
+  [0.93, 0.2, 150],
   [0.27, 0.06, 90],
-  [0.86, 0.68, 110],
-  [0.14, 0.78, 90],
+  [0.91, 0.7, 100],
+  [0.08, 0.76, 85],
   [0.72, 0.02, 70],
 ] as const;
 
@@ -30,7 +30,7 @@ export function fireworks(sheet: Sheet, birthday: BirthdayCopy): void {
   sheet.rect(fullWidth(bottomOf(fans), sheet.page.h), night);
   centreSpot(sheet);
   crest(sheet, birthday.club, inset(badge, 0, 10));
-  headline(sheet, birthday.headline, inset(title, 110, 10), { shadow: night });
+  headline(sheet, birthday.headline, inset(title, 150, 10), { shadow: night, stacked: true });
   playerName(sheet, birthday, name);
   ruledLabel(sheet, birthday.tagline, wish);
 }

@@ -1,7 +1,6 @@
 import { crest } from "../../../art/crest";
 import { mix, WHITE } from "../../../color/rgb";
 import type { CardCopy } from "../../../copy/player";
-import { joined } from "../../../copy/wording";
 import { bottomOf, contained, inset, partOf, pointIn, rows, spread, times } from "../../../layout/box";
 import { arc, leaning, oval, polar, polygon } from "../../../layout/paths";
 import type { Sheet } from "../../../layout/sheet";
@@ -38,5 +37,5 @@ export function gauges(sheet: Sheet, card: CardCopy): void {
     display(sheet, stat.value, inset(dial, dial.w * 0.27));
     label(sheet, stat.name, caption, { size: 23, tracking: 0.08 });
   }
-  ruledLabel(sheet, joined([card.role, card.club.name]), footer);
+  ruledLabel(sheet, card.role ?? card.club.name, footer);
 }

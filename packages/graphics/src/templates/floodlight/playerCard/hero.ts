@@ -27,7 +27,7 @@ export function hero(sheet: Sheet, card: CardCopy): void {
   const [view, name, role, bars] = rows(frameOf(sheet), [620, 230, 40, 280], 20);
   const scene = fullWidth(0, name.y + name.h * 0.6);
   sheet.rect(sheet.page, night);
-  portrait(sheet, card.club, scene, rectangle(scene), fullWidth(view.y - 40, bottomOf(scene)));
+  portrait(sheet, undefined, scene, rectangle(scene), fullWidth(view.y - 40, bottomOf(scene)));
   fadeOut(sheet, fullWidth(name.y - 190, name.y + 40));
   sheet.rect(fullWidth(name.y + 39, sheet.page.h), night);
   haze(sheet, pointIn(bars), 560, sheet.colors.glow, 0.35);

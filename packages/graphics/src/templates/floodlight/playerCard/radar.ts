@@ -11,7 +11,7 @@ import { frameOf, kicker, ruledLabel } from "../../../styles/floodlight/type";
 
 export function radar(sheet: Sheet, card: CardCopy): void {
   const { accent, beam } = sheet.colors;
-  const [top, head, chart, footer] = rows(frameOf(sheet), [60, 340, 720, 40], 22);
+  const [top, head, chart, footer] = rows(frameOf(sheet), [60, sheet.isSquare ? 270 : 340, 740, 40], 22);
   const [face, identity] = columns(head, [head.h, head.w - head.h], 40);
   const disc = contained(face);
   stadium(sheet, { ownPhoto: true });

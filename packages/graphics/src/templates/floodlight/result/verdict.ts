@@ -1,7 +1,7 @@
 import type { ResultCopy } from "../../../copy/score";
 import { joined } from "../../../copy/wording";
 import { rows, stack } from "../../../layout/box";
-import { ifAny } from "../../../layout/lists";
+import { scorerRoom } from "../../../layout/lists";
 import type { Sheet } from "../../../layout/sheet";
 import { sideColor } from "../../../styles/floodlight/parts";
 import { scoreRows } from "../../../styles/floodlight/scoreRows";
@@ -9,20 +9,7 @@ import { stadium } from "../../../styles/floodlight/stadium";
 import { frameOf, headline, kicker, label, ruledLabel } from "../../../styles/floodlight/type";
 
 export function verdict(sheet: Sheet, result: ResultCopy): void {
-  const [top, title, note, table, scorers] = rows(
-    frameOf(sheet),
-    [
-      50,
-      600,
-      40,
-      320,
-      ifAny(
-        result.sides.some((side) => side.scorers.length),
-        100,
-      ),
-    ],
-    26,
-  );
+  const [top, title, note, table, scorers] = rows(frameOf(sheet), [50, 600, 40, 320, scorerRoom(result, 36, 260)], 26);
   stadium(sheet, { horizon: table.y - 10 });
   kicker(sheet, result.kicker, top);
   headline(sheet, result.verdict, title);
@@ -30,6 +17,6 @@ export function verdict(sheet: Sheet, result: ResultCopy): void {
   scoreRows(sheet, result, table);
   const scoring = result.sides.filter((side) => side.scorers.length);
   for (const [side, row] of stack(scorers, scoring, { gap: 4 })) {
-    label(sheet, joined(side.scorers), row, { color: sideColor(sheet, side), tracking: 0.04, size: 30, lines: 2 });
+    label(sheet, joined(side.scorers), row, { color: sideColor(sheet, side), tracking: 0.02, size: 30, lines: 4 });
   }
 }

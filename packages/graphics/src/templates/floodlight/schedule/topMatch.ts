@@ -1,7 +1,7 @@
 import { WHITE } from "../../../color/rgb";
 import type { ScheduleCopy } from "../../../copy/schedule";
 import { joined } from "../../../copy/wording";
-import { around, bottomOf, columns, inset, moved, pointIn, rows, stack } from "../../../layout/box";
+import { around, bottomOf, columns, inset, pointIn, rows, stack } from "../../../layout/box";
 import { ifAny } from "../../../layout/lists";
 import { across, rectangle } from "../../../layout/paths";
 import type { Sheet } from "../../../layout/sheet";
@@ -23,15 +23,15 @@ export function topMatch(sheet: Sheet, schedule: ScheduleCopy): void {
   entryLines(sheet, next, what);
   plate(sheet, next.day.long, next.venue || undefined, around(pointIn(when), when.w, Math.min(when.h, 90)));
   for (const [entry, row] of stack(list, later)) {
-    const [day, title, detail] = columns(inset(row, 0, 12), [3, 2.8, ifAny(entry.detail, 3.6)], 20);
+    const [day, title, detail] = columns(inset(row, 0, 12), [3, entry.detail ? 2.8 : 6, entry.detail ? 3.6 : 0.6], 20);
     display(sheet, joined([entry.day.short, entry.time]), day, { color: accent, size: 40, align: "start" });
     display(sheet, entry.title, title, { size: 44, align: "start", lines: 2 });
-    label(
-      sheet,
-      joined([entry.detail, entry.venueLetter && `(${entry.venueLetter})`], " "),
-      entry.detail ? detail : moved(inset(title, title.w / 2 - 24, 0), title.w / 2 + 26, 0),
-      { caps: false, tracking: 0, align: "end", lines: 2 },
-    );
+    label(sheet, joined([entry.detail, entry.venueLetter && `(${entry.venueLetter})`], " "), detail, {
+      caps: false,
+      tracking: 0,
+      align: "end",
+      lines: 2,
+    });
     sheet.stroke(across(row, bottomOf(row)), WHITE, 1.5, { opacity: 0.25 });
   }
 }

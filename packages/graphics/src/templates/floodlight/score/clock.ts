@@ -6,7 +6,7 @@ import { scorerRoom } from "../../../layout/lists";
 import { arc, circle, polar, spokes } from "../../../layout/paths";
 import type { Sheet } from "../../../layout/sheet";
 import { bigScore, faceOff, glowingLine, pane, scorerColumns } from "../../../styles/floodlight/parts";
-import { stadium } from "../../../styles/floodlight/stadium";
+import { photoOnNight, stadium } from "../../../styles/floodlight/stadium";
 import { display, frameOf, headline, kicker } from "../../../styles/floodlight/type";
 
 export function clock(sheet: Sheet, live: ScoreCopy): void {
@@ -16,7 +16,7 @@ export function clock(sheet: Sheet, live: ScoreCopy): void {
   stadium(sheet, { horizon: teams.y - 40, ownPhoto: true });
   kicker(sheet, live.kicker, top);
   pane(sheet, circle(centre, radius));
-  sheet.photo(face, circle(centre, radius), 0.32);
+  photoOnNight(sheet, face, circle(centre, radius));
   sheet.stroke(circle(centre, radius), WHITE, 22, { opacity: 0.14 });
   sheet.stroke(spokes(centre, radius - 44, radius - 28, 90), WHITE, 2.5, { opacity: 0.45 });
   glowingLine(sheet, arc(centre, radius, live.progress), 22);

@@ -6,7 +6,7 @@ import { around, bottomOf, partOf, pointIn, rows } from "../../../layout/box";
 import { polygon } from "../../../layout/paths";
 import type { Sheet } from "../../../layout/sheet";
 import { scoreRows } from "../../../styles/floodlight/scoreRows";
-import { haze, stadium } from "../../../styles/floodlight/stadium";
+import { haze, photoOnNight, stadium } from "../../../styles/floodlight/stadium";
 import { display, frameOf, headline, kicker } from "../../../styles/floodlight/type";
 
 export function net(sheet: Sheet, live: ScoreCopy): void {
@@ -14,7 +14,7 @@ export function net(sheet: Sheet, live: ScoreCopy): void {
   const [top, goal, note, table] = rows(frameOf(sheet), [70, 640, 70, 340], 30);
   stadium(sheet, { horizon: bottomOf(goal) - goal.h * 0.14, ownPhoto: true });
   kicker(sheet, live.kicker, partOf(top, 0, 0, 1, 0.7));
-  sheet.photo(goal, undefined, 0.42);
+  photoOnNight(sheet, goal);
   goalMouth(sheet, goal, WHITE, beam, 0.3);
   const shot = around(pointIn(goal, 0.86, 0.2), goal.h * 0.27);
   const [x, y] = pointIn(shot);
@@ -23,7 +23,7 @@ export function net(sheet: Sheet, live: ScoreCopy): void {
     sheet.linear(
       [
         [0, accent, 0],
-        [1, accent, 0.4],
+        [1, accent, 0.3],
       ],
       "across",
     ),

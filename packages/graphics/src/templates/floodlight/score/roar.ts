@@ -1,26 +1,36 @@
 import { crowd } from "../../../art/field";
-import { mix, WHITE } from "../../../color/rgb";
+import { confetti } from "../../../art/party";
+import { WHITE } from "../../../color/rgb";
 import type { ScoreCopy } from "../../../copy/score";
-import { around, fullWidth, inset, pointIn, rows } from "../../../layout/box";
-import { ifAny } from "../../../layout/lists";
-import { leaning } from "../../../layout/paths";
+import { around, bottomOf, fullWidth, inset, pointIn, rows } from "../../../layout/box";
+import { rotation } from "../../../layout/matrix";
+import { leaning, sunburst } from "../../../layout/paths";
 import type { Sheet } from "../../../layout/sheet";
 import { bigScore, faceOff, pane, plate } from "../../../styles/floodlight/parts";
-import { stadium } from "../../../styles/floodlight/stadium";
-import { display, frameOf, headline, kicker } from "../../../styles/floodlight/type";
+import { centreSpot, stadium } from "../../../styles/floodlight/stadium";
+import { frameOf, headline, kicker } from "../../../styles/floodlight/type";
 
 export function roar(sheet: Sheet, live: ScoreCopy): void {
-  const { night, glow, accent } = sheet.colors;
-  const [top, echoes, note, bug] = rows(frameOf(sheet), [40, 800, ifAny(live.note, 80), 260], 26);
+  const { night, glow, accent, beam } = sheet.colors;
+  const [top, word, fans, note, bug] = rows(frameOf(sheet), [44, 470, 250, 84, 270], 22);
   stadium(sheet);
+  sheet.fill(
+    sunburst(pointIn(fans, 0.5, 1), 820, 22),
+    sheet.radial(pointIn(fans, 0.5, 1), 820, [
+      [0, beam, 0.5],
+      [0.5, beam, 0.1],
+      [1, beam, 0],
+    ]),
+  );
+  confetti(sheet, fullWidth(fans.y - 30, fans.y + 120), [accent, WHITE], 50);
   kicker(sheet, live.kicker, top);
-  const [above, word, below] = rows(echoes, [1, 2.1, 1], 18);
-  for (const echo of [above, below])
-    display(sheet, live.headline, echo, { color: mix(glow, WHITE, 0.16), tracking: 0.5, ornament: true });
-  headline(sheet, live.headline, word, { color: accent, accent: undefined, lines: 1, shadow: night });
-  if (!sheet.isStory) crowd(sheet, fullWidth(bug.y - 190, bug.y + 60), night, glow);
-  if (!sheet.isStory) sheet.rect(fullWidth(bug.y + 58, sheet.page.h), night);
-  plate(sheet, live.note, undefined, note);
+  sheet.transformed(rotation(-5, pointIn(word)), () =>
+    headline(sheet, live.headline, inset(word, 10, 44), { color: accent, accent: undefined, shadow: night }),
+  );
+  crowd(sheet, fullWidth(fans.y, bottomOf(fans) + 50), night, glow);
+  sheet.rect(fullWidth(bottomOf(fans) + 48, sheet.page.h), night);
+  centreSpot(sheet);
+  plate(sheet, live.note ?? live.date, undefined, note);
   pane(sheet, leaning(inset(bug, -30, 0), 30));
   const inside = inset(bug, 10, 18);
   faceOff(sheet, live.sides, inside, 330);
