@@ -1,4 +1,4 @@
-// The rules of the calendar's forms. Each message is a code, which the form translates at its field.
+// The rules of the calendar's forms. Each message is the key of a text, which the form shows at its field.
 import { z } from "zod";
 import { EVENT_TYPES } from "../records/calendar";
 import { clockTimeSchema, type Day, daySchema, focusSchema } from "../records/fields";
@@ -8,7 +8,7 @@ import { MAX_SERIES_EVENTS } from "./occurrences";
 import type { EventFacts } from "./types";
 import { weekStartOf } from "./weeks";
 
-export type DraftProblem =
+type DraftProblem =
   | "impossibleDate"
   | "yearOutOfRange"
   | "impossibleTime"
@@ -23,10 +23,10 @@ export type DraftProblem =
   | "seriesTooLong"
   | "spanTooLong";
 
-const problem = (code: DraftProblem): { error: DraftProblem } => ({ error: code });
+const problem = (code: DraftProblem): { error: string } => ({ error: `calendar.errors.${code}` });
 
 const isDay = (text: string): boolean => daySchema.safeParse(text).success;
-const isPlannable = (text: string): boolean => isDay(text) && text >= "1990" && text < "2101";
+export const isPlannable = (text: string): boolean => isDay(text) && text >= "1990" && text < "2101";
 const isTime = (text: string): boolean => clockTimeSchema.safeParse(text).success;
 
 const day = z
@@ -46,9 +46,11 @@ const weekdays = z.array(z.int().min(1).max(7));
 
 type Report = (field: string, code: DraftProblem) => void;
 
-function checks<Draft>(check: (draft: Draft, report: Report) => void) {
+function checks<Draft>(
+  check: (draft: Draft, report: Report) => void,
+): (draft: Draft, context: z.RefinementCtx) => void {
   return (draft: Draft, context: z.RefinementCtx): void =>
-    check(draft, (field, message) => context.addIssue({ code: "custom", path: [field], message }));
+    check(draft, (field, code) => context.addIssue({ code: "custom", path: [field], message: problem(code).error }));
 }
 
 /** The first day from `start` on that has one of the weekdays. */
@@ -76,6 +78,11 @@ function checkRule(range: DayRange, chosen: number[], everyWeeks: number, endFie
   else if (count > MAX_SERIES_EVENTS) report(endField, "seriesTooLong");
 }
 
+/** A match never repeats, whatever was chosen before the type was switched. */
+export function isRepeating({ type, everyWeeks }: { type: string; everyWeeks: number }): boolean {
+  return everyWeeks > 0 && type !== "match";
+}
+
 export const eventDraftSchema = z
   .object({
     type: z.enum(EVENT_TYPES),
@@ -98,7 +105,7 @@ export const eventDraftSchema = z
       if (draft.type === "match" && !draft.opponent) report("opponent", "opponentMissing");
       if (draft.type === "other" && !draft.title) report("title", "nameMissing");
       if (draft.time && draft.meetTime && draft.meetTime > draft.time) report("meetTime", "meetAfterStart");
-      if (draft.everyWeeks === 0 || !isPlannable(draft.day)) return;
+      if (!isRepeating(draft) || !isPlannable(draft.day)) return;
       if (!draft.until || !isDay(draft.until)) report("until", "impossibleDate");
       else checkRule({ start: draft.day, end: draft.until }, draft.weekdays, draft.everyWeeks, "until", report);
     }),
@@ -123,6 +130,9 @@ export type BreakDraft = z.infer<typeof breakDraftSchema>;
 
 export const moveDraftSchema = z.object({ day, time });
 export type MoveDraft = z.infer<typeof moveDraftSchema>;
+
+/** The usual lengths of a focus period. */
+export const BLOCK_WEEKS = [2, 3, 4, 5, 6];
 
 export const seasonDraftSchema = z
   .object({

@@ -107,3 +107,7 @@ export function deleteEvent(event: CalendarEvent): Edit[] {
     ? [setRecord(event.teamId, "event", event.id, { skipped: true })]
     : [removeRecord(event.teamId, "event", event.id)];
 }
+
+export function markDone(records: ScheduleRecords, event: CalendarEvent, done: boolean): Edit[] {
+  return write(records, event, { status: done ? "done" : "planned" });
+}

@@ -143,6 +143,12 @@ export function pausedOn(records: ScheduleRecords, day: Day): CalendarEvent[] {
   return eventsBetween({ ...records, break: {} }, range).filter(({ id }) => !shown.has(id));
 }
 
+/** Every id in a range whose attendance matters: attendance also brings a paused or dropped occurrence into view. */
+export function attendableIds(records: ScheduleRecords, range: DayRange): string[] {
+  const dropped = Object.values(records.event).filter(({ lastKnown }) => lastKnown && isWithin(lastKnown.day, range));
+  return [...new Set([...eventsBetween({ ...records, break: {} }, range), ...dropped].map(({ id }) => id))];
+}
+
 export function occurrenceFacts(event: CalendarEvent): OccurrenceFacts {
   const { type, day, time, durationMin, title, place, meetTime } = event;
   return { type, day, time, durationMin, title, place, meetTime };

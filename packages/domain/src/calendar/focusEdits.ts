@@ -1,8 +1,9 @@
 import { type Edit, removeRecord, setRecord } from "../records/edits";
+import type { Day } from "../records/fields";
 import type { TeamRecords } from "../records/registry";
-import { addDays, type DayRange } from "../time/days";
+import { addDays, type DayRange, daysBetween } from "../time/days";
 import type { FocusPeriod } from "./types";
-import { compareText, rangesOverlap } from "./weeks";
+import { compareText, earlier, later, rangesOverlap } from "./weeks";
 
 type Records = Pick<TeamRecords, "focusPeriod">;
 
@@ -30,4 +31,14 @@ export function giveWay(conflicts: FocusConflict[], newId: () => string): Edit[]
     first ? setRecord(teamId, "focusPeriod", id, first) : removeRecord(teamId, "focusPeriod", id),
     ...(second ? [setRecord(teamId, "focusPeriod", newId(), { focus, goal, ...second })] : []),
   ]);
+}
+
+/** The days that a drag marks. Grabbing a period at an end resizes it, and anywhere else moves it. */
+export function draggedSpan(from: Day, to: Day, grabbed?: DayRange): DayRange {
+  const between = (a: Day, b: Day): DayRange => ({ start: earlier(a, b), end: later(a, b) });
+  if (!grabbed) return between(from, to);
+  if (from === grabbed.end) return between(grabbed.start, to);
+  if (from === grabbed.start) return between(to, grabbed.end);
+  const shift = daysBetween(from, to);
+  return { start: addDays(grabbed.start, shift), end: addDays(grabbed.end, shift) };
 }

@@ -1,9 +1,10 @@
 export * from "./activeFocus";
 export * from "./bands";
+export * from "./birthdays";
 export * from "./clock";
 export * from "./drafts";
 export * from "./eventEdits";
-export { eventById, eventsBetween, pausedOn, pinEvent } from "./events";
+export { attendableIds, eventById, eventsBetween, pausedOn, pinEvent } from "./events";
 export * from "./focusEdits";
 export * from "./focusMinutes";
 export * from "./looseEnds";

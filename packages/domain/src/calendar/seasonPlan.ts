@@ -7,7 +7,7 @@ import { eventsBetween } from "./events";
 import { focusConflicts, giveWay } from "./focusEdits";
 import { createSeries } from "./seriesEdits";
 import type { ScheduleRecords } from "./types";
-import { daysOf, weekStartOf } from "./weeks";
+import { daysOf, later, weekStartOf } from "./weeks";
 
 type Records = ScheduleRecords & Pick<TeamRecords, "focusPeriod">;
 
@@ -87,4 +87,11 @@ export function applySeasonPlan(records: Records, teamId: string, draft: SeasonD
     ...giveWay(focusConflicts(records, draft), newId),
     ...planSeason(records, draft).periods.map((period) => setRecord(teamId, "focusPeriod", newId(), { ...period })),
   ];
+}
+
+/** Three weeks from the Monday before Christmas, or from the start of a plan made later that winter. */
+export function usualWinterBreak({ start, end }: DayRange): DayRange | undefined {
+  const year = Number(start.slice(0, 4)) - (start.slice(5) < "02-01" ? 1 : 0);
+  const from = later(start, weekStartOf(`${year}-12-23`));
+  return from <= end ? { start: from, end: addDays(weekStartOf(from), 20) } : undefined;
 }

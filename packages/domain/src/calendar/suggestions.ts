@@ -68,3 +68,8 @@ export function searchEvents(events: CalendarEvent[], query: string): CalendarEv
     return words.every((word) => text.includes(word));
   });
 }
+
+/** A match or tournament that is not called off. */
+export function isFixture({ type, status }: CalendarEvent): boolean {
+  return (type === "match" || type === "tournament") && status !== "cancelled";
+}

@@ -1,7 +1,9 @@
 import { addMonths, breakDraftSchema, eventDraftSchema, focusDraftSchema } from "../../src/calendar";
 
 const problems = (schema, draft) =>
-  (schema.safeParse(draft).error?.issues ?? []).map(({ path, message }) => `${path.join(".")}: ${message}`);
+  (schema.safeParse(draft).error?.issues ?? []).map(
+    ({ path, message }) => `${path.join(".")}: ${message.replace("calendar.errors.", "")}`,
+  );
 const series = {
   ...{ type: "training", day: "2027-03-01", time: "19:00", durationMin: 90, homeAway: "home" },
   ...{ title: "", place: "", opponent: "", competition: "", everyWeeks: 1, weekdays: [1], until: "2027-06-30" },

@@ -128,3 +128,20 @@ test("Home asks for recent trainings without attendance and matches without a sc
   phone.set("result", "m", { scoreFor: 0, scoreAgainst: 0 });
   expect(days()).toEqual(["2027-03-04"]);
 });
+
+test("attendance is looked up for paused occurrences too, since it brings them into view", () => {
+  const phone = withSeries();
+  const ids = phone.events(PAUSE.start, PAUSE.end).map(({ id }) => id);
+  expect(calendar.attendableIds(phone.set("break", "b", PAUSE).records, PAUSE)).toEqual(ids);
+});
+
+test("birthdays are found across New Year, on 28 February for a leap day, and not for leavers", () => {
+  const phone = new Device()
+    .set("player", "leap", { firstName: "Lea", birthdate: "2012-02-29" })
+    .set("player", "late", { firstName: "Sil", birthdate: "2011-12-31" })
+    .set("player", "gone", { firstName: "Max", birthdate: "2011-01-05", leftOn: "2026-06-30" });
+  expect(calendar.birthdaysBetween(phone.records, { start: "2026-12-28", end: "2027-03-01" })).toMatchObject([
+    { day: "2027-02-28", age: 15 },
+    { day: "2026-12-31", age: 15 },
+  ]);
+});

@@ -87,3 +87,18 @@ describe("Plan my season", () => {
     expect(periods.map(({ focus }) => focus)).toEqual(["firstTouch", "firstTouch", "oneVsOne"]);
   });
 });
+
+test.each([
+  ["marks days backwards", "2027-03-10", "2027-03-03", undefined, { start: "2027-03-03", end: "2027-03-10" }],
+  ["resizes from the end", MARCH.end, "2027-04-04", MARCH, { start: MARCH.start, end: "2027-04-04" }],
+  ["resizes from the start", MARCH.start, "2027-03-08", MARCH, { start: "2027-03-08", end: MARCH.end }],
+  ["moves from the middle", "2027-03-10", "2027-03-17", MARCH, { start: "2027-03-08", end: "2027-04-04" }],
+])("a drag %s", (_name, from, to, grabbed, expected) => {
+  expect(calendar.draggedSpan(from, to, grabbed)).toEqual(expected);
+});
+
+test("the usual winter break covers Christmas, and is not offered for a summer", () => {
+  const pause = calendar.usualWinterBreak({ start: "2026-08-01", end: "2027-06-30" });
+  expect(pause).toEqual({ start: "2026-12-21", end: "2027-01-10" });
+  expect(calendar.usualWinterBreak({ start: "2027-03-01", end: "2027-10-31" })).toBeUndefined();
+});

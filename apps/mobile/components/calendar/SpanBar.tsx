@@ -1,0 +1,64 @@
+import type { Day } from "@coach/domain";
+import { type Break, type FocusPeriod, focusWeek } from "@coach/domain/calendar";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { layout } from "@/constants/theme";
+import { useFormat } from "@/hooks/useFormat";
+import { useCanEdit } from "@/hooks/useTeam";
+import { makeStyles, useTheme } from "@/hooks/useTheme";
+import { navigationRef } from "@/navigation/actions";
+import { joinFacts, spanText } from "@/services/calendar/eventTexts";
+
+const useStyles = makeStyles(({ colors }) => ({
+  bar: { flexDirection: "row", alignItems: "center", gap: 8, paddingHorizontal: 16, overflow: "hidden" },
+  rounded: { borderRadius: layout.innerRadius },
+  pause: { backgroundColor: colors.inset },
+  name: { flexGrow: 1, paddingVertical: 6 },
+}));
+
+interface SpanBarProps {
+  span: FocusPeriod | Break;
+  /** The day that "week 2 of 4" counts to. Without one, the bar names both ends. */
+  day?: Day;
+  /** Square, for the foot of a card. */
+  flush?: boolean;
+}
+
+/** A focus period or a break as a bar that opens it. */
+export function SpanBar({ span, day, flush }: SpanBarProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const styles = useStyles();
+  const theme = useTheme();
+  const canEdit = useCanEdit();
+  const isFocus = "focus" in span;
+  const ink = isFocus ? "onFocus" : "text";
+  const name = isFocus
+    ? joinFacts([t(`common.focus.${span.focus}`), day && t("calendar.focus.week", focusWeek(span, day))])
+    : span.name || t("calendar.break.title");
+  const open = (): void => {
+    if (isFocus) navigationRef.navigate("FocusPeriod", { periodId: span.id });
+    else if (canEdit) navigationRef.navigate("BreakForm", { breakId: span.id });
+  };
+  return (
+    <Touchable
+      onPress={open}
+      style={[
+        styles.bar,
+        !flush && styles.rounded,
+        isFocus ? { backgroundColor: theme.focus[span.focus] } : styles.pause,
+      ]}
+    >
+      <Icon name={isFocus ? "locate" : "pause"} size={16} color={ink} />
+      <Text variant="label" color={ink} style={styles.name}>
+        {name}
+      </Text>
+      <Text variant="badge" color={ink} style={{ flexShrink: 0 }}>
+        {day ? t("calendar.event.until", { day: format.day(span.end, "dayMonth") }) : spanText(span, format)}
+      </Text>
+    </Touchable>
+  );
+}

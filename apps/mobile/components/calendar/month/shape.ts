@@ -1,0 +1,2 @@
+export const STRIP_HEIGHT = 16;
+export const ROW_HEIGHT = 60;

@@ -1,0 +1,95 @@
+import { type DayRange, isWithin, weekdayOf } from "@coach/domain";
+import { bandsIn, daysOf } from "@coach/domain/calendar";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { DayMarks } from "@/components/calendar/DayMarks";
+import { WeekdayNames } from "@/components/calendar/month/WeekdayNames";
+import { SpanBar } from "@/components/calendar/SpanBar";
+import { Swipeable } from "@/components/calendar/Swipeable";
+import type { CalendarViewProps } from "@/components/calendar/viewProps";
+import { Card } from "@/components/ui/Card";
+import { Row } from "@/components/ui/Row";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import type { Agenda } from "@/hooks/calendar/useAgenda";
+import type { EventDrag } from "@/hooks/calendar/useEventDrag";
+import { useToday } from "@/hooks/useClock";
+import { useFormat } from "@/hooks/useFormat";
+import { makeStyles } from "@/hooks/useTheme";
+import { agendaLabels } from "@/services/calendar/eventTexts";
+
+const useStyles = makeStyles(({ colors }) => ({
+  card: { padding: 0, gap: 0, overflow: "hidden" },
+  day: { flex: 1 },
+  cell: { minWidth: 0, height: 62, alignItems: "center", gap: 2 },
+  number: {
+    width: 38,
+    height: 38,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: 19,
+    borderWidth: 1.5,
+    borderColor: "transparent",
+  },
+  today: { borderColor: colors.accent },
+  chosen: { backgroundColor: colors.accent },
+  open: { borderColor: colors.secondary, borderStyle: "dashed" },
+}));
+
+interface WeekStripProps extends CalendarViewProps {
+  week: DayRange;
+  agenda: Agenda;
+  drag: EventDrag;
+}
+
+/** The week's seven days, which also take dropped events, over the bar of its focus period or break. */
+export function WeekStrip({
+  week,
+  agenda,
+  drag,
+  records,
+  day: chosen,
+  onChoose,
+  onTurn,
+}: WeekStripProps): ReactElement {
+  const styles = useStyles();
+  const format = useFormat();
+  const today = useToday();
+  const bands = [...bandsIn(Object.values(records.focusPeriod), week), ...bandsIn(Object.values(records.break), week)];
+  const band = bands.find((candidate) => isWithin(chosen, candidate)) ?? bands[0];
+  const lit = drag.carried ? drag.carried.over : chosen;
+  return (
+    <Card testID="week" style={styles.card}>
+      <WeekdayNames />
+      <Swipeable onTurn={onTurn}>
+        <Row gap={0}>
+          {daysOf(week).map((day) => (
+            <View key={weekdayOf(day)} ref={drag.dropArea("strip", day)} collapsable={false} style={styles.day}>
+              <Touchable
+                aria-label={[format.day(day, "long"), ...agendaLabels(agenda(day))].join(", ")}
+                aria-pressed={day === chosen}
+                onPress={() => onChoose(day)}
+                style={styles.cell}
+              >
+                <View
+                  style={[
+                    styles.number,
+                    drag.carried && styles.open,
+                    day === today && styles.today,
+                    day === lit && styles.chosen,
+                  ]}
+                >
+                  <Text variant="cardTitle" color={day === lit ? "onAccent" : "text"} maxFontSizeMultiplier={1.2}>
+                    {Number(day.slice(8))}
+                  </Text>
+                </View>
+                <DayMarks agenda={agenda(day)} />
+              </Touchable>
+            </View>
+          ))}
+        </Row>
+      </Swipeable>
+      {band && <SpanBar flush span={band.span} day={isWithin(chosen, band) ? chosen : band.start} />}
+    </Card>
+  );
+}

@@ -1,0 +1,40 @@
+import { type ReactElement, useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { EventHeader } from "@/components/calendar/EventHeader";
+import { MatchGraphicButton } from "@/components/studio/MatchGraphicButton";
+import { AttendanceChecklist } from "@/components/team/AttendanceChecklist";
+import { Gone } from "@/components/ui/Gone";
+import { Screen } from "@/components/ui/Screen";
+import { useEvent } from "@/hooks/useEvent";
+import type { ScreenProps } from "@/navigation/types";
+import { eventName } from "@/services/calendar/eventTexts";
+import { useAppSelector } from "@/store/hooks";
+import { selectActiveTeam, selectTeams } from "@/store/selectors";
+import { switchTeam } from "@/store/teams";
+
+/** A tournament or other event. Trainings and matches have screens of their own, to which it leads on. */
+export function EventDetailScreen({ route, navigation }: ScreenProps<"EventDetail">): ReactElement | null {
+  const { t } = useTranslation();
+  const { eventId, teamId } = route.params;
+  const event = useEvent(eventId);
+  // A reminder may be for another of the coach's teams.
+  const otherTeamId = useAppSelector((state) =>
+    selectActiveTeam(state)?.id === teamId ? undefined : selectTeams(state).find(({ id }) => id === teamId)?.id,
+  );
+  const ownScreen = event?.type === "training" ? "Session" : event?.type === "match" ? "MatchPlan" : undefined;
+
+  useEffect(() => {
+    if (otherTeamId) switchTeam(otherTeamId);
+    else if (ownScreen) navigation.replace(ownScreen, { eventId });
+  }, [otherTeamId, ownScreen, eventId, navigation]);
+
+  if (otherTeamId || ownScreen) return null;
+  if (!event) return <Gone />;
+  return (
+    <Screen title={eventName(event)} subtitle={event.title && t(`common.eventType.${event.type}`)}>
+      <EventHeader event={event} />
+      {(event.type === "tournament" || event.status === "cancelled") && <MatchGraphicButton event={event} />}
+      <AttendanceChecklist event={event} />
+    </Screen>
+  );
+}

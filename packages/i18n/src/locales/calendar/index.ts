@@ -1,0 +1,28 @@
+import { defineMessages } from "../../defineMessages";
+import { de } from "./de";
+import { en } from "./en";
+
+export const calendar = defineMessages({
+  en,
+  de,
+  punk: {
+    en: {
+      empty: { title: "Empty calendar, empty trophy cabinet", message: "Two minutes. Then the season has a plan." },
+      emptyDay: "Nothing on. Your sofa wins.",
+      emptyWeek: "A whole week of nothing. Bold tactic.",
+      search: { none: "Nothing. Not even a corner." },
+      tasks: { title: "Unfinished business" },
+      focus: { none: "Winging it" },
+      plan: { applied: "Season sorted. Now go and win something." },
+    },
+    de: {
+      empty: { title: "Leerer Kalender, leere Vitrine", message: "Zwei Minuten. Dann hat die Saison einen Plan." },
+      emptyDay: "Nix los. Das Sofa gewinnt.",
+      emptyWeek: "Eine ganze Woche nix. Mutige Taktik.",
+      search: { none: "Nichts. Nicht mal ’ne Ecke." },
+      tasks: { title: "Offene Rechnungen" },
+      focus: { none: "Frei Schnauze" },
+      plan: { applied: "Saison steht. Jetzt gewinn gefälligst was." },
+    },
+  },
+});
