@@ -51,6 +51,11 @@ export function selectTeamRole(state: State, teamId: string): Role | undefined {
   return selectTeamStatus(state, teamId)?.role;
 }
 
+/** A new array at each call. */
+export function selectUploads(state: State, teamId: string): Upload[] {
+  return state.sync.uploads.filter((upload) => upload.teamId === teamId);
+}
+
 const NO_TEAMS: string[] = [];
 
 export function selectHiddenTeamIds(_state: State): string[] {

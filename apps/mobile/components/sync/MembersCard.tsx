@@ -1,0 +1,63 @@
+import { membersResponseSchema } from "@coach/domain/api";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Card } from "@/components/ui/Card";
+import { ListRow } from "@/components/ui/ListRow";
+import { Pill } from "@/components/ui/Pill";
+import { SectionTitle } from "@/components/ui/SectionTitle";
+import { Sheet } from "@/components/ui/Sheet";
+import { Text } from "@/components/ui/Text";
+import { useLiveReply } from "@/hooks/sync/useLiveReply";
+import { membersPath } from "@/services/sync/teamAdmin";
+import { useAppSelector } from "@/store/hooks";
+import { selectUser } from "@/store/slices/sync";
+import { Initials } from "./Initials";
+import { MemberActions } from "./MemberActions";
+
+interface MembersCardProps {
+  teamId: string;
+  isOwner: boolean;
+  onRemoved(): void;
+}
+
+export function MembersCard({ teamId, isOwner, onRemoved }: MembersCardProps): ReactElement {
+  const { t } = useTranslation();
+  const ownId = useAppSelector(selectUser)?.id;
+  const { reply, reload } = useLiveReply(membersPath(teamId), membersResponseSchema);
+  const [openId, setOpenId] = useState<string>();
+  const opened = reply?.members.find(({ userId }) => userId === openId);
+  const close = (): void => setOpenId(undefined);
+
+  return (
+    <Card list>
+      <SectionTitle
+        title={t("sync.members.title")}
+        aside={reply && t("sync.members.count", { count: reply.members.length })}
+      />
+      {reply?.members.map(({ userId, name, role, held }) => (
+        <ListRow
+          key={userId}
+          leading={<Initials name={name} strong={userId === ownId} />}
+          title={userId === ownId ? t("sync.members.you", { name }) : name}
+          trailing={
+            <Pill
+              label={held ? t("sync.members.held") : t(`sync.roles.${role}`)}
+              tone={held ? "warning" : role === "owner" ? "accent" : "neutral"}
+              icon={isOwner && userId !== ownId ? "create-outline" : undefined}
+            />
+          }
+          onPress={isOwner && userId !== ownId ? () => setOpenId(userId) : undefined}
+        />
+      )) ?? (
+        <Text variant="small" color="secondary" style={{ paddingVertical: 19 }}>
+          {t("sync.members.unavailable")}
+        </Text>
+      )}
+      {opened && (
+        <Sheet title={opened.name} open onClose={close}>
+          <MemberActions teamId={teamId} member={opened} onChanged={reload} onRemoved={onRemoved} close={close} />
+        </Sheet>
+      )}
+    </Card>
+  );
+}

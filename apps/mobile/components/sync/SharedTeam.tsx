@@ -1,0 +1,45 @@
+import type { Team } from "@coach/domain";
+import type { TeamStatus } from "@coach/sync";
+import { useFocusEffect } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Banner } from "@/components/ui/Banner";
+import { Text } from "@/components/ui/Text";
+import { useSyncSummary } from "@/hooks/sync/useSyncSummary";
+import { syncEngine } from "@/services/sync/engine";
+import { requireAccount } from "@/services/sync/requireAccount";
+import { useAppSelector } from "@/store/hooks";
+import { selectServer } from "@/store/slices/sync";
+import { GoneCard } from "./GoneCard";
+import { MembershipCard } from "./MembershipCard";
+import { RejectedEditsCard } from "./RejectedEditsCard";
+import { ReplacedEditsCard } from "./ReplacedEditsCard";
+import { SharingCards } from "./SharingCards";
+
+const refresh = (): void => syncEngine().refresh();
+
+export function SharedTeam({ team, status }: { team: Team; status: TeamStatus }): ReactElement {
+  const { t } = useTranslation();
+  const server = useAppSelector(selectServer);
+  const { tone, icon, text } = useSyncSummary(team.id);
+  const { problem, role, replaced, rejected } = status;
+  const isMember = problem !== "signedOut" && problem !== "gone";
+  // The owner may have made new IDs since this device last asked.
+  useFocusEffect(refresh);
+
+  const action =
+    problem === "signedOut"
+      ? { label: t("account.signIn"), onPress: requireAccount }
+      : problem && { label: t("common.tryAgain"), onPress: refresh };
+  return (
+    <>
+      <Banner tone={tone} icon={icon} text={text} action={action} />
+      {problem === "held" && <Text color="secondary">{t("sync.problem.held")}</Text>}
+      {problem === "gone" && <GoneCard teamId={team.id} role={role} />}
+      {replaced.length > 0 && <ReplacedEditsCard teamId={team.id} edits={replaced} />}
+      <RejectedEditsCard teamId={team.id} edits={rejected} />
+      {isMember && problem !== "held" && server && <SharingCards team={team} status={status} server={server} />}
+      {isMember && <MembershipCard teamId={team.id} status={status} />}
+    </>
+  );
+}
