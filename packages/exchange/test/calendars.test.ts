@@ -10,6 +10,7 @@ test.each([
   ["DTSTART;TZID=America/New_York:20261024T103000", [], "16:30"],
   ['DTSTART;TZID="GMT Standard Time":20261024T103000', [], "11:30"],
   ["DTSTART;TZID=/example.org/2007/Europe/London:20261024T103000", [], "11:30"],
+  ["DTSTART;TZID=BST:20261024T103000", ["X-WR-TIMEZONE:Europe/London"], "11:30"],
   ["DTSTART;TZID=Nowhere:20261024T103000", [], "10:30"],
   [
     "DTSTART;TZID=Own zone:20261024T103000",

@@ -182,6 +182,17 @@ test("lines pasted from a chat", () => {
   ]);
 });
 
+test.each([
+  ["Sat 24 Oct - Hill Town (A) - 10:30am", { time: "10:30", opponent: "Hill Town", homeAway: "away" }],
+  ["Datum;Was\n02.-06.11.2026;Herbstferien", { kind: "break", start: "2026-11-02", end: "2026-11-06" }],
+  ["Datum;Gegner;Heim;Auswärts\n24.10.26;Au;;x\n31.10.26;Lind;x;", { opponent: "Au", homeAway: "away" }],
+  ["Date,Opponent,Location\n2026-10-24,Au,Field 3\n2026-10-31,Lind,Home", { place: "Field 3", homeAway: undefined }],
+  [
+    "Date,Home Team,Away Team,Home Score,Away Score\n2026-10-24,Tigers,TBC,P,P",
+    { cancelled: true, opponent: undefined },
+  ],
+])("reads the first row of %j", (text, first) => expect(eventsOf(text)[0]).toMatchObject(first));
+
 test("the meeting time is a time, or minutes before the start", () => {
   expect(eventsOf("Datum;Beginn;Treffen;Gegner\n24.10.26;14:30;13:45;Au")[0].meetTime).toBe("13:45");
   expect(eventsOf("Date,Time,Arrival Time (Minutes),Opponent\n2026-10-24,14:30,30,Au")[0].meetTime).toBe("14:00");

@@ -38,6 +38,7 @@ test.each([
   ["Hill Town (A)", "Hill Town", "away"],
   ["Match: Hill Town - Away", "Hill Town", "away"],
   ["SV Talheim - FC Trainingsheim", "FC Trainingsheim", "home"],
+  ["SG Au - Berg-SV Talheim, Meisterschaften, Kreisliga", "SG Au - Berg", "away"],
   ["SV Talheim-SG Ober-Au, Freundschaftsspiele, FS/D/K-FS/1", "SG Ober-Au", "home"],
 ])("%s is a match against %s", (title, opponent, homeAway) => {
   const event = readOne(title);
@@ -77,14 +78,14 @@ test.each(["FC Au - SV Talheim (1:3)", "FC Au 1-3 SV Talheim", "FC Au v SV Talhe
 
 test("our team is the one in every title, hyphens and a cup's age suffix notwithstanding", () => {
   const file = titled(
-    "SV Au-SV Ober-Talheim U17, Pokale, U17 Kreispokal",
+    "SV Au-West-SV Ober-Talheim U17, Pokale, U17 Kreispokal",
     "SV Ober-Talheim-JFG Nord-Ost, Meisterschaften, U 17 Kreisliga",
     "SV Ober-Talheim-SPIELFREI, Meisterschaften, U 17 Kreisliga",
     "SV Ober-Talheim-FC Lind 2, Meisterschaften, U 17 Kreisliga",
   );
   const { items, skipped } = read(file);
   expect(items.map(({ opponent, homeAway, competition }) => [opponent, homeAway, competition])).toEqual([
-    ["SV Au", "away", "U17 Kreispokal"],
+    ["SV Au-West", "away", "U17 Kreispokal"],
     ["JFG Nord-Ost", "home", "U 17 Kreisliga"],
     ["FC Lind 2", "home", "U 17 Kreisliga"],
   ]);

@@ -5,4 +5,13 @@ export type ExchangeParams = {
   Export: undefined;
 };
 
-export const exchangeFeature: Feature<ExchangeParams> = { screens: {} };
+export const exchangeFeature: Feature<ExchangeParams> = {
+  screens: {
+    Import: { path: "import", load: () => require("./ImportScreen").ImportScreen },
+    Export: { path: "export", load: () => require("./ExportScreen").ExportScreen },
+  },
+  menu: [
+    { group: "team", screen: "Import", label: "exchange.import.menu", icon: "download-outline" },
+    { group: "team", screen: "Export", label: "exchange.export.title", icon: "share-outline" },
+  ],
+};

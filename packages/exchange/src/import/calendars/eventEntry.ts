@@ -65,6 +65,14 @@ function factsOf(event: RawEvent): TitleFacts & Pick<Entry, "meetTime"> {
   };
 }
 
+/** Addresses come over several lines, or as "Stadion,Hofweg 7,94327 Au". */
+function placeOf(event: RawEvent): string | undefined {
+  const place = textOf(event, "location").trim();
+  return (
+    cleanText(propertyOf(event, OWN_FIELDS.type) ? place : place.replace(/\n+|,(?=\p{L}|\d{4})/gu, ", ")) || undefined
+  );
+}
+
 /** Reads an event once, and gives a function that places it at a start in the team's zone. */
 export function entryMaker(event: RawEvent, start: Moment, context: EntryContext): (teamStart: string) => Entry {
   const facts = factsOf(event);
@@ -80,7 +88,7 @@ export function entryMaker(event: RawEvent, start: Moment, context: EntryContext
     line: event.line,
     text: clean(event, "summary") ?? "",
     key: clean(event, "uid"),
-    place: cleanText(textOf(event, "location").trim().replace(/\n+/g, ", ")) || undefined,
+    place: placeOf(event),
     cancelled: facts.cancelled || isOff || undefined,
     durationMin: !allDay && minutes > 0 ? minutes : undefined,
   };

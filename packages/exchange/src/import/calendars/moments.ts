@@ -37,7 +37,8 @@ function namedZone(id: string): string | undefined {
   const windows = WINDOWS_TO_IANA_MAP.find(({ windowsName, territory }) => windowsName === id && territory === "001");
   // Some writers put a path of their own before the name.
   const names = [windows?.iana[0], id, id.split("/").slice(-3).join("/"), id.split("/").slice(-2).join("/")];
-  return names.find((name) => name && /^[A-Za-z]/.test(name) && isTimeZone(name));
+  // Intl also takes abbreviations, but its BST is in Bangladesh and its EST has no summer time.
+  return names.find((name) => name && /^([a-z]+\/|(utc|gmt|cet)$)/i.test(name) && isTimeZone(name));
 }
 
 function definedZone(definition: string | undefined): ((local: string) => number) | undefined {

@@ -52,7 +52,7 @@ function addProperty(target: RawEvent, name: string, line: string): void {
 }
 
 function* unfoldedLines(text: string): Generator<[number, string]> {
-  const lines = text.split(/\r*\n|\r/);
+  const lines = text.split(/\r{0,2}\n|\r/);
   for (let index = 0; index < lines.length; ) {
     const first = index;
     let line = lines[index++] ?? "";

@@ -47,6 +47,8 @@ const YEAR_FIRST = /^((?:19|20)\d\d)(?:[-/.] ?(\d\d?)[-/.] ?(\d\d?)\.?|(\d\d)(\d
 const NUMERIC = new RegExp(`^(\\d\\d?) ?([-/.]) ?(\\d\\d?)(?: ?\\2 ?${YEAR}|\\.(?!\\d)|(?![-/.]?\\d|:))`, "i");
 const DAY_MONTH = new RegExp(`^${DAY}(?: of)?[-/ ]?${MONTH}(?:[-/, ]*'?${YEAR})?`, "i");
 const MONTH_DAY = new RegExp(`^${MONTH}[-/ ]?${DAY}(?!\\d)(?:[-/, ]+'?${YEAR})?`, "i");
+/** "02.-06.11.2026" */
+const SHORT_RANGE = /^(\d\d?\.) ?[-–] ?(\d\d?\.)(\d\d?\.\d*)/;
 const EXCEL_SERIAL = /^[2-6]\d{4}([.,]\d+)?$/;
 const EXCEL_DAYS_BEFORE_1970 = 25_569;
 
@@ -88,7 +90,7 @@ function readSerial(text: string): TypedDate | undefined {
 export function readTypedDate(text: string): TypedDate | undefined {
   if (EXCEL_SERIAL.test(text)) return readSerial(text);
   const before = LEADING_WEEKDAY.exec(text);
-  const date = readLeadingDate(text.slice(before?.[0].length));
+  const date = readLeadingDate(text.slice(before?.[0].length).replace(SHORT_RANGE, "$1$3 - $2$3"));
   if (!date) return undefined;
   const tail = date.rest.replace(/^(T(?=\d)|[\s,|@–-]+)/, "");
   const after = TRAILING_WEEKDAY.exec(tail);

@@ -6,7 +6,7 @@ import { readDelimited } from "./readDelimited";
 import { readWorkbook } from "./readWorkbook";
 
 const MAX_COLUMNS = 256;
-/** Title rows and the headings come on top of the limit. */
+/** The headings come on top of the limit. */
 const MAX_LINES = MAX_ROWS + 1;
 const CALENDAR = /^\W*BEGIN:V(CALENDAR|EVENT)/im;
 
@@ -47,6 +47,7 @@ export function openText(text: string): Source {
   const start = text.slice(0, 1000);
   if (CALENDAR.test(start)) return { kind: "calendar", text };
   if ((start.match(/[^\P{Cc}\t\r\n]/gu)?.length ?? 0) > start.length / 20) throw new ImportError("notATable");
+  if (text.split(/\r{0,2}\n|\r/, MAX_LINES + 2).length > MAX_LINES + 1) throw new ImportError("tooManyRows");
   return toTable([toSheet("", readDelimited(text))]);
 }
 

@@ -45,15 +45,16 @@ const LEADING_MATCH_WORD = new RegExp(`^(${MATCH_WORD})(?: #?\\d+\\b(?!\\.))?(?:
 const SIDE_MARK = new RegExp(` ?[[(](h|a|(?:${SIDE_WORD})(?:spiel)?)[\\])]`, "i");
 const TRAILING_SCORE = /(?:,| [-–])? [[(]?((?:[WLDT] )?\d\d? ?[:-] ?(?:\d|1[0-4]))[\])]?$/;
 const INNER_SCORE = / (\d\d? ?[:–-] ?(?:\d|1[0-4])) (?=\S)/;
-const TRAILING_TIME = /,? \(?(?:(?:ko|um|at|@) )?\d\d?(?:[:.]\d\d ?(?:[ap]m|uhr)?| ?(?:[ap]m|uhr))\)?$/i;
+export const TRAILING_TIME = /,? \(?(?:(?:ko|um|at|@) )?(\d\d?(?:[:.]\d\d ?(?:[ap]m|uhr)?| ?(?:[ap]m|uhr)))\)?$/i;
 const PICTURES = /[\u2600-\u27bf\u{1f000}-\u{1faff}]|\ufe0f|\u200d/gu;
+const ANY_DASH = / ?[-–] ?/g;
 /** From the surest joint to the least sure. The first that occurs is used. */
 const JOINTS: [RegExp, Fixture["joint"]][] = [
   [new RegExp(` (?:${VERSUS}) `, "gi"), "versus"],
   [/ [–—] /g, undefined],
   [/ [-:] /g, undefined],
   [new RegExp(` (?:${AT}) `, "gi"), "at"],
-  [/ ?[-–] ?/g, undefined],
+  [ANY_DASH, undefined],
 ];
 const MOST_PAIRINGS = 8;
 
@@ -66,8 +67,8 @@ function withoutPlace(name: string): string {
   return trimmed(name.replace(/ (at|@) .*$/i, ""));
 }
 
-function pairingsIn(text: string): Fixture {
-  for (const [pattern, joint] of JOINTS) {
+function pairingsIn(text: string, joints = JOINTS): Fixture {
+  for (const [pattern, joint] of joints) {
     const pairings = [...text.matchAll(pattern)]
       .slice(0, MOST_PAIRINGS)
       .map((found) => [trimmed(text.slice(0, found.index)), withoutPlace(text.slice(found.index + found[0].length))])
@@ -156,6 +157,17 @@ export function readTitle(raw: string): TitleFacts {
     labels.map((label) => (label.length > 1 ? readSide(label) : undefined)).find(Boolean);
   const { isMatch, ...fixture } = fixtureIn(core, labelTypes.includes("match") || labelSide !== undefined);
   const competition = labels.filter(namesCompetition).at(-1);
+  // A federation's "A-B, kind, competition" may have a spaced hyphen inside one of the names.
+  if (
+    competition &&
+    labels.length > 1 &&
+    fixture.pairings &&
+    !fixture.joint &&
+    /\S-\S/.test(core) &&
+    core.includes(" - ")
+  ) {
+    fixture.pairings = pairingsIn(core, [[ANY_DASH, undefined]]).pairings;
+  }
   const hasBye = fixture.pairings?.some(({ home, away }) => isBye(home) || isBye(away));
   const inCompetition = Boolean(fixture.pairings && (competition || hasBye || fixture.pairings.some(bothAreClubs)));
 

@@ -1,5 +1,5 @@
 import type { Question, ReadOptions } from "../../model";
-import { fold, remembering } from "../cells/text";
+import { fold, isPlaceholder, remembering } from "../cells/text";
 import { agesAgree, mayBeSameClub, mayBeSameTeam, type TeamName, teamName } from "../names/teamNames";
 import type { Entry } from "./entry";
 
@@ -8,6 +8,8 @@ interface Candidate extends TeamName {
   name: string;
   games: number;
   spellings: Set<string>;
+  /** It came from a title that splits in one way only, so it is no mere piece of a hyphenated name. */
+  isWhole: boolean;
 }
 
 const MOST_CHOICES = 400;
@@ -15,19 +17,24 @@ const MOST_CHOICES = 400;
 const FRONT_RUNNERS = 8;
 
 const namesIn = ({ pairings = [] }: Entry): string[] =>
-  pairings.flatMap(({ home, away }) => [home, away]).filter(Boolean);
+  pairings.flatMap(({ home, away }) => [home, away]).filter((name) => !isPlaceholder(name));
 
 function candidatesOf(fixtures: Entry[]): Candidate[] {
   const candidates = new Map<string, Candidate>();
   const candidateFor = remembering((name: string) => {
     const parts = teamName(name);
     const id = `${parts.key}/${parts.age}`;
-    const candidate = candidates.get(id) ?? { ...parts, name, games: 0, spellings: new Set<string>() };
+    const candidate = candidates.get(id) ?? { ...parts, name, games: 0, isWhole: false, spellings: new Set<string>() };
     candidates.set(id, candidate);
     candidate.spellings.add(name);
     return candidate;
   });
-  for (const name of fixtures.flatMap(namesIn)) candidateFor(name).games += 1;
+  for (const entry of fixtures) {
+    for (const candidate of namesIn(entry).map(candidateFor)) {
+      candidate.games += 1;
+      candidate.isWhole ||= entry.pairings?.length === 1;
+    }
+  }
   // Among equals the longer name comes first: "SV Planegg" is only a piece of "SV Planegg-Krailling".
   return [...candidates.values()].sort((a, b) => b.games - a.games || b.name.length - a.name.length);
 }
@@ -36,8 +43,7 @@ function candidatesOf(fixtures: Entry[]): Candidate[] {
 function spellingsOf(team: Candidate, all: Candidate[], games: number): Set<string> {
   const dominates = team.games >= (games * 2) / 3;
   const isVariant = (other: Candidate): boolean => {
-    if (other.key !== team.key)
-      return dominates && mayBeSameTeam(team, other) && !isPieceOf(other, team) && !isPieceOf(team, other);
+    if (other.key !== team.key) return dominates && other.isWhole && mayBeSameTeam(team, other);
     const [fewer = 0, more = 0] = [team.games, other.games].sort((a, b) => a - b);
     return other === team || (agesAgree(team, other) && (fewer < 3 || fewer < more / 2));
   };
@@ -87,9 +93,7 @@ export function ownSpellings(fixtures: Entry[], { team, ownName = "" }: ReadOpti
     : (commonToAll(fixtures, all) ?? (hinted && mayBeSameTeam(hinted, own) ? hinted : undefined));
   if (ours) return spellingsOf(ours, all, fixtures.length);
 
-  // A hyphen that is no joint leaves pieces, which are no teams to choose from.
-  const sure = new Set(fixtures.flatMap((entry) => (entry.pairings?.length === 1 ? namesIn(entry) : [])));
-  const whole = all.filter(({ name, games }) => sure.has(name) || games > 1 || fixtures.length < 3);
+  const whole = all.filter(({ isWhole, games }) => isWhole || games > 1 || fixtures.length < 3);
   const ranked = [...new Set([...alike, ...(whole.length > 0 ? whole : all)])];
   return { about: "team", choices: ranked.slice(0, MOST_CHOICES).map(({ name }) => name) };
 }

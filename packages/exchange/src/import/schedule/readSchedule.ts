@@ -10,6 +10,7 @@ import {
 } from "../../model";
 import { calendarEntries } from "../calendars/calendarEntries";
 import { fromOurSide } from "../cells/scores";
+import { isPlaceholder } from "../cells/text";
 import { findTable } from "../tables/findTable";
 import { scheduleTable } from "../tables/scheduleTable";
 import { tableEntries } from "../tables/tableEntries";
@@ -26,7 +27,10 @@ function eventOf(entry: Entry, ref: string): ImportedEvent {
     kind: "event",
     ref,
     ...{ type, day, time, durationMin, title, place, meetTime, cancelled, key },
-    ...(isMatch && { opponent: entry.opponent, homeAway: entry.homeAway }),
+    ...(isMatch && {
+      opponent: isPlaceholder(entry.opponent ?? "") ? undefined : entry.opponent,
+      homeAway: entry.homeAway,
+    }),
     competition: entry.competition,
     ...(isMatch && score && !cancelled && fromOurSide(score, entry.homeAway === "away")),
   };

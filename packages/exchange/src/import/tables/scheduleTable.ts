@@ -10,7 +10,7 @@ const isDate = (cell: string): boolean => readTypedDate(cell) !== undefined;
 const isTime = (cell: string): boolean =>
   readTypedTime(readTypedDate(cell)?.year ? (readTypedDate(cell)?.rest ?? "") : cell) !== undefined;
 const isScore = (cell: string): boolean => readScore(cell, true) !== undefined;
-const isGoals = (cell: string): boolean => /^\d{1,3}$/.test(cell);
+const isGoals = (cell: string): boolean => /^(\d{1,3}|P)$/.test(cell);
 const isText = (cell: string): boolean => /\p{L}{2}/u.test(cell);
 const isSide = (cell: string): boolean => readSide(cell) !== undefined;
 const isVersus = (cell: string): boolean => /^vs?\.?$/i.test(cell);
@@ -120,7 +120,7 @@ const rules: FieldRule[] = [
   {
     field: "competition",
     headings: headings("competition(name)?|comp|wettbewerb|staffel(name)?|league|liga|division|div|spielklasse"),
-    fits: isText,
+    fits: (cell) => /\p{L}/u.test(cell),
   },
   {
     field: "ageClass",

@@ -12,7 +12,7 @@ import { dayOf, readTypedDate, readWeekday, type TypedDate, type YearRule } from
 import { readScore, type Score } from "../cells/scores";
 import { isPlaceholder, remembering } from "../cells/text";
 import { clockTime, readDuration, readTypedTime, startsWithTime, type TypedTime } from "../cells/times";
-import { readTitle, type TitleFacts } from "../names/titles";
+import { readTitle, type TitleFacts, TRAILING_TIME } from "../names/titles";
 import {
   isBye,
   looksLikeClub,
@@ -31,6 +31,7 @@ type Timing = Pick<Entry, "day" | "time" | "durationMin" | "meetTime">;
 
 /** Running numbers start again in every list, so they identify nothing. */
 const SHORTEST_KEY = 6;
+const LONGEST_LEAD_MIN = 180;
 const ONE_SIDE = /^(vs?\.?|at|gegen|bei) |^@| [[(](h|a|home|away|heim|ausw\S+)[\])]/i;
 
 /** Where the year starts for dates that have none: the season in the title, or else the team's. */
@@ -44,15 +45,20 @@ function timeIn(cell: string): TypedTime | undefined {
   return readTypedTime(date?.year ? date.rest : cell);
 }
 
+/** A time of day, or how long before the start: "30", "45 min" or "00:30". */
+function meetingOf(cell: string, heading: string, start: number): number | undefined {
+  const inMinutes = /^\d+ ?min|^(15|[2-9]\d)$/i.test(cell) || (/min/i.test(heading) && /^\d+$/.test(cell));
+  const minutes = inMinutes ? Number.parseInt(cell, 10) : timeIn(cell)?.start;
+  if (!minutes) return undefined;
+  return inMinutes || minutes <= LONGEST_LEAD_MIN ? start - Math.min(minutes, LONGEST_LEAD_MIN) : minutes;
+}
+
 function timingOf(day: Day, time: TypedTime | undefined, cell: Cells, table: Table, timeZone: string): Timing {
   // Lists give midnight for a kick-off that is not set.
   if (!time || (time.start % 1440 === 0 && time.offset === undefined)) return { day };
   const end = time.end ?? (cell("endTime") ? timeIn(cell("endTime")) : undefined)?.start;
   const length = end === undefined ? 0 : (end - time.start + 1440) % 1440;
-  const meetCell = cell("meetTime");
-  const isLead = /min/i.test(`${table.headingOf("meetTime")} ${meetCell}`) || /^(15|[2-9]\d)$/.test(meetCell);
-  const lead = isLead ? Number.parseInt(meetCell, 10) : Number.NaN;
-  const meet = isLead ? (lead > 0 && lead < 600 ? time.start - lead : undefined) : timeIn(meetCell)?.start;
+  const meet = meetingOf(cell("meetTime"), table.headingOf("meetTime"), time.start);
   const start =
     time.offset === undefined
       ? `${day}T${clockTime(time.start)}`
@@ -66,7 +72,10 @@ function timingOf(day: Day, time: TypedTime | undefined, cell: Cells, table: Tab
 }
 
 function sideOf(cell: Cells, table: Table): HomeAway | undefined {
-  const stated = readSide(cell("homeAway")) ?? readSide(cell("type").length > 1 ? cell("type") : "");
+  const stated =
+    readSide(cell("homeAway")) ?? readSide(cell("place")) ?? readSide(cell("type").length > 1 ? cell("type") : "");
+  // Some lists have a column each for home and away, and put a cross in one.
+  if (readYesNo(cell("away"))) return "away";
   // Under "Home or away", N is a neutral ground and not a no.
   const yes = /away|ausw|\//i.test(table.headingOf("homeAway")) ? undefined : readYesNo(cell("homeAway"));
   return stated ?? (yes === undefined ? undefined : yes ? "home" : "away");
@@ -130,12 +139,13 @@ function entryOf(
   };
   const origin = { line: row.line, text: rowText(row, table) };
   const restIsTime = startsWithTime(date.rest) || /^(0\.\d+|\d{4})$/.test(date.rest);
-  const timeText = cell("time") || (restIsTime ? date.rest : "");
+  const isOneCell = row.cells.length <= 2 && !table.has("title");
+  const trailingTime = isOneCell ? TRAILING_TIME.exec(date.rest)?.[1] : undefined;
+  const timeText = cell("time") || (restIsTime ? date.rest : (trailingTime ?? ""));
   const time = timeText ? timeIn(timeText) : undefined;
   if (!time && /\d/.test(timeText || (/^\d+:/.exec(date.rest)?.[0] ?? "")))
     return skip(origin, "badTime", timeText || date.rest);
 
-  const isOneCell = row.cells.length <= 2 && !table.has("title");
   const facts = factsOf(cell, isOneCell ? (restIsTime ? (time?.rest ?? "") : date.rest) : "");
   if (isBye(cell("type"))) return skip(origin, "bye");
   const isFixture = Boolean(facts.opponent || (facts.pairings && facts.type === "match"));
@@ -143,14 +153,17 @@ function entryOf(
   const isBreak = !isFixture && !timing.time && namesBreak(`${facts.title} ${cell("type")}`);
   const homeAway = sideOf(cell, table) ?? facts.homeAway;
   const flagged = /cancel|abgesagt/i.test(table.headingOf("status")) && readYesNo(cell("status"));
-  const marks = [cell("status"), cell("score"), timeText];
+  const marks = [cell("status"), cell("score"), `${cell("homeScore")}-${cell("awayScore")}`, timeText];
   return {
     ...origin,
     ...facts,
     ...timing,
     type: facts.type ?? (homeAway && !facts.title ? "match" : undefined),
     homeAway,
-    place: (readSide(cell("place")) ? "" : cell("place")) || undefined,
+    // One column often holds "Home" in some rows and a ground in others.
+    place: [cell("place"), cell("homeAway")].find(
+      (text) => text && !readSide(text) && readYesNo(text) === undefined && !/^neutral$/i.test(text),
+    ),
     competition:
       cell("competition") || facts.competition || (namesCompetition(cell("type")) ? cell("type") : undefined),
     ageClass: cell("ageClass") || facts.ageClass,

@@ -1,0 +1,24 @@
+import type { ImportedBreak } from "@coach/exchange/model";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/ui/Button";
+import { MomentField } from "@/components/ui/MomentField";
+import { Row } from "@/components/ui/Row";
+import { TextField } from "@/components/ui/TextField";
+import { useAppForm } from "@/hooks/useAppForm";
+import { breakCorrection, type CorrectionProps } from "./correctionSchemas";
+
+export function BreakCorrection({ item, onSave }: CorrectionProps<ImportedBreak>): ReactElement {
+  const { t } = useTranslation();
+  const { field, submit } = useAppForm(breakCorrection, { name: item.name, start: item.start, end: item.end });
+  return (
+    <>
+      <TextField label={t("exchange.column.title")} {...field("name")} />
+      <Row align="flex-start">
+        <MomentField grow mode="date" label={t("exchange.preview.firstDay")} {...field("start")} />
+        <MomentField grow mode="date" label={t("exchange.preview.lastDay")} {...field("end")} />
+      </Row>
+      <Button label={t("common.done")} onPress={submit((values) => onSave({ ...item, ...values }))} />
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { openFile, openText } from "@coach/exchange/import";
+import { ImportError, type ImportProblem, MAX_FILE_BYTES, type Source } from "@coach/exchange/model";
+import { useState } from "react";
+import { useTeam } from "@/hooks/useTeam";
+import { pickFile } from "@/services/files";
+import { localStore } from "@/services/localStore";
+
+export interface OpenedSource {
+  /** Pasted rows have none. */
+  fileName?: string;
+  source: Source;
+  deletedIds: Set<string>;
+}
+
+export interface ImportSource {
+  opened?: OpenedSource;
+  problem?: ImportProblem | "unreadable";
+  busy: boolean;
+  pick(): Promise<void>;
+  paste(text: string): Promise<void>;
+  close(): void;
+}
+
+/** The first step of an import: getting a file or pasted rows open. */
+export function useImportSource(): ImportSource {
+  const team = useTeam();
+  const [state, setState] = useState<Pick<ImportSource, "opened" | "problem" | "busy">>({ busy: false });
+
+  async function open(read: () => Promise<Omit<OpenedSource, "deletedIds"> | undefined>): Promise<void> {
+    try {
+      const opened = await read();
+      if (!opened) return;
+      const deleted = await localStore().deletedIds(team.id, ["event", "series", "break", "player"]);
+      setState({ busy: false, opened: { ...opened, deletedIds: new Set(deleted) } });
+    } catch (error) {
+      setState({ busy: false, problem: error instanceof ImportError ? error.code : "unreadable" });
+    }
+  }
+
+  return {
+    ...state,
+    pick: () =>
+      open(async () => {
+        const file = await pickFile();
+        if (!file) return undefined;
+        if (file.size > MAX_FILE_BYTES) throw new ImportError("tooLarge");
+        setState({ busy: true });
+        return { fileName: file.name, source: await openFile(await file.read()) };
+      }),
+    paste: (text) => open(async () => ({ source: openText(text) })),
+    close: () => setState({ busy: false }),
+  };
+}
