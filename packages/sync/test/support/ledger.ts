@@ -16,7 +16,8 @@ export function createLedger() {
       if (before?.updated_at === after?.updated_at && before?.device === after?.device) return;
       for (const claim of claims.filter((other) => other.key === key)) {
         const overwritten = valuesOf(before).includes(claim.value) && !valuesOf(after).includes(claim.value);
-        const revived = !claim.value && before?.deleted_at && before.device === claim.device;
+        const sawDelete = before?.deleted_at && (before.device === claim.device || phone === claim.phone);
+        const revived = !claim.value && sawDelete;
         if (overwritten || revived) claim.builtUpon = true;
       }
       const author = { phone, key, device: after.device };
