@@ -9,6 +9,7 @@ import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
 import { type ImportKind, useImportPlan } from "@/hooks/exchange/useImportPlan";
 import type { OpenedSource } from "@/hooks/exchange/useImportSource";
+import { useToday } from "@/hooks/useClock";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { openTab } from "@/navigation/actions";
 import { save } from "@/store/save";
@@ -28,6 +29,7 @@ export function ImportReview({ kind, opened, onClose }: ImportReviewProps): Reac
   const { t } = useTranslation();
   const plan = useImportPlan(kind, opened);
   const { answers, question, problem } = plan;
+  const today = useToday();
   const leave = useLeaveGuard(plan.hasCorrections);
   const [showsColumns, setShowsColumns] = useState(false);
   const [correcting, setCorrecting] = useState<ImportedItem>();
@@ -39,7 +41,12 @@ export function ImportReview({ kind, opened, onClose }: ImportReviewProps): Reac
     setSaving(true);
     const edits = ticked.flatMap((row) => row.edits);
     const saved = await save(edits, { undoable: t("exchange.preview.imported", { count: ticked.length }) });
-    if (saved) leave(() => openTab(kind === "squad" ? "Squad" : "Calendar"));
+    // The calendar opens where there is something new to see.
+    const days = ticked.flatMap(({ item }) =>
+      item.kind === "player" ? [] : item.kind === "break" ? item.start : item.day,
+    );
+    const day = days.find((one) => one >= today) ?? days.at(-1);
+    if (saved) leave(() => (day ? openTab("Calendar", { day }) : openTab("Squad")));
     else setSaving(false);
   }
 

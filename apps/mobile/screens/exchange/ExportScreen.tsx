@@ -2,6 +2,7 @@ import { ALL_TIME, eventsBetween } from "@coach/domain/calendar";
 import { currentSeason } from "@coach/domain/seasons";
 import { sortedPlayers, squadOn } from "@coach/domain/squad";
 import { writeAttendanceCsv, writeScheduleCsv, writeSquadCsv } from "@coach/exchange/csv";
+import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/ui/Banner";
@@ -12,7 +13,7 @@ import { SectionTitle } from "@/components/ui/SectionTitle";
 import { Segmented } from "@/components/ui/Segmented";
 import { useToday } from "@/hooks/useClock";
 import { useHistory } from "@/hooks/useHistory";
-import { useRecords, useTeam } from "@/hooks/useTeam";
+import { useCanEdit, useRecords, useTeam } from "@/hooks/useTeam";
 import { fileLabels, shareCalendar, shareCsv } from "@/services/exchange/shareExport";
 
 export function ExportScreen(): ReactElement {
@@ -20,6 +21,8 @@ export function ExportScreen(): ReactElement {
   const team = useTeam();
   const records = useRecords();
   const today = useToday();
+  const canEdit = useCanEdit();
+  const navigation = useNavigation();
   const [allSeasons, setAllSeasons] = useState(false);
   const season = currentSeason(records);
   const { start, end } = allSeasons ? ALL_TIME : season;
@@ -71,6 +74,14 @@ export function ExportScreen(): ReactElement {
       <Card list>
         {row("calendar", events.length > 0)}
         {row("schedule", events.length > 0)}
+        {canEdit && (
+          <ListRow
+            icon="link-outline"
+            title={t("exchange.export.subscription.title")}
+            subtitle={t("exchange.export.subscription.hint")}
+            onPress={() => navigation.navigate("TeamSync")}
+          />
+        )}
       </Card>
       <SectionTitle title={t("exchange.as.squad")} aside={t("exchange.export.players", { count: squad.length })} />
       <Card list>

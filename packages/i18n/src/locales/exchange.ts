@@ -85,6 +85,7 @@ export const exchange = defineMessages({
       nothing: "Nothing to export yet",
       failed: "The file could not be shared. Try again.",
       privacy: "Squad and attendance files name your players. Share them only with people who need them.",
+      subscription: { title: "Subscription for parents", hint: "Always up to date. Set it up in Team sync" },
       calendar: { title: "Calendar file", hint: ".ics, for any calendar app" },
       schedule: { title: "Schedule table", hint: "CSV for Excel, with scores", file: "schedule" },
       squad: { title: "Squad list", hint: "CSV with numbers, positions and birthdates", file: "squad" },
@@ -268,6 +269,7 @@ export const exchange = defineMessages({
       failed: "Die Datei ließ sich nicht teilen. Versuch es noch einmal.",
       privacy:
         "In Kader- und Anwesenheitslisten stehen die Namen deiner Spieler. Gib sie nur an Leute weiter, die sie brauchen.",
+      subscription: { title: "Kalender-Abo für Eltern", hint: "Immer aktuell. Einrichten unter Team-Sync" },
       calendar: { title: "Kalenderdatei", hint: ".ics, für jede Kalender-App" },
       schedule: { title: "Spielplan als Tabelle", hint: "CSV für Excel, mit Ergebnissen", file: "Spielplan" },
       squad: { title: "Kaderliste", hint: "CSV mit Nummern, Positionen und Geburtsdaten", file: "Kader" },

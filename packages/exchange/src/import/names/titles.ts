@@ -12,13 +12,13 @@ import {
   typeNamedIn,
 } from "./words";
 
-export interface Pairing {
+interface Pairing {
   home: string;
   away: string;
 }
 
 /** Who plays, as far as one title can tell. */
-export interface Fixture {
+interface Fixture {
   /** Every way to split the title into two teams. Hyphenated names give several, and the whole file decides. */
   pairings?: Pairing[];
   opponent?: string;
@@ -102,7 +102,7 @@ function fixtureIn(text: string, isMatch: boolean): Fixture & { isMatch: boolean
   return { ...found, homeAway, isMatch: named || found.joint === "versus" };
 }
 
-export function bothAreClubs({ home, away }: Pairing): boolean {
+function bothAreClubs({ home, away }: Pairing): boolean {
   return looksLikeClub(home) && looksLikeClub(away);
 }
 
