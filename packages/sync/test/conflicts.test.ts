@@ -114,3 +114,17 @@ test("the undo copy of a delete is erased after 30 days", async () => {
   await set(ann, "p", { number: 2 });
   expect(await playersOf(ann)).toEqual({ p: { number: 2 } });
 });
+
+test("a mended stamp stays above an earlier edit whose request arrives late", async () => {
+  const { time, server, ann, ben, settle } = await createClub();
+  ben.online = false;
+  await set(ben, "p", { number: 2 }).then(settle);
+  const late = ben.requests.findLast(({ path }) => path === "/sync/push");
+  ben.skewMs = 3_600_000;
+  await set(ben, "p", { number: 3 });
+  ben.skewMs = 7_200_000;
+  ben.online = true;
+  await settle();
+  await time.until(server.handle("ben", late)).then(settle);
+  expect((await playersOf(ann)).p.number).toBe(3);
+});

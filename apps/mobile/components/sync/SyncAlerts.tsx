@@ -20,6 +20,7 @@ export function SyncAlerts(): ReactElement {
   useEffect(() => {
     if (!newest || newest.serial <= announced.current) return;
     announced.current = newest.serial;
+    if (navigationRef.getCurrentRoute()?.name === "TeamSync") return;
     const onPress = (): void => navigationRef.navigate("TeamSync", { teamId: newest.teamId });
     showToast(t("sync.replaced.toast"), { action: { label: t("sync.view"), onPress } });
   }, [newest, t]);

@@ -38,7 +38,8 @@ export function JoinScreen({ route: { params = {} } }: ScreenProps<"Join">): Rea
     );
   }
 
-  const appLink = PAGE_SERVER && params.syncId && appInviteLink({ server: PAGE_SERVER, syncId: params.syncId });
+  const appLink =
+    PAGE_SERVER && params.syncId && appInviteLink({ server: otherServer ?? PAGE_SERVER, syncId: params.syncId });
   return (
     <Screen title={title} footer={<Button size="large" label={t("sync.join.action")} busy={busy} onPress={join} />}>
       <Card>

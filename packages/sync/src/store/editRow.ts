@@ -28,8 +28,7 @@ function nextVersion(edit: Edit, previous: Row | undefined, changed: string[], {
     seen: previous ? { ...previous.seen, [previous.device]: previous.updatedAt } : {},
     data: previous?.data,
     unsent: "edit",
-    // An unsent version may have reached the server all the same, so a mended stamp must not repeat its stamp.
-    floorAt: previous?.unsent === "edit" ? stampAfter(previous.floorAt) : previous?.updatedAt,
+    ancestors: previous && [...(previous.ancestors ?? []), previous.updatedAt],
     own,
   };
 }

@@ -5,7 +5,7 @@ const MIGRATIONS = [
   `CREATE TABLE records (
      team_id TEXT NOT NULL, type TEXT NOT NULL, id TEXT NOT NULL,
      updated_at TEXT NOT NULL, device TEXT NOT NULL, seen TEXT NOT NULL, deleted_at TEXT, data TEXT NOT NULL,
-     unsent TEXT, rejected TEXT, floor_at TEXT, own TEXT NOT NULL,
+     unsent TEXT, rejected TEXT, ancestors TEXT, own TEXT NOT NULL,
      PRIMARY KEY (team_id, type, id)
    ) WITHOUT ROWID;
    CREATE INDEX records_unsent ON records (team_id, unsent, rejected) WHERE unsent IS NOT NULL;

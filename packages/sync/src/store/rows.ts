@@ -13,8 +13,8 @@ export interface Row extends StoredRecord {
   unsent?: "edit" | "offer";
   /** Why the server refused this version. It then stays unsent, and is not offered again until it is edited. */
   rejected?: string;
-  /** A stamp that the server may hold for this version's ancestors. Mending a clock stays above it. */
-  floorAt?: string;
+  /** While this is an unsent edit: the stamps that led to it, from the last accepted one on. Any may be on the server. */
+  ancestors?: string[];
   /** The fields whose present value this device wrote, each with the stamp of that edit. */
   own: Record<string, string>;
 }
@@ -39,40 +39,33 @@ export function toStoredRecord({ teamId, type, id, updatedAt, deletedAt, data }:
   return deletedAt ? { teamId, type, id, updatedAt, deletedAt, data: {} } : { teamId, type, id, updatedAt, data };
 }
 
-type Columns = [
-  string,
-  string,
-  string,
-  string,
-  string,
-  string | null,
-  Row["unsent"] | null,
-  string | null,
-  string | null,
-];
+type Columns = [string, string, string, string, string, string | null, Row["unsent"] | null, string | null];
+type Item = [Columns, Row["seen"], Row["own"], Row["ancestors"] | null, unknown];
 
 // The JSON columns are spliced in as they stand, so SQLite never parses what another device wrote.
-const ROW_JSON = `'[' || json_array(team_id, records.type, records.id, updated_at, device, deleted_at, unsent, rejected,
-  floor_at) || ',' || seen || ',' || own || ',' || data || ']'`;
+const ROW_JSON = `'[' || json_array(team_id, records.type, records.id, updated_at, device, deleted_at, unsent, rejected)
+  || ',' || seen || ',' || own || ',' || ifnull(ancestors, 'null') || ',' || data || ']'`;
+
+function toRow([columns, seen, own, ancestors, data]: Item): Row {
+  const [teamId, type, id, updatedAt, device, deletedAt, unsent, rejected] = columns;
+  return {
+    teamId,
+    type,
+    id,
+    updatedAt,
+    device,
+    seen,
+    deletedAt: deletedAt ?? undefined,
+    data,
+    unsent: unsent ?? undefined,
+    rejected: rejected ?? undefined,
+    ancestors: ancestors ?? undefined,
+    own,
+  };
+}
 
 export async function selectRows(sql: SqlDriver, source: string, params: SqlValue[]): Promise<Row[]> {
-  const items = await selectJson<[Columns, Row["seen"], Row["own"], unknown]>(sql, ROW_JSON, source, params);
-  return items.map(
-    ([[teamId, type, id, updatedAt, device, deletedAt, unsent, rejected, floorAt], seen, own, data]) => ({
-      teamId,
-      type,
-      id,
-      updatedAt,
-      device,
-      seen,
-      deletedAt: deletedAt ?? undefined,
-      data,
-      unsent: unsent ?? undefined,
-      rejected: rejected ?? undefined,
-      floorAt: floorAt ?? undefined,
-      own,
-    }),
-  );
+  return (await selectJson<Item>(sql, ROW_JSON, source, params)).map(toRow);
 }
 
 export async function readRows(sql: SqlDriver, keys: RecordKey[]): Promise<Map<string, Row>> {
@@ -85,7 +78,7 @@ export async function readRows(sql: SqlDriver, keys: RecordKey[]): Promise<Map<s
   return new Map(rows.map((row) => [keyOf(row), row]));
 }
 
-const COLUMNS = "team_id type id updated_at device seen deleted_at data unsent rejected floor_at own".split(" ");
+const COLUMNS = "team_id type id updated_at device seen deleted_at data unsent rejected ancestors own".split(" ");
 const SAVE_ROWS = `INSERT OR REPLACE INTO records (${COLUMNS.join(", ")})
   SELECT ${COLUMNS.map((_, index) => `value ->> ${index}`).join(", ")} FROM json_each(?)`;
 
@@ -102,7 +95,7 @@ export async function saveRows(sql: SqlDriver, rows: Row[]): Promise<void> {
     JSON.stringify(row.data ?? null),
     row.unsent,
     row.rejected,
-    row.floorAt,
+    row.ancestors && JSON.stringify(row.ancestors),
     JSON.stringify(row.own),
   ]);
   await sql.run(SAVE_ROWS, [JSON.stringify(values)]);

@@ -1,3 +1,4 @@
+import { LIMITS } from "@coach/domain/api";
 import type { Database, Transaction } from "../store/database";
 import { saveMeta } from "../store/meta";
 import type { Row } from "../store/rows";
@@ -19,16 +20,20 @@ export async function learnClockOffset(database: Database, serverTime: string): 
  */
 export function mendStamp(row: Row, clockOffset: number, serverTime: string): Row | undefined {
   const corrected = earlierStamp(new Date(Date.parse(row.updatedAt) + clockOffset).toISOString(), serverTime);
-  const updatedAt = laterStamp(corrected, stampAfter(row.floorAt));
+  // An ancestor whose reply was lost, or whose request is still on its way, must not end up outranking this version.
+  const latestAcceptable = new Date(Date.parse(serverTime) + LIMITS.clockAheadMs).toISOString();
+  const ancestors = row.ancestors?.filter((stamp) => stamp <= latestAcceptable) ?? [];
+  const floor = ancestors[ancestors.length - 1];
+  const updatedAt = laterStamp(corrected, stampAfter(floor));
   if (updatedAt >= row.updatedAt) return undefined;
   const { [row.device]: ownSeen, ...seen } = row.seen;
-  if (ownSeen && row.floorAt) seen[row.device] = earlierStamp(ownSeen, row.floorAt);
-  return { ...row, updatedAt, deletedAt: row.deletedAt && updatedAt, seen, floorAt: updatedAt };
+  if (ownSeen && floor) seen[row.device] = earlierStamp(ownSeen, floor);
+  return { ...row, updatedAt, deletedAt: row.deletedAt && updatedAt, seen, ancestors };
 }
 
 /** The row once the server is known to hold exactly this version. */
 export function asAccepted(row: Row): Row {
   const own: Row["own"] = {};
   for (const [field, stamp] of Object.entries(row.own)) own[field] = earlierStamp(stamp, row.updatedAt);
-  return { ...row, unsent: undefined, rejected: undefined, own };
+  return { ...row, unsent: undefined, rejected: undefined, ancestors: undefined, own };
 }

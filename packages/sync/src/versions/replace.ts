@@ -43,7 +43,7 @@ export function replaceRow(teamId: string, local: Row | undefined, winner: SyncR
   };
   if (!local) return { row };
 
-  const seenUpTo = (winner.device === device ? updatedAt : row.seen[device]) ?? "";
+  const seenUpTo = row.seen[device] ?? "";
   const lost: string[] = [];
   for (const [field, stamp] of Object.entries(local.own)) {
     if (local.deletedAt && field !== EXISTENCE) continue;
