@@ -185,6 +185,23 @@ describe("waiting", () => {
     expect((await poll).body.records).toEqual([record("p")]);
   });
 
+  test("a woken poll gives the page that a pull gives, also when the push is more than a page", async () => {
+    const { owner, staff, teamId } = await staffedTeam(api.url);
+    await owner.push(teamId, [record("r1", { updatedAt: stamp(9) })]);
+    for (const [second, limit] of [
+      [2, 1000],
+      [3, 2],
+    ]) {
+      const since = (await pullAll(staff, teamId)).cursor;
+      const poll = staff.changes(teamId, { since, limit, wait: 30 });
+      await api.untilPolled(teamId);
+      await owner.push(teamId, many(4, { updatedAt: stamp(second) }));
+      const { records, cursor, more } = (await poll).body;
+      expect(records).toHaveLength(Math.min(3, limit));
+      expect((await staff.changes(teamId, { since, limit })).body).toMatchObject({ records, cursor, more });
+    }
+  });
+
   test("a poll without news ends empty", async () => {
     const { owner, teamId } = await shareTeam(api.url);
     expect((await owner.changes(teamId, { wait: 0.05 })).body).toMatchObject({ records: [], more: false });

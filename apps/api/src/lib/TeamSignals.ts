@@ -1,3 +1,14 @@
+import type { Receipt } from "./cursors";
+
+/** A push that has just been committed: what it stored, and the team's head before and after it. */
+export interface FreshPush {
+  before: Receipt;
+  head: Receipt;
+  bodies: string[];
+}
+
+type WakeUp = (push?: FreshPush) => void;
+
 export interface Wait {
   seconds: number;
   /** Aborted when the client hangs up. */
@@ -6,19 +17,19 @@ export interface Wait {
 
 /** Wakes the requests that wait for news of a team, on this server and through `tellOthers` on the rest. */
 export class TeamSignals {
-  private readonly waiting = new Map<string, Set<() => void>>();
+  private readonly waiting = new Map<string, Set<WakeUp>>();
   private draining = false;
 
   constructor(private readonly tellOthers: (teamId: string) => void) {}
 
   /** Call it after the commit. */
-  announce(teamId: string): void {
-    this.wake(teamId);
+  announce(teamId: string, push?: FreshPush): void {
+    this.wake(teamId, push);
     this.tellOthers(teamId);
   }
 
-  wake(teamId: string): void {
-    for (const wakeUp of this.waiting.get(teamId) ?? []) wakeUp();
+  wake(teamId: string, push?: FreshPush): void {
+    for (const wakeUp of this.waiting.get(teamId) ?? []) wakeUp(push);
   }
 
   wakeAll(): void {
@@ -31,32 +42,38 @@ export class TeamSignals {
     this.wakeAll();
   }
 
-  /** Reads at once and after each signal, until there is news or the wait is over. Gives the last reading. */
+  /**
+   * Reads at once and after each signal, until there is news or the wait is over, and gives the last reading. `read` is
+   * handed the previous reading and, if that is what came first after it, a push.
+   */
   async readUntilNews<Reading>(
     teamIds: string[],
     { seconds, hangUp }: Wait,
-    read: () => Promise<Reading>,
+    read: (previous?: Reading, push?: FreshPush) => Promise<Reading>,
     isNews: (reading: Reading) => boolean,
   ): Promise<Reading> {
     if (seconds === 0) return read();
     let over = hangUp.aborted;
-    let resume: (signalled: boolean) => void = () => {};
-    const wakeUp = (): void => resume(true);
+    let resume: WakeUp = () => {};
     const end = (): void => {
       over = true;
-      resume(false);
+      resume();
     };
     const timer = setTimeout(end, seconds * 1000);
     hangUp.addEventListener("abort", end);
-    const unsubscribe = this.subscribe(teamIds, wakeUp);
+    const unsubscribe = this.subscribe(teamIds, (push) => resume(push));
     try {
+      let reading: Reading | undefined;
+      let push: FreshPush | undefined;
       for (;;) {
         // Armed before the read, so that a commit during the read is not slept through.
-        const signalled = new Promise<boolean>((resolve) => {
+        const signalled = new Promise<FreshPush | undefined>((resolve) => {
           resume = resolve;
         });
-        const reading = await read();
-        if (isNews(reading) || over || this.draining || !(await signalled)) return reading;
+        reading = await read(reading, push);
+        if (isNews(reading) || over || this.draining) return reading;
+        push = await signalled;
+        if (over) return reading;
       }
     } finally {
       clearTimeout(timer);
@@ -64,7 +81,7 @@ export class TeamSignals {
     }
   }
 
-  private subscribe(teamIds: string[], wakeUp: () => void): () => void {
+  private subscribe(teamIds: string[], wakeUp: WakeUp): () => void {
     for (const teamId of teamIds) this.waiting.set(teamId, (this.waiting.get(teamId) ?? new Set()).add(wakeUp));
     return () => {
       for (const teamId of teamIds) {

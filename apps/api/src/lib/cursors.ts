@@ -1,5 +1,3 @@
-import type { Role } from "@coach/domain/api";
-
 /** Names one push in a team's log. A restored server draws the same numbers again, but never with the same nonce. */
 export interface Receipt {
   seq: number;
@@ -25,7 +23,7 @@ export function readMark(text: string): Receipt {
   return nonce ? { seq: Number(seq), nonce } : UNKNOWN;
 }
 
-export function writeCursor(role: Role, position: number, head: Receipt): string {
+export function writeCursor(role: string, position: number, head: Receipt): string {
   return `${role}.${position}.${writeMark(head)}`;
 }
 

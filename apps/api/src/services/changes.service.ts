@@ -4,7 +4,7 @@ import type { Context } from "../context";
 import { type Db, selectRows } from "../db/database";
 import { hasTypeIn } from "../db/recordKeys";
 import { type Receipt, readCursor, writeCursor } from "../lib/cursors";
-import type { Wait } from "../lib/TeamSignals";
+import type { FreshPush, Wait } from "../lib/TeamSignals";
 import { requireAccess, type Seat, type Standing } from "./access.service";
 
 /** A page of large records ends early, to bound the memory of server and phone. */
@@ -47,12 +47,20 @@ async function readPage(db: Db, seat: Seat, query: PageQuery): Promise<Page> {
   return { recordsJson: page.json, cursor: writeCursor(role, position, head), more: position < head.seq };
 }
 
-/** Access is checked again at each signal, so a member who is removed hears of it while waiting. */
+/** The page that follows an empty one, made from the very next push without a query. */
+function pageFromPush(empty: Page, { before, head, bodies }: FreshPush, limit: number): Page | undefined {
+  const { role } = readCursor(empty.cursor);
+  const follows = empty.cursor === writeCursor(role, before.seq, before);
+  if (!follows || role === "viewer" || bodies.length > limit) return undefined;
+  return { recordsJson: bodies.join(","), cursor: writeCursor(role, head.seq, head), more: false };
+}
+
+/** A change of members is a signal too, and has access checked again. So a removal is heard while waiting. */
 export function readChanges({ db, signals }: Context, seat: Seat, query: PageQuery, wait: Wait): Promise<Page> {
   return signals.readUntilNews(
     [seat.teamId],
     wait,
-    () => readPage(db, seat, query),
+    async (empty, push) => (empty && push && pageFromPush(empty, push, query.limit)) ?? readPage(db, seat, query),
     ({ recordsJson }) => recordsJson !== "",
   );
 }

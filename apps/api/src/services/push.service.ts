@@ -91,7 +91,7 @@ function resultOf(offer: Offer | RejectionCode, applied: Set<Offer>, winners: Ma
 }
 
 export async function pushRecords(
-  { db, signals }: Context,
+  { db, signals, peers }: Context,
   seat: Seat,
   standing: Standing,
   pushed: unknown[],
@@ -101,7 +101,7 @@ export async function pushRecords(
   const offers = pushed.map((record) => readOffer(record, latestStamp));
   const candidates = latestOfEachKey(offers);
 
-  const { results, head, missingMedia } = await db.transaction(async (tx) => {
+  const { results, push, missingMedia } = await db.transaction(async (tx) => {
     await lockTeam(tx, teamId);
     const access = await requireAccess(tx, seat, "staff", standing);
     const { applied, head } = await storeWinners(tx, teamId, access.head, candidates);
@@ -111,13 +111,15 @@ export async function pushRecords(
     const mediaIds = offers.flatMap((offer, index) =>
       typeof offer === "string" || results[index]?.status === "stale" ? [] : offer.mediaIds,
     );
-    return { results, head, missingMedia: await notePicturesInUse(tx, seat, mediaIds) };
+    const push = { before: access.head, head, bodies: [...applied].map(({ body }) => body) };
+    return { results, push, missingMedia: await notePicturesInUse(tx, seat, mediaIds) };
   });
 
-  if (results.some(({ status }) => status === "applied")) signals.announce(teamId);
+  // Beside other servers, a removal may not have been heard of yet, so there each poll asks the database.
+  if (push.bodies.length > 0) signals.announce(teamId, peers ? undefined : push);
   return {
     results,
-    mark: writeMark(head),
+    mark: writeMark(push.head),
     serverTime: new Date().toISOString(),
     missingMedia: missingMedia.length > 0 ? missingMedia : undefined,
   };
