@@ -14,6 +14,7 @@ const HARD_PAIRS = [
   ["#a50044", "#004d98"],
   ["#6cabdd", "#ffffff"],
   ["#ff7f00", "#00a650"],
+  ["#d0102b", "#000000"],
 ];
 
 const SHRINK = 5;
@@ -80,9 +81,11 @@ test.each(TEMPLATES.map((template, index) => [template.id, template, index]))(
 );
 
 test("any two colours give a readable palette", () => {
-  const readable = (colors) => {
-    const { dark, light, tape, onTape, night, accent, paper, ink, spot, onSpot, lightDots, darkDots } =
-      brandPalette(colors);
+  const readable = (colors, overPhoto) => {
+    const { dark, light, tape, onTape, night, accent, paper, ink, spot, onSpot, lightDots, darkDots } = brandPalette(
+      colors,
+      overPhoto,
+    );
     const pairs = [
       [dark, light],
       [tape, onTape],
@@ -94,12 +97,26 @@ test("any two colours give a readable palette", () => {
     expect(contrast(night, accent)).toBeGreaterThanOrEqual(7);
     expect(contrast(paper, ink)).toBeGreaterThanOrEqual(9);
   };
-  fc.assert(fc.property(pair, readable), { seed: 1, numRuns: 500, examples: HARD_PAIRS.map((colors) => [colors]) });
+  fc.assert(fc.property(pair, fc.boolean(), readable), {
+    seed: 1,
+    numRuns: 500,
+    examples: HARD_PAIRS.map((colors) => [colors, false]),
+  });
 });
 
 test("colours that are readable already stay as they are, in either order", () => {
   expect(brandPalette(["#F5B700", "#12305F"])).toMatchObject({ dark: "#12305f", light: "#f5b700" });
   expect(brandPalette(["#d0102b", "#ffffff"])).toMatchObject({ dark: "#d0102b", light: "#ffffff" });
+});
+
+test("a colour is never lightened into another: claret stays claret, and sky blue stays sky blue", () => {
+  expect(brandPalette(["#a50044", "#004d98"])).toMatchObject({
+    dark: "#004d98",
+    light: "#ffffff",
+    tape: "#a50044",
+    accent: "#ffffff",
+  });
+  expect(brandPalette(["#6cabdd", "#ffffff"])).toMatchObject({ light: "#6cabdd", tape: "#ffffff" });
 });
 
 describe("colours from a crest", () => {

@@ -62,6 +62,12 @@ test("markup, emoji and other scripts come out as typed, and stay text", () => {
   expect(rasterize(drawing.svg, 54).width).toBe(54);
 });
 
+test("a Greek name stays in one piece, and a Vietnamese one needs no system font", () => {
+  const cover = templateById("programme-announcement-cover");
+  expect(draw(cover, { facts: sampleFacts("announcement", "Ολυμπιακός") }).svg).toContain(">Ολυμπιακός</text>");
+  expect(draw(cover, { facts: sampleFacts("announcement", "Nguyễn Việt") }).svg).not.toContain("<text");
+});
+
 test("a photo covers its frame however it is moved and zoomed", () => {
   const href = flatImage("#00ff00");
   const greenPixels = (placing) => {

@@ -37,46 +37,78 @@ function tone(ground: string, text: string, towards: string, shares: number[], o
   );
 }
 
-function floodlightColors(dark: string, light: string): Pick<Palette, "glow" | "night" | "accent" | "beam"> {
-  const colorless = chroma(dark) < 24;
-  const glow = shiftUntil(colorless ? mix(dark, WHITE, 0.24) : withPeak(dark, 215), BLACK, WHITE, 6);
-  const night = mix(glow, BLACK, 0.91);
-  const accent = brighten(light, mix(night, glow, 0.5), 5.6);
-  return { glow, night, accent, beam: mix(accent, WHITE, colorless ? 0.45 : 0.82) };
+/** Whether lightening has made another colour of it, such as pink of claret. */
+function washedOut(original: string, lightened: string, limit: number): boolean {
+  return contrast(original, lightened) > limit;
 }
 
-export function brandPalette(colors: readonly [string, string]): Palette {
+/** A deep, saturated shade. Blue gives navy; the others would turn muddy, and so go nearly black. */
+function shadeOf(color: string): string {
+  const channels = toRgb(withPeak(color, 255));
+  const peak = channels[2] === 255 && chroma(color) > 24 ? 84 : 30;
+  return toHex(channels.map((channel) => peak * (channel / 255) ** 3));
+}
+
+interface Pair {
+  dark: string;
+  light: string;
+  /** The club's second colour, where white had to take its place as `light`. */
+  third?: string;
+}
+
+function readablePair(darker: string, lighter: string, overPhoto: boolean): Pair {
+  const pale = contrast(lighter, WHITE) < 1.25 && chroma(lighter) < 60;
+  // Sky blue or yellow with white: the colour itself is the light one.
+  if (pale && luminance(darker) > 0.3) return { dark: shadeOf(darker), light: darker };
+  const dimmed = shiftUntil(darker, shadeOf(darker), lighter, pale ? 5.4 : READABLE, luminance(darker) > 0.1 ? 1 : 0.6);
+  const lifted = brighten(lighter, dimmed, READABLE);
+  const light = overPhoto ? brighten(lifted, mix(dimmed, BLACK, 0.62), 8) : lifted;
+  if (!washedOut(lighter, light, 1.4)) return { dark: shiftUntil(dimmed, BLACK, light, READABLE), light };
+  const third = darker === lighter ? undefined : shiftUntil(lighter, BLACK, WHITE, READABLE);
+  return { dark: shiftUntil(darker, BLACK, WHITE, 5.4), light: WHITE, third };
+}
+
+function floodlightColors(
+  dark: string,
+  light: string,
+  overPhoto: boolean,
+): Pick<Palette, "glow" | "night" | "accent" | "beam"> {
+  const lit = (source: string, second: string): ReturnType<typeof floodlightColors> => {
+    const colorless = chroma(source) < 24;
+    const glow = shiftUntil(colorless ? mix(source, WHITE, 0.24) : withPeak(source, 215), BLACK, WHITE, 6);
+    const night = mix(glow, BLACK, 0.91);
+    const accent = brighten(brighten(second, mix(night, glow, 0.5), 5.6), night, overPhoto ? 11.5 : 7);
+    return { glow, night, accent, beam: mix(accent, WHITE, colorless ? 0.45 : 0.82) };
+  };
+  const colors = lit(dark, light);
+  // A second colour that cannot shine lights the sky instead, under white type.
+  return washedOut(light, colors.accent, 1.75) ? lit(chroma(light) < 24 ? dark : light, WHITE) : colors;
+}
+
+/** Over a photo, the second colour has to be brighter, or the photo could barely show. */
+export function brandPalette(colors: readonly [string, string], overPhoto = false): Palette {
   const [first, second] = [toHex(toRgb(colors[0])), toHex(toRgb(colors[1]))];
   const [darker, lighter] = luminance(first) <= luminance(second) ? [first, second] : [second, first];
-  const dimmed = shiftUntil(darker, BLACK, lighter, READABLE, luminance(darker) > 0.1 ? 0.8 : 0.6);
-  const light = brighten(lighter, dimmed, READABLE);
-  const dark = shiftUntil(dimmed, BLACK, light, READABLE);
-  const pale = contrast(light, WHITE) < 1.25;
+  const { dark, light, third } = readablePair(darker, lighter, overPhoto);
   const nearBlack = luminance(dark) < 0.012;
+  const pale = contrast(light, WHITE) < 1.25 && !nearBlack;
   const deep = mix(dark, BLACK, 0.62);
-  const paper = mix("#faf7f0", light, 0.05);
+  const paper = mix("#faf7f0", light, luminance(light) > 0.3 ? 0.05 : 0);
   const ink = shiftUntil(dark, BLACK, paper, 9);
-  const spot = pale && !nearBlack ? dark : light;
-  const darkTape = pale && !nearBlack;
+  const spot = third ?? (pale ? dark : light);
+  const tape = third ?? (pale ? deep : WHITE);
   return {
     dark,
     light,
-    ...floodlightColors(darker, lighter),
-    tape: darkTape ? deep : WHITE,
-    onTape: darkTape ? WHITE : dark,
+    ...(light === darker ? floodlightColors(dark, light, overPhoto) : floodlightColors(darker, lighter, overPhoto)),
+    tape,
+    onTape: tape === WHITE ? dark : WHITE,
     deep,
     lightDots: tone(light, dark, dark, [0.2, 0.14, 0.09], mix(light, WHITE, 0.24)),
     darkDots: tone(dark, light, WHITE, nearBlack ? [0.13, 0.08] : [], mix(dark, BLACK, nearBlack ? 0.8 : 0.28)),
     paper,
     ink,
     spot,
-    onSpot: spot === dark ? WHITE : ink,
+    onSpot: spot === light ? ink : WHITE,
   };
-}
-
-/** A dim second colour would leave a photo behind it barely visible, so it is raised. */
-export function overPhoto(palette: Palette): Palette {
-  const light = brighten(palette.light, palette.deep, 8);
-  const spot = palette.spot === palette.light ? light : palette.spot;
-  return { ...palette, light, spot, accent: brighten(palette.accent, palette.night, 11.5) };
 }

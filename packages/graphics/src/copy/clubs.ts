@@ -35,11 +35,23 @@ export function shortNameOf({ name, shortName }: Club): string | undefined {
   return [shortName.trim(), ...marks].join(" ");
 }
 
-/** The initials of the words that name the place. "FC", "SpVgg", years and squad marks say nothing. */
+function isCapital(character = ""): boolean {
+  return character !== character.toLowerCase();
+}
+
+/** "FC", "SpVgg", "von", years and squad marks say nothing about which club it is. */
+function isTelling(word: string): boolean {
+  const [first = "", ...rest] = word;
+  const abbreviation = word.length <= 5 && rest.some(isCapital);
+  return rest.length > 0 && first === first.toUpperCase() && !abbreviation && !/\d/.test(word);
+}
+
+/** The initials of the words that name the place. */
 function monogramOf({ name, shortName }: Club): string {
-  if (shortName && /^\p{L}{2,4}$/u.test(shortName)) return shortName;
-  const words = cleanText(name).match(/[\p{L}\p{N}\p{M}]+/gu) ?? [];
-  const telling = words.filter((word) => !/^\p{Ll}|\d|^.$/u.test(word) && !(word.length <= 5 && /.\p{Lu}/u.test(word)));
+  if (shortName && /^\S{2,4}$/.test(shortName)) return shortName;
+  // Letters and digits of any script, by ranges: Unicode classes are slow to compile.
+  const words = cleanText(name).match(/[0-9A-Za-z\u00c0-\u1fff\u3040-\ud7ff]+/g) ?? [];
+  const telling = words.filter(isTelling);
   const chosen = telling.length ? telling : words;
   const letters = chosen.length === 1 ? [...(chosen[0] ?? "")] : chosen.map((word) => [...word][0]);
   const monogram = letters.slice(0, 3).join("");

@@ -1,4 +1,5 @@
 import type { LineupFacts } from "../facts";
+import { cleanText } from "../text/shape";
 import { type MatchCopy, matchCopy } from "./match";
 import { type Copy, joined, type Wording } from "./wording";
 
@@ -8,6 +9,8 @@ export interface PlayerCopy {
   shortName: string;
   /** Empty if the player has none. */
   number: string;
+  /** For shirts and discs, which would look blank: the number, or else an initial. */
+  mark: string;
   keeper: boolean;
 }
 
@@ -20,6 +23,8 @@ export interface LineupCopy extends MatchCopy {
   /** From our goal to the attack. */
   lines: LineCopy[];
   players: PlayerCopy[];
+  /** Whether anyone has a number, so that lists need a column for them. */
+  numbered: boolean;
   formation?: string;
   bench?: Copy;
 }
@@ -34,12 +39,14 @@ export function lineupCopy(words: Wording, facts: LineupFacts): LineupCopy {
   const lines = facts.lines.map((people, index) => {
     const key = lineKey(index, facts.lines.length, !facts.noKeeper);
     const players = people.map(({ name, shortName, number, captain }) => {
-      const mark = captain ? `\u00a0(${words.t("labels.captain")})` : "";
-      const short = (shortName || name) + mark;
+      const armband = captain ? `\u00a0(${words.t("labels.captain")})` : "";
+      const short = (shortName || name) + armband;
+      const mark = String(number ?? [...cleanText(short)][0] ?? "");
       return {
-        name: { text: name + mark, short },
+        name: { text: name + armband, short },
         shortName: short,
         number: String(number ?? ""),
+        mark,
         keeper: key === "goal",
       };
     });
@@ -52,6 +59,7 @@ export function lineupCopy(words: Wording, facts: LineupFacts): LineupCopy {
     ...matchCopy(words, facts.match, headline),
     lines: lines.filter((line) => line.players.length),
     players,
+    numbered: players.some((player) => player.number),
     formation: facts.formation,
     bench: words.editable("bench", joined(facts.bench?.map((person) => person.shortName || person.name) ?? [])),
   };

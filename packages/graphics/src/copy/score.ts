@@ -10,7 +10,7 @@ export interface SideCopy extends ClubCopy {
   scorers: string[];
 }
 
-export interface GoalCopy {
+interface GoalCopy {
   home: boolean;
   ours: boolean;
   minute?: number;
@@ -25,6 +25,8 @@ export interface ScoreCopy extends MatchCopy {
   goals: GoalCopy[];
   /** The latest scorer, the shoot-out, the half-time score or the minute. */
   note?: Copy;
+  /** We have just scored. */
+  ourGoal?: boolean;
   /** How far the match has run, from 0 to 1. */
   progress: number;
 }
@@ -89,6 +91,7 @@ export function scoreCopy(words: Wording, facts: ScoreFacts): ScoreCopy {
   return {
     ...withScore(words, facts, facts.score, matchCopy(words, facts.match, headline)),
     note: words.editable("note", note),
+    ourGoal: news?.side === "us",
     progress: { kickOff: 0.02, live: running, goal: running, halfTime: 0.5, fullTime: 1, penalties: 1 }[facts.moment],
   };
 }

@@ -1,7 +1,7 @@
 import type { ScoreCopy } from "../copy/score";
 import { joined } from "../copy/wording";
 import type { TextStyle } from "../text/fit";
-import { type Box, inset, rows, stack } from "./box";
+import { type Box, clamp, inset, rows, stack } from "./box";
 import type { Sheet } from "./sheet";
 
 /** Below this height, a list's entries run on as a paragraph. */
@@ -37,4 +37,10 @@ export function ifAny(fact: unknown, weight: number): number {
 export function listBelow(box: Box, height: number): [spare: Box | undefined, list: Box] {
   if (box.h - height < 170) return [undefined, box];
   return rows(box, [box.h - height, height], 28);
+}
+
+/** A player's cell on a pitch: a shirt or a disc, over a name that grows with it. */
+export function tokenRows(cell: Box): [token: Box, name: Box] {
+  const name = clamp(cell.h * 0.22, 44, 68);
+  return rows(cell, [Math.max(cell.h - name, 50), name], 3);
 }

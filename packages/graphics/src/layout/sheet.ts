@@ -1,8 +1,9 @@
-import { brandPalette, overPhoto, type Palette } from "../color/palette";
+import { brandPalette, type Palette } from "../color/palette";
 import { BLACK, contrast, luminance, mix, WHITE } from "../color/rgb";
 import { type Copy, plainText, type TextKey, textOf } from "../copy/wording";
 import type { Brand, GraphicStyle, Photo } from "../facts";
 import { FORMATS, type Format } from "../formats";
+import { memory } from "../memory";
 import { fitText, type TextStyle } from "../text/fit";
 import type { Fonts } from "../text/fonts";
 import { cleanText } from "../text/shape";
@@ -27,6 +28,7 @@ export interface Ink extends Box {
 
 const SPONSOR_STRIP = 96;
 const MOST_SPONSORS = 6;
+const palettes = memory<Palette>(16);
 
 /** One picture in the making: a canvas that knows its format, colours and photo, and notes the text that it sets. */
 export class Sheet extends Canvas {
@@ -45,12 +47,14 @@ export class Sheet extends Canvas {
   constructor(private readonly setup: SheetSetup) {
     super();
     const { height, top, bottom } = FORMATS[setup.format];
-    const palette = brandPalette(setup.brand.colors);
-    this.colors = setup.photo ? overPhoto(palette) : palette;
+
     this.style = setup.style;
     this.isStory = setup.format === "story";
     this.isSquare = setup.format === "square";
     this.hasPhoto = setup.photo !== undefined;
+    this.colors = palettes(`${setup.brand.colors} ${this.hasPhoto}`, () =>
+      brandPalette(setup.brand.colors, this.hasPhoto),
+    );
     this.page = fullWidth(0, height);
     this.safe = fullWidth(top, bottom - (setup.brand.sponsors?.length && !this.isStory ? SPONSOR_STRIP : 0));
   }

@@ -32,7 +32,7 @@ export interface TextStyle {
   ornament?: boolean;
 }
 
-export interface FittedLine {
+interface FittedLine {
   text: string;
   shaped: Shaped;
   /** From the first line's baseline. */

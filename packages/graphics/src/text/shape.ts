@@ -1,3 +1,4 @@
+import { memory } from "../memory";
 import { EM, type Face, type FontName, type Fonts, type Glyph } from "./fonts";
 
 /** Characters that no bundled font has. The system draws them, centred in the room that is kept for them. */
@@ -17,6 +18,8 @@ export interface Shaped {
 }
 
 const FALLBACKS: FontName[] = ["outfit", "anton"];
+/** The fonts have a few of these as mathematical signs, which would split a word between two faces. */
+const GREEK_OR_CYRILLIC = /[\u0370-\u052f]/;
 const JOINER = /\p{M}|\u200c|\u200d|[\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}]/u;
 const INVISIBLE = /[\p{Cc}\p{Cs}\u00ad\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff\ufffe\uffff]/gu;
 
@@ -44,8 +47,8 @@ function borrowed(fonts: Fonts, character: string): Glyph | undefined {
 /** Builds a letter such as "ễ" from the face's own "ê" and an accent, which looks better than another face's. */
 function withAccent(fonts: Fonts, face: Face, character: string): Glyph | undefined {
   const parts = character.normalize("NFD");
-  const accent = /[\u0300-\u030c\u0323]$/.exec(parts)?.[0];
-  const letter = parts.slice(0, -1).normalize("NFC");
+  const accent = /\u0323|[\u0300-\u030c]$/.exec(parts)?.[0];
+  const letter = parts.replace(accent ?? "", "").normalize("NFC");
   const base = accent && letter.length === 1 && face.glyph(letter);
   const mark = accent && (face.glyph(accent) ?? borrowed(fonts, accent));
   if (!base || !mark) return undefined;
@@ -55,15 +58,16 @@ function withAccent(fonts: Fonts, face: Face, character: string): Glyph | undefi
   return { ...base, above, below, outline: base.outline + move + mark.outline };
 }
 
-export function shapeLine(fonts: Fonts, font: FontName, text: string, tracking: number): Shaped {
+function shape(fonts: Fonts, font: FontName, text: string, tracking: number): Shaped {
   const face = fonts(font);
   const line: Shaped = { width: 0, above: face.capHeight, below: 0, outline: "", system: [] };
   let previous: Glyph | undefined;
   let run: SystemRun | undefined;
   for (const character of text) {
-    if (character === "\u200b" || (!run && /\u200c|\u200d/.test(character))) continue;
-    const own = face.glyph(character);
-    const glyph = own ?? withAccent(fonts, face, character) ?? borrowed(fonts, character);
+    if (character === "\u200b" || (!run && (character === "\u200c" || character === "\u200d"))) continue;
+    const foreign = GREEK_OR_CYRILLIC.test(character);
+    const own = foreign ? undefined : face.glyph(character);
+    const glyph = foreign ? undefined : (own ?? withAccent(fonts, face, character) ?? borrowed(fonts, character));
     // A space stays inside a system run, so that right-to-left words keep their order.
     if (!glyph || (run && (character === " " || JOINER.test(character)))) {
       if (!run) {
@@ -88,4 +92,11 @@ export function shapeLine(fonts: Fonts, font: FontName, text: string, tracking: 
   }
   if (!run && line.width) line.width -= tracking * EM;
   return line;
+}
+
+const shapes = memory<Shaped>(1500);
+
+/** Fitting measures the same words many times, and every thumbnail has the same ones. */
+export function shapeLine(fonts: Fonts, font: FontName, text: string, tracking: number): Shaped {
+  return shapes(`${font} ${tracking} ${text}`, () => shape(fonts, font, text, tracking));
 }

@@ -1,12 +1,13 @@
 /** What ends a team's name and must stay with it: "II", "U13", "2", "09". */
 const SQUAD_MARK = /^(?:[IVX]{1,4}|U-?\d{1,2}|\d{1,2}|[A-G]\d)$/;
 /** "SV", "1. FC", "vs" and "D-" would look lost at the end of a line. */
-const LEADS_ON = /^(?:\d\. )?(?:\p{L}{1,2}|T[SU][SVG]|VF[BLR]|\d\.) $|^\p{L}-$/iu;
-const LONGEST_WORD = 28;
+const LEADS_ON = /^(?:\d\. )?(?:[a-z]{1,2}|T[SU][SVG]|VF[BLR]|\d\.) $|^[a-z]-$/i;
+/** A word and what follows it. One of more than 28 characters may break anywhere. */
+const WORD = /[^ /\u200b-]{1,28}[ /\u200b-]*|[ /\u200b-]+/gu;
 
 /** The pieces between which a line may break. Joined, they are the text again. */
 export function breakablePieces(text: string, keepMarks: boolean): string[] {
-  const words = text.match(new RegExp(`[^ /\u200b-]{1,${LONGEST_WORD}}[ /\u200b-]*|[ /\u200b-]+`, "gu")) ?? [];
+  const words = text.match(WORD) ?? [];
   const pieces: string[] = [];
   for (const word of words) {
     const bound = SQUAD_MARK.test(word.trim()) || LEADS_ON.test(pieces.at(-1) ?? "");

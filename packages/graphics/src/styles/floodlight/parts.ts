@@ -8,9 +8,21 @@ import type { PersonCopy } from "../../copy/player";
 import type { EntryCopy, ScheduleCopy } from "../../copy/schedule";
 import type { ScoreCopy } from "../../copy/score";
 import type { Copy } from "../../copy/wording";
-import { type Align, around, type Box, columns, inset, moved, pointIn, rows, spread } from "../../layout/box";
-import { ifAny, listBelow, textList } from "../../layout/lists";
-import { leaning, rectangle, sunburst } from "../../layout/paths";
+import {
+  type Align,
+  around,
+  type Box,
+  clamp,
+  columns,
+  contained,
+  inset,
+  moved,
+  pointIn,
+  rows,
+  spread,
+} from "../../layout/box";
+import { ifAny, listBelow, textList, tokenRows } from "../../layout/lists";
+import { leaning, oval, rectangle, sunburst } from "../../layout/paths";
 import type { Sheet } from "../../layout/sheet";
 import type { TextStyle } from "../../text/fit";
 import { haze, stadium } from "./stadium";
@@ -114,11 +126,11 @@ export function benchLine(sheet: Sheet, lineup: LineupCopy, box: Box): void {
 /** Our shirt with the player's number, over their name. */
 export function shirtToken(sheet: Sheet, player: PlayerCopy, cell: Box): void {
   const { accent, night } = sheet.colors;
-  const [top, name] = rows(inset(cell, 4, 4), [Math.max(cell.h - 48, 60), 42], 2);
+  const [top, name] = tokenRows(inset(cell, 4));
   const keeper = luminance(accent) > 0.8 ? mix(sheet.colors.glow, WHITE, 0.6) : WHITE;
   const back = shirt(sheet, top, sheet.gloss(player.keeper ? keeper : accent), night);
-  display(sheet, player.number, inset(back, 0, back.h * 0.12), { color: night });
-  const style = { ...DISPLAY, size: 32, lines: 2 };
+  display(sheet, player.mark, inset(back, 0, back.h * 0.12), { color: night });
+  const style = { ...DISPLAY, size: name.h * 0.76, lines: 2 };
   const ink = sheet.measure(player.shortName, inset(name, 8, 3), style);
   sheet.fill(rectangle(around(pointIn(name), ink.w + 16, name.h), 4), night, 0.88);
   sheet.text(player.shortName, inset(name, 8, 3), style);
@@ -178,6 +190,14 @@ export function scheduleTop(sheet: Sheet, schedule: ScheduleCopy, listHeight: nu
 /** An entry's title over its detail. */
 export function entryLines(sheet: Sheet, entry: EntryCopy, box: Box, style: Partial<TextStyle> = {}): void {
   const [title, detail] = rows(box, [3, ifAny(entry.detail, 2)], 2);
-  display(sheet, entry.title, title, { size: 56, lines: 2, ...style });
+  display(sheet, entry.title, title, { size: clamp(box.h * 0.5, 56, 100), lines: 2, ...style });
   label(sheet, entry.detail, detail, { caps: false, tracking: 0, size: 30, lines: 2, ...style });
+}
+
+/** The photo in a ring of light, for a template that has no portrait of its own. */
+export function photoRing(sheet: Sheet, box: Box): void {
+  if (!sheet.hasPhoto) return;
+  const disc = contained(box);
+  sheet.photo(disc, oval(disc));
+  glowingLine(sheet, oval(disc), 8);
 }

@@ -1,6 +1,6 @@
 import { ball } from "../../art/ball";
 import { recedingStripes } from "../../art/field";
-import { BLACK, mix, WHITE } from "../../color/rgb";
+import { BLACK, luminance, mix, WHITE } from "../../color/rgb";
 import { around, type Box, fullWidth, type Point, partOf, pointIn, times } from "../../layout/box";
 import { combined, placement, rotation } from "../../layout/matrix";
 import { circle, noise, oval, rectangle, svgPath } from "../../layout/paths";
@@ -116,7 +116,7 @@ export function centreSpot(sheet: Sheet): void {
 /** The coach's photo, dimmed far enough for text in the lamps' light. */
 export function photoOnNight(sheet: Sheet, box: Box, outline = rectangle(box)): void {
   const { night, glow, accent } = sheet.colors;
-  sheet.tintedPhoto(box, outline, mix(night, glow, 0.08), mix(accent, BLACK, 0.07));
+  sheet.tintedPhoto(box, outline, mix(night, glow, 0.08), mix(accent, BLACK, luminance(accent) > 0.7 ? 0.15 : 0.09));
 }
 
 export interface Stadium {

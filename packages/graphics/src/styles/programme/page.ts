@@ -79,7 +79,12 @@ export function cartouche(
 /** A card in ink, which holds the photo if there is one. Paper and `highlight` read on it. */
 export function inkCartouche(sheet: Sheet, box: Box): void {
   cartouche(sheet, box, sheet.colors.ink, highlight(sheet));
-  sheet.tintedPhoto(inset(box, 22), scooped(inset(box, 22), 28), mix(sheet.colors.ink, BLACK, 0.5), highlight(sheet));
+  sheet.tintedPhoto(
+    inset(box, 22),
+    scooped(inset(box, 22), 28),
+    mix(sheet.colors.ink, BLACK, 0.5),
+    mix(highlight(sheet), BLACK, 0.06),
+  );
 }
 
 /** The club's colour where it reads on ink, and else paper. */

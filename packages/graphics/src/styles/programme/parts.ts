@@ -11,6 +11,7 @@ import {
   around,
   type Box,
   bottomOf,
+  clamp,
   columns,
   contained,
   inset,
@@ -154,13 +155,13 @@ export function numberDisc(sheet: Sheet, player: PlayerCopy, box: Box): void {
   const { paper, ink } = sheet.colors;
   const disc = contained(box);
   sheet.outlined(oval(disc), player.keeper ? paper : highlight(sheet), ink, 3);
-  serif(sheet, player.number, inset(disc, disc.w * 0.18, disc.w * 0.27), { ornament: true });
+  serif(sheet, player.mark, inset(disc, disc.w * 0.18, disc.w * 0.27), { ornament: true });
 }
 
 /** An entry's title over its detail. */
 export function entryLines(sheet: Sheet, entry: EntryCopy, box: Box, style: Partial<TextStyle> = {}): void {
-  const [title, detail] = rows(around(pointIn(box), box.w, Math.min(box.h, 124)), [3, ifAny(entry.detail, 2.2)]);
-  serif(sheet, entry.title, title, { size: 56, lines: 2, align: "start", ...style });
+  const [title, detail] = rows(around(pointIn(box), box.w, Math.min(box.h, 170)), [3, ifAny(entry.detail, 2.2)]);
+  serif(sheet, entry.title, title, { size: clamp(box.h * 0.46, 56, 96), lines: 2, align: "start", ...style });
   italic(sheet, entry.detail, detail, { size: 34, align: "start", ...style });
 }
 

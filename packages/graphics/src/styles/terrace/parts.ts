@@ -14,6 +14,7 @@ import {
   type Box,
   bottomOf,
   boxAt,
+  clamp,
   columns,
   contained,
   inset,
@@ -141,7 +142,7 @@ export function scarf(sheet: Sheet, box: Box, ground: Ground): Box {
 export function numberDisc(sheet: Sheet, player: PlayerCopy, box: Box): void {
   const disc = contained(box);
   sheet.outlined(oval(disc), player.keeper ? WHITE : sheet.colors.light, sheet.colors.deep, 4);
-  block(sheet, player.number, inset(disc, disc.w * 0.16, disc.w * 0.29), sheet.colors.dark, {
+  block(sheet, player.mark, inset(disc, disc.w * 0.16, disc.w * 0.29), sheet.colors.dark, {
     align: "middle",
     ornament: true,
   });
@@ -154,14 +155,14 @@ export function benchText(lineup: LineupCopy): string | undefined {
 /** An entry's day over its time. */
 export function entryWhen(sheet: Sheet, entry: EntryCopy, box: Box, ground: Ground, align: Align = "start"): void {
   const [day, time] = rows(box, [1, ifAny(entry.time, 1.9)], 6);
-  block(sheet, entry.day.short, day, ground.text, { size: entry.time ? 28 : 44, lines: 2, align });
+  block(sheet, entry.day.short, day, ground.text, { size: entry.time ? 28 : 60, lines: 2, align });
   block(sheet, entry.time, time, ground.second, { size: 84, align });
 }
 
 /** An entry's title over its detail. */
 export function entryWhat(sheet: Sheet, entry: EntryCopy, box: Box, ground: Ground): void {
   const [title, detail] = rows(box, [3, ifAny(entry.detail, 2.2)], 2);
-  block(sheet, entry.title, title, ground.text, { size: 54, lines: 2 });
+  block(sheet, entry.title, title, ground.text, { size: clamp(box.h * 0.5, 54, 96), lines: 2 });
   smallPrint(sheet, entry.detail, detail, ground.text);
 }
 

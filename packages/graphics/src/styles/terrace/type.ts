@@ -88,7 +88,7 @@ export function tag(sheet: Sheet, copy: Copy | undefined, box: Box, ground: Grou
 export function footer(sheet: Sheet, left: Copy | undefined, right: Copy | undefined, row: Box, ground: Ground): void {
   if (!left && !right) return;
   const strip = fullWidth(row.y, bottomOf(sheet.safe));
-  const [first, second] = columns(inset(strip, 60, 12), [ifAny(left, 1.6), ifAny(right, 1)], 30);
+  const [first, second] = columns(inset(strip, 60, 15), [ifAny(left, 1.6), ifAny(right, 1)], 30);
   sheet.rect(strip, ground.fill);
   block(sheet, left, first, ground.text, { size: 34, lines: 2 });
   block(sheet, right, second, ground.text, { size: 34, lines: 2, align: "end" });

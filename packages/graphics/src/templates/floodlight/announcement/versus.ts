@@ -2,6 +2,7 @@ import { crest } from "../../../art/crest";
 import { WHITE } from "../../../color/rgb";
 import type { MatchCopy } from "../../../copy/match";
 import { around, bottomOf, inset, moved, rows, spread } from "../../../layout/box";
+import { ifAny } from "../../../layout/lists";
 import { leaning, oval, polyline } from "../../../layout/paths";
 import type { Sheet } from "../../../layout/sheet";
 import { glowingLine } from "../../../styles/floodlight/parts";
@@ -10,7 +11,11 @@ import { display, frameOf, headline, kicker, label } from "../../../styles/flood
 
 export function versus(sheet: Sheet, match: MatchCopy): void {
   const { accent, glow } = sheet.colors;
-  const [top, title, duel, when, where] = rows(frameOf(sheet), [50, 190, 640, 130, 44], 26);
+  const [top, title, duel, when, where] = rows(
+    frameOf(sheet),
+    [50, 190, 640, 130, ifAny(match.place ?? match.venue, 44)],
+    26,
+  );
   stadium(sheet, { horizon: when.y - 20 });
   kicker(sheet, match.kicker, top);
   headline(sheet, match.headline, title, { lines: 1 });

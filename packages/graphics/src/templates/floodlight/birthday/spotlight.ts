@@ -17,7 +17,7 @@ export function spotlight(sheet: Sheet, birthday: BirthdayCopy): void {
   confetti(sheet, fullWidth(stage.y, bottomOf(stage)), [accent, WHITE, sheet.colors.glow], 110);
   kicker(sheet, birthday.club.name, top);
   headline(sheet, birthday.headline, title, { lines: 1 });
-  portrait(sheet, birthday.club, disc, oval(disc));
+  portrait(sheet, undefined, disc, oval(disc));
   glowingLine(sheet, oval(disc), 10);
   const medal = around(pointIn(disc, 0.88, 0.82), disc.w * 0.28);
   if (birthday.age) {

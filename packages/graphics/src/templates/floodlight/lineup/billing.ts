@@ -27,7 +27,7 @@ export function billing(sheet: Sheet, lineup: LineupCopy): void {
   // The goalkeeper tops the bill alone, and the rest follow in pairs.
   const alone = lineup.players.length > 5 ? lineup.players.length % 2 : lineup.players.length;
   const billed = [...chunks(lineup.players.slice(0, alone), 1), ...chunks(lineup.players.slice(alone), 2)];
-  for (const [players, row] of stack(bill, billed, { max: 220 })) {
+  for (const [players, row] of stack(bill, billed, { max: 290 })) {
     sheet.rect(
       { ...row, h: 2 },
       sheet.linear(

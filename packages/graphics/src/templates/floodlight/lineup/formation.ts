@@ -12,7 +12,7 @@ import { frameOf, headline, kicker, label } from "../../../styles/floodlight/typ
 
 export function formation(sheet: Sheet, lineup: LineupCopy): void {
   const { night, glow, beam } = sheet.colors;
-  const [top, title, against, field, bench] = rows(frameOf(sheet), [40, 140, 44, 850, ifAny(lineup.bench, 100)], 16);
+  const [top, title, against, field, bench] = rows(frameOf(sheet), [52, 132, 44, 850, ifAny(lineup.bench, 100)], 16);
   stadium(sheet);
   kicker(sheet, joined([lineup.when, lineup.formation]), top);
   headline(sheet, lineup.headline, flanked(sheet, lineup.sides, title, 110), { lines: 1 });
@@ -36,7 +36,7 @@ export function formation(sheet: Sheet, lineup: LineupCopy): void {
     2.5,
     { opacity: 0.35 },
   );
-  for (const [player, cell] of formationCells(inset(field, -16, 0), lineup.lines, 190, 0.1))
+  for (const [player, cell] of formationCells(inset(field, -16, 0), lineup.lines, 300, 0.1))
     shirtToken(sheet, player, inset(cell, 0, cell.h * 0.04));
   benchLine(sheet, lineup, bench);
 }

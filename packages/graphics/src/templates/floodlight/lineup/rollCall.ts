@@ -22,11 +22,12 @@ export function rollCall(sheet: Sheet, lineup: LineupCopy): void {
   const [crests, against] = rows(partOf(side, 0.07, 0.72, 0.76, 0.25), [1, 1], 8);
   display(sheet, lineup.formation, flanked(sheet, lineup.sides, inset(crests, 10, 0), 70), { color: accent, size: 48 });
   label(sheet, lineup.against, against, { caps: false, tracking: 0, lines: 3 });
-  for (const [player, row] of stack(list, lineup.players, { gap: 7, max: 130 })) {
-    const [number, name] = columns(inset(row, 14, row.h * 0.1), [1, 5.4], 22);
+  for (const [player, row] of stack(list, lineup.players, { gap: 7 })) {
+    const [number, name] = columns(inset(row, 20, row.h * 0.1), [ifAny(lineup.numbered, 1), 5.4], 22);
+    const size = Math.min(row.h * 0.6, 110);
     pane(sheet, leaning(row, 8));
-    display(sheet, player.number, number, { color: accent, size: row.h * 0.6, align: "end" });
-    display(sheet, player.shortName, name, { size: row.h * 0.6, align: "start", lines: 2 });
+    display(sheet, player.number, number, { color: accent, size, align: "end" });
+    display(sheet, player.shortName, name, { size, align: "start", lines: 2 });
   }
   benchLine(sheet, lineup, bench);
 }

@@ -23,7 +23,7 @@ export function radar(sheet: Sheet, card: CardCopy): void {
   plate(
     sheet,
     `${card.rating} ${card.label("rating")}`,
-    joined([card.shortRole, card.number && `#${card.number}`]) || card.club.monogram,
+    joined([card.shortRole, card.number && `#${card.number}`]) || undefined,
     details,
   );
   pane(sheet, rectangle(chart, 28));

@@ -12,7 +12,7 @@ export function verdict(sheet: Sheet, result: ResultCopy): void {
   const [top, title, note, table, scorers] = rows(frameOf(sheet), [50, 600, 40, 320, scorerRoom(result, 36, 260)], 26);
   stadium(sheet, { horizon: table.y - 10 });
   kicker(sheet, result.kicker, top);
-  headline(sheet, result.verdict, title);
+  headline(sheet, result.verdict, title, { stacked: true });
   ruledLabel(sheet, joined([result.headline, result.note]), note);
   scoreRows(sheet, result, table);
   const scoring = result.sides.filter((side) => side.scorers.length);

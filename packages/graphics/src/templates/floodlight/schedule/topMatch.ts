@@ -1,4 +1,5 @@
 import { WHITE } from "../../../color/rgb";
+import type { Badge } from "../../../copy/clubs";
 import type { ScheduleCopy } from "../../../copy/schedule";
 import { joined } from "../../../copy/wording";
 import { around, bottomOf, columns, inset, pointIn, rows, stack } from "../../../layout/box";
@@ -17,7 +18,12 @@ export function topMatch(sheet: Sheet, schedule: ScheduleCopy): void {
   const [duel, when] = rows(inset(feature, 36, 30), [3.2, 1], 20);
   pane(sheet, rectangle(feature, 20));
   glowingLine(sheet, rectangle(feature, 20), 4);
-  const middle = flanked(sheet, next.home ? [schedule.club, next.badge] : [next.badge, schedule.club], duel, 190);
+  const badges: [Badge, Badge] = next.venue && !next.home ? [next.badge, schedule.club] : [schedule.club, next.badge];
+  const [above, below] = rows(duel, [1.2, 1], 24);
+  const tall = duel.h > 440;
+  const between = tall ? flanked(sheet, badges, inset(above, 50, 0), 300) : flanked(sheet, badges, duel, 190);
+  if (tall) headline(sheet, schedule.label("vs"), inset(between, 10), { color: accent });
+  const middle = tall ? below : between;
   const [time, what] = rows(around(pointIn(middle), middle.w, Math.min(middle.h, 330)), [ifAny(next.time, 1.2), 1], 14);
   headline(sheet, next.time, time, { color: accent, lines: 1 });
   entryLines(sheet, next, what);

@@ -22,7 +22,7 @@ export function roar(sheet: Sheet, live: ScoreCopy): void {
       [1, beam, 0],
     ]),
   );
-  confetti(sheet, fullWidth(fans.y - 30, fans.y + 120), [accent, WHITE], 50);
+  if (live.ourGoal) confetti(sheet, fullWidth(fans.y - 30, fans.y + 120), [accent, WHITE], 50);
   kicker(sheet, live.kicker, top);
   sheet.transformed(rotation(-5, pointIn(word)), () =>
     headline(sheet, live.headline, inset(word, 10, 44), { color: accent, accent: undefined, shadow: night }),

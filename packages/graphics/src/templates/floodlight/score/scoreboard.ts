@@ -9,11 +9,11 @@ import { frameOf, headline, kicker } from "../../../styles/floodlight/type";
 
 export function scoreboard(sheet: Sheet, live: ScoreCopy): void {
   const { night, accent, beam } = sheet.colors;
-  const [top, title, board, note] = rows(frameOf(sheet), [44, 290, 720, 96], 30);
+  const [top, title, board, note] = rows(frameOf(sheet), [44, 270, 720, 96], 38);
   stadium(sheet, { horizon: bottomOf(board) + 14 });
   kicker(sheet, live.kicker, top);
   headline(sheet, live.headline, title, { lines: 1 });
-  for (const x of [0.16, 0.8]) sheet.rect(boxAt(board.x + board.w * x, bottomOf(board), 36, 30), beam, 0.4);
+  for (const x of [0.16, 0.8]) sheet.rect(boxAt(board.x + board.w * x, bottomOf(board), 36, 38), beam, 0.4);
   sheet.fill(rectangle(board, 22), night);
   sheet.dots(
     times(board.h / 16 - 1.5, (row) => across(inset(board, 18), board.y + 18 + row * 16)).join(""),

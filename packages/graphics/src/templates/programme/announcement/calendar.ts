@@ -11,20 +11,21 @@ import { crestedFixture } from "../../../styles/programme/parts";
 import { doubleRule, headline, italic, label, rule, serif } from "../../../styles/programme/type";
 
 export function calendar(sheet: Sheet, match: MatchCopy): void {
-  const { ink, paper, spot } = sheet.colors;
+  const { ink, paper } = sheet.colors;
   const body = page(sheet, match.venue ?? match.label("programme"), match.kicker, FRAMES_PHOTO);
   const [wall, title, teams, where] = rows(body, [580, 130, 270, 50], 30);
-  const leaf = moved(contained(inset(wall, 46), 0.94), -6, -6);
+  const leaf = moved(
+    contained(inset(wall, sheet.hasPhoto ? wall.h * 0.2 : 46), 0.94),
+    sheet.hasPhoto ? 270 : -6,
+    sheet.hasPhoto ? wall.h * 0.12 : -6,
+  );
   plate(sheet, wall, () => halo(sheet, wall, rectangle(wall)));
   sheet.transformed(rotation(-3, pointIn(leaf)), () => {
     const [month, day, weekday] = rows(leaf, [1.1, 3.2, 1]);
     for (const depth of [14, 7, 0])
       sheet.outlined(rectangle(moved(leaf, depth, depth)), mix(paper, WHITE, 0.6), ink, 3);
     sheet.rect(month, ink);
-    sheet.fill(
-      [0.14, 0.86].map((x) => circle(pointIn(month, x, 0.5), 10)).join(""),
-      spot === ink ? paper : highlight(sheet),
-    );
+    sheet.fill([0.14, 0.86].map((x) => circle(pointIn(month, x, 0.5), 10)).join(""), highlight(sheet));
     label(sheet, match.day.month, inset(month, month.w * 0.19, 10), { color: paper, size: 40 });
     serif(sheet, match.day.dayNumber, inset(day, 30, day.h * 0.1));
     rule(sheet, inset(weekday, 30), weekday.y);

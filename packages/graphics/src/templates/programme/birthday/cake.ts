@@ -1,6 +1,6 @@
 import { balloon, cake } from "../../../art/party";
 import type { BirthdayCopy } from "../../../copy/player";
-import { around, partOf, pointIn, rows } from "../../../layout/box";
+import { around, contained, partOf, pointIn, rows } from "../../../layout/box";
 import { circle, star } from "../../../layout/paths";
 import type { Sheet } from "../../../layout/sheet";
 import { hatching, plate } from "../../../styles/programme/engravings";
@@ -16,7 +16,7 @@ export function teaParty(sheet: Sheet, birthday: BirthdayCopy): void {
     20,
   );
   crestedHeadline(sheet, birthday, title);
-  plate(sheet, picture, () => {
+  plate(sheet, sheet.hasPhoto ? contained(picture, 1.1) : picture, () => {
     const [room, table] = rows(picture, [7, 1]);
     hatching(sheet, room);
     sheet.fill(circle(pointIn(picture, 0.5, 0.56), picture.h * 0.52), paper);
@@ -35,6 +35,8 @@ export function teaParty(sheet: Sheet, birthday: BirthdayCopy): void {
     else
       sheet.fill([0.25, 0.5, 0.75].map((x) => star(pointIn(front, x), front.h * 0.36)).join(""), sheet.colors.onSpot);
   });
+  for (const x of sheet.hasPhoto ? [0.08, 0.92] : [])
+    balloon(sheet, around(pointIn(picture, x, 0.26), picture.h * 0.34), spot, ink, 1.6);
   serif(sheet, birthday.name, name, { size: 124, lines: 2 });
   ruledAside(sheet, birthday.tagline, wish);
 }

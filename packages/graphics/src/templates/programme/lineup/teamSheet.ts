@@ -21,10 +21,10 @@ export function teamSheet(sheet: Sheet, lineup: LineupCopy): void {
   sheet.rect({ ...table, w: 116 }, spot);
   const entries = lineup.lines.flatMap((line) => line.players.map((player) => ({ ...player, line: line.title })));
   for (const [player, row, index] of stack(table, entries)) {
-    const [number, name, line] = columns(inset(row, 16, 3), [84, 560, 170], 30);
-    const size = Math.min(row.h * 0.66, 60);
+    const [number, name, line] = columns(inset(row, 16, 3), [84, 560, 170], 40);
+    const size = Math.min(row.h * 0.66, 84);
     const opens = player.line !== entries[index - 1]?.line;
-    serif(sheet, player.number, number, { size, color: onSpot });
+    serif(sheet, player.mark, number, { size, color: onSpot });
     serif(sheet, player.name, name, { size, align: "start" });
     if (opens) label(sheet, player.line, line, { align: "end", size: 20 });
     rule(sheet, row, row.y, opens ? 3 : 1);

@@ -17,6 +17,7 @@ export function honours(sheet: Sheet, result: ResultCopy): void {
   );
   const wreath = contained(middle);
   headline(sheet, result.tagline, title, { font: "italic", lines: 1, size: 96 });
+
   sheet.fill(oval(inset(wreath, wreath.w * 0.155)), ink);
   sheet.stroke(oval(inset(wreath, wreath.w * 0.175)), highlight(sheet), 2);
   if (result.lost) {

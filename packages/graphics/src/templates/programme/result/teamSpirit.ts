@@ -1,6 +1,5 @@
 import { ball } from "../../../art/ball";
 import { bunting } from "../../../art/party";
-import { BLACK } from "../../../color/rgb";
 import type { MatchCopy } from "../../../copy/match";
 import { around, partOf, pointIn, rows } from "../../../layout/box";
 import { rectangle, svgPath } from "../../../layout/paths";
@@ -11,7 +10,7 @@ import { crestedFixture } from "../../../styles/programme/parts";
 import { headline, ruledAside } from "../../../styles/programme/type";
 
 export function teamSpirit(sheet: Sheet, match: MatchCopy): void {
-  const { ink, paper, spot } = sheet.colors;
+  const { ink, paper } = sheet.colors;
   const [title, picture, tagline, teams] = rows(
     page(sheet, match.label("report"), match.date, FRAMES_PHOTO),
     [160, 580, 64, 250],
@@ -26,7 +25,7 @@ export function teamSpirit(sheet: Sheet, match: MatchCopy): void {
       halo(sheet, picture, rectangle(picture));
       bunting(sheet, partOf(picture, 0, 0.08, 1, 0.24), [ink, paper], ink);
       teamRank(sheet, partOf(picture, 0.02, 0.52, 0.96, 0.48), 4);
-      ball(sheet, around(pointIn(picture, 0.5, 0.48), h * 0.17), paper, spot === ink ? BLACK : ink);
+      ball(sheet, around(pointIn(picture, 0.5, 0.48), h * 0.17), paper, ink);
     },
     svgPath`M${x} ${y + h}V${y + h * 0.3}Q${x + w / 2} ${y - h * 0.3} ${x + w} ${y + h * 0.3}V${y + h}Z`,
   );

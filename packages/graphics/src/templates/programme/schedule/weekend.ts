@@ -1,5 +1,5 @@
 import type { ScheduleCopy } from "../../../copy/schedule";
-import { bottomOf, columns, inset, rows, stack } from "../../../layout/box";
+import { around, bottomOf, columns, inset, pointIn, rows, stack } from "../../../layout/box";
 import type { Sheet } from "../../../layout/sheet";
 import { page } from "../../../styles/programme/page";
 import { crestedHeadline, entryLines, entryTime, scheduleRoom } from "../../../styles/programme/parts";
@@ -7,7 +7,7 @@ import { label, rule, serif } from "../../../styles/programme/type";
 
 export function weekend(sheet: Sheet, schedule: ScheduleCopy): void {
   const { ink, paper, spot, onSpot } = sheet.colors;
-  const [title, rest] = rows(page(sheet, schedule.club.name, schedule.dates), [sheet.isSquare ? 170 : 270, 830], 28);
+  const [title, rest] = rows(page(sheet, schedule.club.name, schedule.dates), [sheet.isSquare ? 170 : 270, 830], 38);
   crestedHeadline(sheet, schedule, title);
   const table = scheduleRoom(sheet, schedule, rest, 190);
   const days = [...new Set(schedule.entries.map((entry) => entry.day.short))].map((day) =>
@@ -19,7 +19,7 @@ export function weekend(sheet: Sheet, schedule: ScheduleCopy): void {
   ).forEach((part, index) => {
     const entries = days[index] ?? [];
     const [leaf, list] = columns(part, [1, 3.7], 32);
-    const [number, weekday] = rows({ ...inset(leaf, 12, 14), h: Math.min(leaf.h - 28, 150) }, [3, 1], 8);
+    const [number, weekday] = rows(around(pointIn(leaf), leaf.w - 24, Math.min(leaf.h - 28, 160)), [3, 1], 8);
     const color = index % 2 ? onSpot : paper;
     sheet.rect(leaf, index % 2 ? spot : ink);
     serif(sheet, entries[0]?.day.dayNumber, number, { color, size: 140 });

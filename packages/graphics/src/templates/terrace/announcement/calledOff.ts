@@ -22,11 +22,11 @@ function hazardTape(sheet: Sheet, row: Box, degrees: number): void {
 export function calledOff(sheet: Sheet, notice: NoticeCopy): void {
   const { light, dark } = groundsOf(sheet);
   const [body, foot] = withFooter(sheet);
-  const [title, band, , subject, note] = rows(body, [590, 120, 70, 220, 84], 14);
+  const [title, band, , subject, note] = rows(body, [590, 110, 84, 220, 84], 14);
   wall(sheet, light, band.y + 60);
   const { lastLine } = masthead(sheet, notice.kicker, notice.headline, { ...title, h: title.h - 50 }, light);
   photoField(sheet, pointIn(band)[1]);
-  for (const degrees of [3, -8]) hazardTape(sheet, band, degrees);
+  hazardTape(sheet, inset(band, 0, -14), -8);
   const sign =
     rightOf(lastLine) < 640
       ? around(pointIn(band, 0.82, -0.15), band.h * 2.6)
@@ -38,5 +38,5 @@ export function calledOff(sheet: Sheet, notice: NoticeCopy): void {
   teamRow(sheet, { ...notice.club, name: notice.subject }, inset(subject, 0, 14), dark.text);
   tag(sheet, notice.note, note, light);
   footer(sheet, notice.when, notice.place, foot, groundsOf(sheet).tape);
-  if (sheet.isStory) for (const y of [110, 1740]) hazardTape(sheet, fullWidth(y, y + 110), -8);
+  if (sheet.isStory) for (const y of [70, 1700]) hazardTape(sheet, fullWidth(y, y + 110), -8);
 }

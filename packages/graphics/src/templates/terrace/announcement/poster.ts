@@ -12,7 +12,7 @@ export function poster(sheet: Sheet, match: MatchCopy): void {
   const [body, foot] = withFooter(sheet);
   const [title, , band, teams] = tapeRows(body, [580, 0, 128, 340]);
   wall(sheet, light, band.y);
-  const { lastLine } = masthead(sheet, match.kicker, match.headline, title, light);
+  const { lastLine } = masthead(sheet, match.kicker, match.headline, { ...title, h: title.h - 22 }, light);
   const beside = rightOf(lastLine) < 800;
   const centre: Point = beside
     ? [Math.max(rightOf(lastLine) + 260, 850), lastLine.y + 250]

@@ -3,8 +3,9 @@ import { balloon, confetti } from "../../../art/party";
 import { WHITE } from "../../../color/rgb";
 import type { BirthdayCopy } from "../../../copy/player";
 import { around, bottomOf, fullWidth, inset, partOf, pointIn, rows } from "../../../layout/box";
+import { oval } from "../../../layout/paths";
 import type { Sheet } from "../../../layout/sheet";
-import { frameOf, groundsOf, photoOnDark, slant, storyEnds, stripedWall } from "../../../styles/terrace/ground";
+import { frameOf, groundsOf, slant, storyEnds, stripedWall } from "../../../styles/terrace/ground";
 import { block, headline, tape } from "../../../styles/terrace/type";
 
 const BUNCH = [
@@ -18,7 +19,7 @@ export function balloons(sheet: Sheet, birthday: BirthdayCopy): void {
   const { light, dark } = groundsOf(sheet);
   const [sky, title, band, , wish] = rows(frameOf(sheet), [560, 310, 130, 70, 70], 34);
   stripedWall(sheet, dark);
-  photoOnDark(sheet, sheet.page);
+
   confetti(sheet, fullWidth(sky.y - 40, bottomOf(sky) - 60), [light.fill, WHITE], 50);
   BUNCH.forEach(([x, y, size], index) => {
     balloon(sheet, around(pointIn(sky, x, y), sky.h * size), index < 2 ? light.fill : WHITE, sheet.colors.deep, 0.4);
@@ -26,7 +27,9 @@ export function balloons(sheet: Sheet, birthday: BirthdayCopy): void {
   const biggest = around(pointIn(sky, 0.5, 0.44), sky.h * 0.92);
   balloon(sheet, biggest, light.fill, sheet.colors.deep, 0.2);
   const face = partOf(biggest, 0.24, 0.2, 0.52, 0.48);
-  if (birthday.age) block(sheet, birthday.age, face, light.text, { align: "middle" });
+  const disc = partOf(biggest, 0.145, 0.06, 0.71, 0.75);
+  if (sheet.hasPhoto) sheet.photo(disc, oval(disc));
+  else if (birthday.age) block(sheet, birthday.age, face, light.text, { align: "middle" });
   else crest(sheet, birthday.club, face);
   slant(sheet, () =>
     headline(sheet, birthday.headline, inset(title, 0, 10), dark.text, {

@@ -20,13 +20,17 @@ export function lineBands(sheet: Sheet, lineup: LineupCopy): void {
       gap: 16,
     })) {
       const ground = index % 2 ? white : light;
-      const inside = around(pointIn(row), 1020, Math.min(row.h * 0.8, 220));
+      const inside = around(pointIn(row), 1020, Math.min(row.h * 0.8, 280));
       sheet.rect(fullWidth(row.y, bottomOf(row)), ground.fill);
-      for (const [player, cell, place] of spread(inside, players, { max: 400 })) {
+      for (const [player, cell, place] of spread(inside, players, { max: 510 })) {
         const [number, name] = rows(inset(cell, 14, 0), [ifAny(player.number, 1.7), 1], 6);
         if (place) sheet.stroke(down(cell, cell.x), ground.text, 4, { square: true });
         block(sheet, player.number, number, ground.text, { align: "middle" });
-        block(sheet, player.shortName, name, ground.text, { align: "middle", size: player.number ? 38 : 64, lines: 2 });
+        block(sheet, player.shortName, name, ground.text, {
+          align: "middle",
+          size: player.number ? Math.max(38, name.h * 0.7) : 110,
+          lines: 2,
+        });
       }
     }
   });

@@ -1,7 +1,8 @@
 import { formationCells, mownStripes, pitchLines } from "../../../art/field";
 import { WHITE } from "../../../color/rgb";
 import type { LineupCopy } from "../../../copy/lineup";
-import { around, bottomOf, inset, rightOf, rows, takeTop } from "../../../layout/box";
+import { around, bottomOf, inset, rightOf, takeTop } from "../../../layout/box";
+import { tokenRows } from "../../../layout/lists";
 import { rectangle } from "../../../layout/paths";
 import type { Sheet } from "../../../layout/sheet";
 import { groundsOf, photoOnDark, storyEnds, wall } from "../../../styles/terrace/ground";
@@ -18,8 +19,8 @@ export function formation(sheet: Sheet, lineup: LineupCopy): void {
   sheet.fill(mownStripes(board, 10), dark.dots);
   photoOnDark(sheet, board);
   sheet.stroke(pitchLines(inset(board, 20)), WHITE, 4, { opacity: 0.35 });
-  for (const [player, cell] of formationCells(inset(board, 4, 22), lineup.lines, 190)) {
-    const [disc, name] = rows(inset(cell, 2, cell.h * 0.05), [Math.max(cell.h - 76, 46), 50], 4);
+  for (const [player, cell] of formationCells(inset(board, 4, 22), lineup.lines, 280)) {
+    const [disc, name] = tokenRows(inset(cell, 2, cell.h * 0.06));
     numberDisc(sheet, player, disc);
     tag(sheet, player.shortName, name, white, "middle");
   }

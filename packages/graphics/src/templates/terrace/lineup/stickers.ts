@@ -20,7 +20,7 @@ export function stickers(sheet: Sheet, lineup: LineupCopy): void {
   for (const [player, cell, index] of grid(album, places, places.length > 9 ? 4 : places.length > 4 ? 3 : 2, {
     gap: 22,
   })) {
-    const [picture, name] = rows(inset(cell, 8), [Math.max(cell.h - 70, 80), 52]);
+    const [picture, name] = rows(inset(cell, 8), [Math.min(cell.h * 0.74, cell.h - 70), Math.max(cell.h * 0.2, 54)]);
     tilted(sheet, noise(index, 4) * 5 - 2.5, cell, () => {
       sticker(sheet, rectangle(cell), WHITE, WHITE, 1);
       sheet.rect(player ? picture : inset(cell, 8), light.dots);
@@ -37,7 +37,7 @@ export function stickers(sheet: Sheet, lineup: LineupCopy): void {
         valign: "start",
       });
       block(sheet, player.shortName, moved(inset(name, 4, 6), 0, 4), dark.fill, {
-        size: 32,
+        size: name.h * 0.66,
         lines: 2,
         align: "middle",
       });

@@ -14,7 +14,7 @@ import { block, headline, smallPrint } from "../../../styles/terrace/type";
 export function teamSheet(sheet: Sheet, lineup: LineupCopy): void {
   const { light, dark, tape: white } = groundsOf(sheet);
   const [main, side] = columns(frameOf(sheet), [2.05, 1], 76);
-  const [title, against, list] = rows(main, [250, 70, 880], 12);
+  const [title, against, list] = rows(main, [190, 70, 940], 12);
   const { h } = sheet.page;
   wall(sheet, light);
   const left = polygon([
@@ -35,12 +35,13 @@ export function teamSheet(sheet: Sheet, lineup: LineupCopy): void {
     { square: true },
   );
   slant(sheet, () =>
-    headline(sheet, lineup.headline, moved(inset(title, 0, 44), 0, -24), dark.text, { accent: dark.second }),
+    headline(sheet, lineup.headline, moved(inset(title, 0, 36), 0, -24), dark.text, { accent: dark.second, lines: 1 }),
   );
   smallPrint(sheet, lineup.against, against, dark.second, { size: 34 });
-  for (const [player, row] of stack(list, lineup.players, { max: 150 })) {
-    const [number, name] = columns(inset(row, 0, 3), [1, 5.6], 22);
-    const size = Math.min(row.h * 0.66, 62);
+  for (const [player, row] of stack(list, lineup.players, { max: 260 })) {
+    const [number, name] = columns(inset(row, 0, row.h * 0.06), [ifAny(lineup.numbered, 1), 5.6], 22);
+    const size = Math.min(row.h * 0.66, 110);
+    if (row.h > 130) sheet.rect({ ...row, h: 4 }, dark.second);
     block(sheet, player.number, number, dark.second, { size, align: "end" });
     block(sheet, player.shortName, name, dark.text, { size, lines: 2 });
   }
@@ -49,7 +50,11 @@ export function teamSheet(sheet: Sheet, lineup: LineupCopy): void {
   tilted(sheet, 3, board, () => {
     sticker(sheet, rectangle(board), dark.fill);
     sheet.stroke(pitchLines(inset(board, 14)), WHITE, 2, { opacity: 0.5 });
-    for (const [player, cell] of formationCells(inset(board, 14, 20), lineup.lines, 58))
+    for (const [player, cell] of formationCells(
+      inset(board, 14, 20),
+      lineup.lines,
+      lineup.players.length > 7 ? 58 : 80,
+    ))
       numberDisc(sheet, player, inset(cell, 2));
   });
   if (lineup.bench)

@@ -10,12 +10,15 @@ import { masthead, tape, tapeRows } from "../../../styles/terrace/type";
 
 export function teamSpirit(sheet: Sheet, match: MatchCopy): void {
   const { light, dark } = groundsOf(sheet);
-  const [title, team, band, teams] = tapeRows(frameOf(sheet), [440, 320, 104, 290]);
+  const [title, team, band, teams] = tapeRows(
+    frameOf(sheet),
+    sheet.hasPhoto ? [330, 480, 104, 240] : [440, 320, 104, 290],
+  );
   raysWall(sheet, light, pointIn(team, 0.5, 1));
   const scene = fullWidth(team.y - 110, band.y + RISE + 10);
   sheet.photo(
     scene,
-    polygon([onSlant([0, team.y - 30]), onSlant([WIDTH, team.y - 30]), pointIn(scene, 1, 1), pointIn(scene, 0, 1)]),
+    polygon([onSlant([0, team.y - 36]), onSlant([WIDTH, team.y - 36]), pointIn(scene, 1, 1), pointIn(scene, 0, 1)]),
   );
   for (const place of sheet.hasPhoto ? [] : [2, -2, 1, -1, 0]) {
     const w = team.h * (1.06 - Math.abs(place) * 0.08);

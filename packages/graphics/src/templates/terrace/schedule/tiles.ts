@@ -23,9 +23,9 @@ export function tiles(sheet: Sheet, schedule: ScheduleCopy): void {
       const [top, bottom] = rows(inside, [1, 1], 14);
       const [lead, badge] = columns(top, [2.4, 1], 20);
       if (entry) {
-        entryWhen(sheet, entry, around(pointIn(lead), lead.w, Math.min(lead.h, 130)), ground);
+        entryWhen(sheet, entry, around(pointIn(lead), lead.w, Math.min(lead.h, 170)), ground);
         crest(sheet, entry.badge, badge);
-        const [what, venue] = columns(around(pointIn(bottom), bottom.w, Math.min(bottom.h, 160)), [6.4, 1], 12);
+        const [what, venue] = columns(around(pointIn(bottom), bottom.w, Math.min(bottom.h, 220)), [6.4, 1], 22);
         entryWhat(sheet, entry, what, ground);
         venueMark(sheet, entry, venue, ground);
       } else {

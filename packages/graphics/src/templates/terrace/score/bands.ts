@@ -20,7 +20,7 @@ export function scoreBands(sheet: Sheet, live: ScoreCopy): void {
       const ground = side.ours ? light : white;
       const [team, goals] = columns(row, [2.1, 1], 24);
       sticker(sheet, rectangle(boxAt(-20, row.y, 1120, row.h)), ground.fill);
-      sheet.rect({ ...goals, w: WIDTH - goals.x }, sheet.colors.deep);
+      sheet.rect({ ...goals, w: WIDTH - goals.x }, ground.fill === sheet.colors.deep ? dark.fill : sheet.colors.deep);
       teamRow(sheet, side, inset(team, 0, row.h * 0.14), ground.text);
       block(sheet, side.score, moved(inset(goals, 10, row.h * 0.13), 24, 0), side.ours ? light.fill : WHITE, {
         align: "middle",
