@@ -16,25 +16,25 @@ export function usePitchGesture(
   latest.current = { toPitch, onFinish };
 
   const gesture = useMemo(() => {
-    let start: Point = [0, 0];
-    let path: Point[] = [];
+    // An object, because the worklets compiler gives each callback its own copy of a plain variable.
+    const touch: { start: Point; path: Point[] } = { start: [0, 0], path: [] };
     return Gesture.Pan()
       .runOnJS(true)
       .minDistance(0)
       .maxPointers(1)
       .onBegin(({ x, y }) => {
-        start = [x, y];
-        path = [latest.current.toPitch(start)];
+        touch.start = [x, y];
+        touch.path = [latest.current.toPitch(touch.start)];
       })
       .onUpdate(({ x, y }) => {
-        if (path.length === 1 && Math.hypot(x - start[0], y - start[1]) < TAP_SLOP) return;
-        path = [...path, latest.current.toPitch([x, y])];
-        setTrail(path);
+        if (touch.path.length === 1 && Math.hypot(x - touch.start[0], y - touch.start[1]) < TAP_SLOP) return;
+        touch.path = [...touch.path, latest.current.toPitch([x, y])];
+        setTrail(touch.path);
       })
       .onFinalize(() => {
         setTrail(undefined);
-        latest.current.onFinish(path);
-        path = [];
+        latest.current.onFinish(touch.path);
+        touch.path = [];
       });
   }, []);
 

@@ -1,11 +1,5 @@
 import type { CalendarEvent } from "@coach/domain/calendar";
-import {
-  generateSession,
-  type SessionRequest,
-  type TimedDrill,
-  totalMinutes,
-  usualRequest,
-} from "@coach/domain/training";
+import { generateSession, type SessionRequest, type TimedDrill, usualRequest } from "@coach/domain/training";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useToday } from "@/hooks/useClock";
@@ -13,21 +7,19 @@ import { useRecords, useTeam } from "@/hooks/useTeam";
 import { showToast } from "@/services/toast";
 import type { DrillLibrary } from "./useDrillLibrary";
 
-export interface SessionDraft {
+interface Draft {
   request: SessionRequest;
-  /** Missing while the coach is still choosing what to ask for. */
-  parts?: TimedDrill[];
+  parts: TimedDrill[];
   unsaved: boolean;
-  ask(changes: Partial<SessionRequest>): void;
-  generate(): void;
-  arrange(parts: TimedDrill[]): void;
-  backToSettings(): void;
 }
 
-interface DraftState {
-  request: SessionRequest;
-  parts?: TimedDrill[];
-  unsaved: boolean;
+export interface SessionDraft {
+  /** What the settings show. It reaches the draft with the next `generate`. */
+  settings: SessionRequest;
+  draft?: Draft;
+  ask(changes: Partial<SessionRequest>): void;
+  generate(request: SessionRequest): void;
+  arrange(parts: TimedDrill[]): void;
 }
 
 /** Starts from the event's saved session, or with `instant` from a new one. */
@@ -40,36 +32,33 @@ export function useSessionDraft(
   const team = useTeam();
   const records = useRecords();
   const today = useToday();
-  const [state, setState] = useState((): DraftState => {
-    const request = usualRequest(records, team, event ?? { day: today });
-    const saved = event && records.session[event.id];
-    if (!saved)
-      return {
-        request,
-        parts: instant ? generateSession(library.all, request, Math.random) : undefined,
-        unsaved: false,
-      };
-    const parts = saved.drills.flatMap(({ drillId, minutes }) => {
+  const saved = event && records.session[event.id];
+
+  const [settings, setSettings] = useState((): SessionRequest => {
+    const usual = usualRequest(records, team, event ?? { day: today });
+    // With no day yet, it is the choice of a training that warns of a match.
+    return event || instant ? usual : { ...usual, nearMatch: false };
+  });
+  const [draft, setDraft] = useState((): Draft | undefined => {
+    const stored = saved?.drills.flatMap(({ drillId, minutes }) => {
       const drill = library.find(drillId);
       return drill ? [{ drill, minutes }] : [];
     });
-    return { request: { ...request, durationMin: totalMinutes(saved.drills) }, parts, unsaved: false };
+    const parts = stored ?? (instant ? generateSession(library.all, settings, Math.random) : undefined);
+    return parts && { request: settings, parts, unsaved: false };
   });
 
   return {
-    ...state,
-    ask: (changes) => setState({ ...state, request: { ...state.request, ...changes } }),
-    generate: () => {
+    settings,
+    draft,
+    ask: (changes) => setSettings({ ...settings, ...changes }),
+    generate: (request) => {
       // A new mix also avoids the drills on screen.
-      const recentDrillIds = [
-        ...(state.request.recentDrillIds ?? []),
-        ...(state.parts ?? []).map(({ drill }) => drill.id),
-      ];
-      const parts = generateSession(library.all, { ...state.request, recentDrillIds }, Math.random);
-      if (parts) setState({ ...state, parts, unsaved: true });
+      const recentDrillIds = [...(request.recentDrillIds ?? []), ...(draft?.parts ?? []).map(({ drill }) => drill.id)];
+      const parts = generateSession(library.all, { ...request, recentDrillIds }, Math.random);
+      if (parts) setDraft({ request, parts, unsaved: true });
       else showToast(t("sessions.generator.impossible"), { tone: "danger" });
     },
-    arrange: (parts) => setState({ ...state, parts, unsaved: true }),
-    backToSettings: () => setState({ ...state, parts: undefined, unsaved: false }),
+    arrange: (parts) => setDraft(draft && { ...draft, parts, unsaved: true }),
   };
 }

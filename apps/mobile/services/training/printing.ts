@@ -3,7 +3,7 @@ import { printToFileAsync } from "expo-print";
 import { shareFile } from "@/services/files";
 
 /** In points. iOS ignores the document's own page margins, and Android these. */
-const A4 = { width: 595, height: 842, margins: { top: 40, right: 40, bottom: 40, left: 40 } };
+const A4 = { width: 595, height: 842, margins: { top: 34, right: 40, bottom: 34, left: 40 } };
 
 /** Makes an A4 PDF of a document and opens the share sheet. `name` has no extension. */
 export async function sharePdf(html: string, name: string): Promise<void> {

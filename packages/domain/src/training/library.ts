@@ -25,7 +25,19 @@ export interface DrillGroup {
 }
 
 export function fromBuiltin(drill: BuiltinDrill, language: Language): Drill {
-  return { ...drill, title: drill.title[language], description: drill.description[language], source: "builtin" };
+  const { id, exerciseId, step, vertical, role, focus } = drill;
+  const { minPlayers, maxPlayers, minAge, maxAge, durationMin, shortestMin, longestMin } = drill;
+  return {
+    ...{ id, exerciseId, step, vertical, role, focus },
+    ...{ minPlayers, maxPlayers, minAge, maxAge, durationMin, shortestMin, longestMin },
+    title: drill.title[language],
+    description: drill.description[language],
+    source: "builtin",
+    // The library draws a diagram when it is first read, and copying the field would draw them all.
+    get diagram() {
+      return drill.diagram;
+    },
+  };
 }
 
 export function fromRecord({ teamId: _teamId, updatedAt: _updatedAt, ...drill }: Entity<"drill">): Drill {
@@ -65,6 +77,14 @@ export function groupByExercise(drills: Drill[]): DrillGroup[] {
     else groups.set(drill.exerciseId, { lead: drill, progressions: [] });
   }
   return [...groups.values()];
+}
+
+/** A paragraph's `lead` is the label that opens it, such as "Set-up: ", or empty. */
+export function paragraphsOf(description: string): { lead: string; rest: string }[] {
+  return description.split(/\n\s*\n/).map((paragraph) => {
+    const lead = /^[^:.\d\n]{1,20}: /.exec(paragraph)?.[0] ?? "";
+    return { lead, rest: paragraph.slice(lead.length) };
+  });
 }
 
 // A prime above any library's size: stepping by it visits every exercise before one returns, and skips neighbours.

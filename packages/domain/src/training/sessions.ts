@@ -4,11 +4,12 @@ import { type Edit, setRecord } from "../records/edits";
 import type { Day, Focus } from "../records/fields";
 import type { Entity, Team, TeamRecords } from "../records/registry";
 import { drillSchema } from "../records/training";
+import { squadOn } from "../squad";
 import { addDays } from "../time/days";
 import { instantOf } from "../time/zones";
 import { generateSession, SESSION_MINUTES, SESSION_PLAYERS, type SessionRequest } from "./generator";
 import type { Drill } from "./library";
-import type { TimedDrill } from "./minutes";
+import { type TimedDrill, totalMinutes } from "./minutes";
 
 const RECENT_SESSIONS = 3;
 const MATCH_REST_MS = 48 * 3_600_000;
@@ -19,7 +20,7 @@ function clamp(value: number, { min, max }: { min: number; max: number }): numbe
   return Math.min(max, Math.max(min, value));
 }
 
-function isNearMatch(records: TeamRecords, team: Team, day: Day, time?: string): boolean {
+export function isNearMatch(records: TeamRecords, team: Team, day: Day, time?: string): boolean {
   const start = (on: Day, at = "12:00"): number => instantOf(`${on}T${at}`, team.timeZone);
   return eventsBetween(records, { start: addDays(day, -2), end: addDays(day, 2) }).some(
     (event) =>
@@ -43,10 +44,10 @@ export function usualRequest(
   team: Team,
   { id, day, time, durationMin = 90 }: Pick<CalendarEvent, "day"> & Partial<CalendarEvent>,
 ): SessionRequest {
-  const squad = Object.values(records.player).filter(({ leftOn }) => !leftOn || leftOn > day).length;
+  const squad = squadOn(records, day).length;
   const saved = id === undefined ? undefined : records.session[id];
   return {
-    durationMin: clamp(durationMin, SESSION_MINUTES),
+    durationMin: clamp(saved ? totalMinutes(saved.drills) : durationMin, SESSION_MINUTES),
     players: clamp(squad || USUAL_GROUP, SESSION_PLAYERS),
     focus: saved?.focus ?? activeFocusPeriod(records, day)?.focus ?? "circulation",
     fitness: saved?.intervalBlock ?? false,

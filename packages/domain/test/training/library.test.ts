@@ -4,6 +4,7 @@ import {
   drillOfTheDay,
   filterDrills,
   groupByExercise,
+  paragraphsOf,
   quickDiagram,
   shapeDiagram,
 } from "../../src/training";
@@ -26,6 +27,11 @@ test("filters combine, and progressions stay under their exercise", () => {
     ["a", 1],
     ["b", 0],
   ]);
+});
+
+test("a paragraph's label is set apart, and a score or a sentence is not", () => {
+  const leads = paragraphsOf("Set-up: two goals\n\nStart at 2:1\n \nPlay on. Then: swap").map(({ lead }) => lead);
+  expect(leads).toEqual(["Set-up: ", "", ""]);
 });
 
 test("the drill of the day shows every exercise before one returns", () => {

@@ -31,9 +31,10 @@ export function drawGrass(pitch: Pitch): string {
   const { width, height } = canvasOf(pitch);
   const stripes = Array.from({ length: (STRIPES - 1) / 2 }, (_, index) => {
     const share = (2 * index + 1) / STRIPES;
+    // Stripes run on past the picture, into the sides of a frame that is wider or taller than the pitch.
     return pitch === "grid"
-      ? `M${round(share * width - MARGIN)} ${-MARGIN}h${round(width / STRIPES)}v${height}h${-round(width / STRIPES)}z`
-      : `M${-MARGIN} ${round(share * height - MARGIN)}h${width}v${round(height / STRIPES)}h${-width}z`;
+      ? `M${round(share * width - MARGIN)} ${-height}h${round(width / STRIPES)}v${3 * height}h${-round(width / STRIPES)}z`
+      : `M${-width} ${round(share * height - MARGIN)}h${3 * width}v${round(height / STRIPES)}h${-3 * width}z`;
   });
   return (
     `<rect x="${-MARGIN}" y="${-MARGIN}" width="${width}" height="${height}" fill="${PALETTE.grass}"/>` +

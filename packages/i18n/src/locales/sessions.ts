@@ -33,6 +33,7 @@ export const sessions = defineMessages({
       saveTo: "Save to which training?",
       newTraining: "A new training today",
       replaces: "Replaces its session",
+      nearMatch: "Too close to a match for intervals",
       saved: "Session saved",
     },
     notices: {
@@ -106,6 +107,7 @@ export const sessions = defineMessages({
       saveTo: "Für welches Training?",
       newTraining: "Ein neues Training heute",
       replaces: "Ersetzt die bisherige Einheit",
+      nearMatch: "Für Intervalle zu nah an einem Spiel",
       saved: "Einheit gespeichert",
     },
     notices: {

@@ -1,5 +1,5 @@
 import { PERSONAL, removeRecord } from "@coach/domain";
-import type { Drill } from "@coach/domain/training";
+import { type Drill, paragraphsOf } from "@coach/domain/training";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,6 +13,7 @@ import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
 import { SectionTitle } from "@/components/ui/SectionTitle";
 import { Text } from "@/components/ui/Text";
+import { fonts } from "@/constants/theme";
 import type { DrillLibrary } from "@/hooks/training/useDrillLibrary";
 import { useRecords } from "@/hooks/useTeam";
 import { goBack } from "@/navigation/actions";
@@ -62,7 +63,12 @@ export function DrillDetail({ drill, library, onShow }: DrillDetailProps): React
       </Row>
       {drill.description ? (
         <Card>
-          <Text selectable>{drill.description}</Text>
+          {paragraphsOf(drill.description).map(({ lead, rest }) => (
+            <Text key={lead + rest} selectable>
+              <Text style={{ fontFamily: fonts.bold }}>{lead}</Text>
+              {rest}
+            </Text>
+          ))}
         </Card>
       ) : null}
       {own && <PublishButton drill={own} />}

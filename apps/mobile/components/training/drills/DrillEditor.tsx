@@ -79,7 +79,12 @@ export function DrillEditor({ original, onSaved }: DrillEditorProps): ReactEleme
           max={SESSION_PLAYERS.max}
         />
         {builder !== "quick" && (
-          <TextField multiline label={t("drills.creator.description")} {...field("description")} />
+          <TextField
+            multiline
+            label={t("drills.creator.description")}
+            style={{ minHeight: 190 }}
+            {...field("description")}
+          />
         )}
         <FocusField {...field("focus")} />
         <ChipGroup

@@ -32,11 +32,14 @@ export function TacticCards(): ReactElement {
       title: play.name,
       diagram: play.drawing,
       description: t("match.ownPlay"),
+      // With no text to show, a play takes the room for its drawing.
+      aspect: undefined,
     })),
     ...tacticCardsFor(playersASide).map((card) => ({
       ...card,
       title: card.title[language],
       description: card.description[language],
+      aspect: 1.1,
     })),
   ].filter((card) => card.kind === kind);
   const turnTo = (next: number): void => pager.current?.scrollTo({ x: next * width });
@@ -52,26 +55,6 @@ export function TacticCards(): ReactElement {
           setKind(next);
         }}
       />
-      <ScrollView
-        key={kind}
-        ref={pager}
-        testID="tactic-cards"
-        tabIndex={0}
-        horizontal
-        pagingEnabled
-        showsHorizontalScrollIndicator={false}
-        scrollEventThrottle={50}
-        onScroll={({ nativeEvent }) => setPage(Math.round(nativeEvent.contentOffset.x / (width || 1)))}
-      >
-        {width > 0 &&
-          cards.map(({ id, title, description, diagram }) => (
-            <Card key={id} style={{ width, flexGrow: 1 }}>
-              <PitchDiagram diagram={diagram} aspect={1.1} label={t("pitch.diagramOf", { title })} />
-              <Text variant="heading">{title}</Text>
-              <Text color="secondary">{description}</Text>
-            </Card>
-          ))}
-      </ScrollView>
       <Row spread>
         <IconButton
           icon="chevron-back"
@@ -89,6 +72,26 @@ export function TacticCards(): ReactElement {
           onPress={() => turnTo(page + 1)}
         />
       </Row>
+      <ScrollView
+        key={kind}
+        ref={pager}
+        testID="tactic-cards"
+        tabIndex={0}
+        horizontal
+        pagingEnabled
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) => setPage(Math.round(nativeEvent.contentOffset.x / (width || 1)))}
+      >
+        {width > 0 &&
+          cards.map(({ id, title, description, diagram, aspect }) => (
+            <Card key={id} style={{ width, flexGrow: 1 }}>
+              <PitchDiagram diagram={diagram} aspect={aspect} label={t("pitch.diagramOf", { title })} />
+              <Text variant="heading">{title}</Text>
+              <Text color="secondary">{description}</Text>
+            </Card>
+          ))}
+      </ScrollView>
     </Stack>
   );
 }

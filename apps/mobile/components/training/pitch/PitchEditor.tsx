@@ -65,7 +65,7 @@ export function PitchEditor({ diagram, onChange }: PitchEditorProps): ReactEleme
             label={t("pitch.size")}
             options={SIZES.map((value) => ({ value, label: t(`pitch.sizes.${value}`) }))}
             value={diagram.pitch}
-            onChange={(pitch) => commit({ ...diagram, pitch })}
+            onChange={(pitch) => pitch !== diagram.pitch && commit({ ...diagram, pitch })}
           />
         </Stack>
         <IconButton

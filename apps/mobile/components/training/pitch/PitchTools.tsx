@@ -31,7 +31,7 @@ export const PitchTools = memo(function PitchTools({ tool: chosen, onChange }: P
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Row role="radiogroup" aria-label={t("pitch.tool")} gap={4} wrap style={{ justifyContent: "center" }}>
+    <Row role="radiogroup" aria-label={t("pitch.tool")} gap={2} wrap style={{ justifyContent: "center" }}>
       {PITCH_TOOLS.map((tool) => (
         <Touchable
           key={tool}

@@ -11,6 +11,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { ListRow } from "@/components/ui/ListRow";
 import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
+import { Sheet } from "@/components/ui/Sheet";
 import { Stack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import type { DrillLibrary } from "@/hooks/training/useDrillLibrary";
@@ -42,18 +43,23 @@ export function Generator({ library, event, instant = false }: GeneratorProps): 
   const records = useRecords();
   const canEdit = useCanEdit();
   const today = useToday();
-  const { request, parts, unsaved, ask, generate, arrange, backToSettings } = useSessionDraft(library, event, instant);
-  const leave = useLeaveGuard(unsaved && canEdit);
+  const { settings, draft, ask, generate, arrange } = useSessionDraft(library, event, instant);
+  const leave = useLeaveGuard(canEdit && Boolean(draft?.unsaved));
   const [picking, setPicking] = useState(false);
+  const [adjusting, setAdjusting] = useState(false);
   const frame = { title: t("sessions.generator.title"), subtitle: event && format.day(event.day, "long") };
 
-  if (!parts) {
+  const fields = <RequestFields settings={settings} ask={ask} />;
+  const onGenerate = (): void => {
+    setAdjusting(false);
+    generate(settings);
+  };
+  const generateButton = <Button size="large" icon="flash" label={t("sessions.generate")} onPress={onGenerate} />;
+
+  if (!draft) {
     return (
-      <Screen
-        {...frame}
-        footer={<Button size="large" icon="flash" label={t("sessions.generate")} onPress={generate} />}
-      >
-        <RequestFields request={request} ask={ask} />
+      <Screen {...frame} footer={generateButton}>
+        <Card>{fields}</Card>
         <Card list>
           <ListRow
             icon="school-outline"
@@ -65,6 +71,7 @@ export function Generator({ library, event, instant = false }: GeneratorProps): 
     );
   }
 
+  const { request, parts } = draft;
   const saveTo = async (chosen?: CalendarEvent): Promise<void> => {
     setPicking(false);
     const { durationMin, focus } = request;
@@ -93,7 +100,7 @@ export function Generator({ library, event, instant = false }: GeneratorProps): 
         variant="soft"
         icon="shuffle"
         label={t("sessions.generator.again")}
-        onPress={generate}
+        onPress={() => generate(request)}
       />
       {canEdit && (
         <Button grow size="large" label={t("common.save")} onPress={() => (event ? saveTo(event) : setPicking(true))} />
@@ -104,16 +111,28 @@ export function Generator({ library, event, instant = false }: GeneratorProps): 
     <Screen {...frame} footer={footer}>
       <Row spread>
         <Stack gap={0} grow>
-          <Text variant="stat" testID="session-length">
-            {t("common.minutes", { count: totalMinutes(parts) })}
-          </Text>
+          <Text variant="stat">{t("common.minutes", { count: totalMinutes(parts) })}</Text>
           <Text color="secondary">{`${t(`common.focus.${request.focus}`)} · ${t("drills.players", { range: request.players })}`}</Text>
         </Stack>
-        <IconButton icon="options-outline" label={t("sessions.generator.settings")} onPress={backToSettings} />
+        <IconButton
+          icon="options-outline"
+          label={t("sessions.generator.settings")}
+          onPress={() => setAdjusting(true)}
+        />
       </Row>
       {notice && <Banner text={t(`sessions.notices.${notice}`)} />}
       <DraftDrills library={library} request={request} parts={parts} onChange={arrange} />
-      {picking && <TrainingPicker onPick={saveTo} onClose={() => setPicking(false)} />}
+      <Sheet title={t("sessions.generator.settings")} open={adjusting} onClose={() => setAdjusting(false)}>
+        {fields}
+        {generateButton}
+      </Sheet>
+      {picking && (
+        <TrainingPicker
+          intervals={parts.some(({ drill }) => drill.role === "interval")}
+          onPick={saveTo}
+          onClose={() => setPicking(false)}
+        />
+      )}
     </Screen>
   );
 }

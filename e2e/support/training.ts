@@ -1,0 +1,53 @@
+import type { Locator, Page } from "@playwright/test";
+import { button, input, radio } from "./app";
+
+type Share = [x: number, y: number];
+
+export function pitch(page: Page): Locator {
+  return page.getByRole("img", { name: /^Pitch with/ });
+}
+
+async function pixelAt(target: Locator, [x, y]: Share): Promise<Share> {
+  const box = await target.boundingBox();
+  if (!box) throw new Error("Nothing to point at");
+  return [box.x + x * box.width, box.y + y * box.height];
+}
+
+/** Points are shares of the picture's width and height. */
+export async function tapPitch(page: Page, point: Share): Promise<void> {
+  await pitch(page).hover();
+  await page.touchscreen.tap(...(await pixelAt(pitch(page), point)));
+}
+
+export async function drag(target: Locator, from: Share, to: Share): Promise<void> {
+  const { mouse } = target.page();
+  await target.hover();
+  const end = await pixelAt(target, to);
+  await mouse.move(...(await pixelAt(target, from)));
+  await mouse.down();
+  await mouse.move(...end, { steps: 8 });
+  await mouse.up();
+}
+
+/** From the creator, and ends on the new drill's page. */
+export async function createFromTemplate(page: Page, title: string): Promise<void> {
+  await radio(page, "Template").click();
+  await input(page, "Title").fill(title);
+  await button(page, "Save").click();
+}
+
+/** Presses "Export PDF" and gives the document that reached the browser's print dialog. */
+export async function exportedPlan(page: Page, label = "Export PDF"): Promise<string> {
+  const printed = page.evaluate(
+    () =>
+      new Promise<string>((resolve) => {
+        const catchPrint = ({ target }: Event): void => {
+          if (!(target instanceof HTMLIFrameElement) || !target.contentWindow) return;
+          target.contentWindow.print = () => resolve(target.srcdoc);
+        };
+        document.addEventListener("load", catchPrint, true);
+      }),
+  );
+  await button(page, label).click();
+  return printed;
+}
