@@ -66,3 +66,16 @@ export async function addFocusPeriod(page: Page, focus: string, span?: { start: 
   if (span) await input(page, "End").fill(span.end);
   await saveForm(page);
 }
+
+/** On the weekday of its first day, to the end of the season. */
+export async function addWeeklyTraining(page: Page, details?: EventDetails): Promise<void> {
+  await openEventForm(page, "Training", details);
+  await radio(page, "Weekly").click();
+  await saveForm(page);
+}
+
+/** On an event's own screen. */
+export async function chooseAction(page: Page, title: string): Promise<void> {
+  await button(page, "More actions").click();
+  await row(page.getByRole("dialog"), title).click();
+}

@@ -1,5 +1,13 @@
-import type { Day, DayRange, EventType, TeamRecords } from "@coach/domain";
-import { type Birthday, birthdaysBetween, type CalendarEvent, eventsBetween } from "@coach/domain/calendar";
+import { addDays, type Day, type DayRange, type EventType, type TeamRecords } from "@coach/domain";
+import {
+  type Birthday,
+  birthdaysBetween,
+  type CalendarEvent,
+  daysOf,
+  eventsBetween,
+  LONGEST_EVENT_DAYS,
+  lastDayOf,
+} from "@coach/domain/calendar";
 import { useEffect, useMemo } from "react";
 import { useTeam } from "@/hooks/useTeam";
 import { loadAttendance } from "@/store/history";
@@ -26,8 +34,11 @@ export function useAgenda(records: TeamRecords, { start, end }: DayRange, type: 
       days.set(day, found);
       return found;
     };
-    for (const event of eventsBetween(records, { start, end })) {
-      if (!type || event.type === type) entry(event.day).events.push(event);
+    for (const event of eventsBetween(records, { start: addDays(start, -LONGEST_EVENT_DAYS), end })) {
+      if (type && event.type !== type) continue;
+      const last = lastDayOf(event);
+      for (const day of last === event.day ? [last] : daysOf({ start: event.day, end: last }))
+        entry(day).events.push(event);
     }
     for (const birthday of type ? [] : birthdaysBetween(records, { start, end })) {
       entry(birthday.day).birthdays.push(birthday);

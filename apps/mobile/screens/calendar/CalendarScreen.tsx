@@ -3,6 +3,7 @@ import { weekOf } from "@coach/domain/calendar";
 import { seasonLabel } from "@coach/domain/seasons";
 import { type ReactElement, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { CalendarTitle } from "@/components/calendar/CalendarTitle";
 import { DragHint } from "@/components/calendar/DragHint";
 import { MonthView } from "@/components/calendar/month/MonthView";
 import { PageTurner } from "@/components/calendar/PageTurner";
@@ -16,8 +17,6 @@ import { WeekView } from "@/components/calendar/week/WeekView";
 import { Banner } from "@/components/ui/Banner";
 import { Sheet } from "@/components/ui/Sheet";
 import { TabScreen } from "@/components/ui/TabScreen";
-import { Text } from "@/components/ui/Text";
-import { Touchable } from "@/components/ui/Touchable";
 import { type CalendarView, useCalendarPosition } from "@/hooks/calendar/useCalendarPosition";
 import { useFormat } from "@/hooks/useFormat";
 import { useCanEdit, useRecords } from "@/hooks/useTeam";
@@ -45,7 +44,6 @@ export function CalendarScreen({ route }: TabProps<"Calendar">): ReactElement {
   const openTools = useCallback(() => setSheet("tools"), []);
   const close = (): void => setSheet(undefined);
 
-  const title = titleOf(view, day, records, format);
   const isUnplanned = canEdit && Object.keys(records.series).length + Object.keys(records.focusPeriod).length === 0;
   const shared = { records, day, type, onChoose: setDay, onTurn: turn };
   const openMonth = (first: Day): void => {
@@ -62,17 +60,7 @@ export function CalendarScreen({ route }: TabProps<"Calendar">): ReactElement {
   return (
     <TabScreen
       scroll={view !== "week"}
-      title={
-        <Touchable
-          accessibilityHint={t("calendar.jump.title")}
-          onPress={() => setSheet("jump")}
-          style={{ flex: 1, justifyContent: "center" }}
-        >
-          <Text testID="calendar-title" aria-live="polite" variant={title.length > 12 ? "stat" : "title"}>
-            {title}
-          </Text>
-        </Touchable>
-      }
+      title={<CalendarTitle title={titleOf(view, day, records, format)} onPress={() => setSheet("jump")} />}
       actions={<PageTurner view={view} onTurn={turn} onAdd={canEdit ? openAdd : undefined} />}
     >
       <ViewBar view={view} onView={setView} onDay={setDay} onTools={openTools} />

@@ -1,12 +1,5 @@
-import { addDays, type DayRange } from "@coach/domain";
-import {
-  addMinutes,
-  awaitsNewDay,
-  type CalendarEvent,
-  type EventFacts,
-  MINUTES_A_DAY,
-  minutesOf,
-} from "@coach/domain/calendar";
+import type { DayRange } from "@coach/domain";
+import { addMinutes, awaitsNewDay, type CalendarEvent, type EventFacts, lastDayOf } from "@coach/domain/calendar";
 import type { Format } from "@/lib/format";
 import { i18n } from "@/lib/i18n";
 
@@ -29,8 +22,8 @@ export function eventFullName(event: EventFacts): string {
 
 /** "19:00–20:30". A match has only its kick-off, and an event of several days names its last. */
 export function eventTimes({ type, day, time, durationMin }: EventFacts, format: Format): string {
-  if (durationMin > MINUTES_A_DAY) {
-    const last = addDays(day, Math.floor((minutesOf(time ?? "00:00") + durationMin - 1) / MINUTES_A_DAY));
+  const last = lastDayOf({ day, time, durationMin });
+  if (last !== day) {
     return joinFacts([time && format.time(time), i18n.t("calendar.event.until", { day: format.day(last) })]);
   }
   if (!time) return i18n.t("calendar.event.timeNotSet");

@@ -1,4 +1,5 @@
-import type { ClockTime } from "../records/fields";
+import type { ClockTime, Day } from "../records/fields";
+import { addDays } from "../time/days";
 
 export const MINUTES_A_DAY = 1440;
 
@@ -20,4 +21,13 @@ export function meetTimeAfterMove(
   if (!time || !meetTime || !newTime) return meetTime;
   const moved = addMinutes(meetTime, minutesOf(newTime) - minutesOf(time));
   return moved <= newTime ? moved : undefined;
+}
+
+export const LONGEST_EVENT_DAYS = 14;
+
+/** The day that a camp or long tournament ends on. An evening that runs past midnight still counts as one day. */
+export function lastDayOf({ day, time, durationMin }: { day: Day; time?: ClockTime; durationMin: number }): Day {
+  if (durationMin <= MINUTES_A_DAY) return day;
+  const days = Math.floor((minutesOf(time ?? "00:00") + durationMin - 1) / MINUTES_A_DAY);
+  return addDays(day, Math.min(days, LONGEST_EVENT_DAYS));
 }

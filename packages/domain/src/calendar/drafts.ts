@@ -3,7 +3,7 @@ import { z } from "zod";
 import { EVENT_TYPES } from "../records/calendar";
 import { clockTimeSchema, type Day, daySchema, focusSchema } from "../records/fields";
 import { addDays, type DayRange, daysBetween } from "../time/days";
-import { MINUTES_A_DAY } from "./clock";
+import { LONGEST_EVENT_DAYS, MINUTES_A_DAY } from "./clock";
 import { MAX_SERIES_EVENTS } from "./occurrences";
 import type { EventFacts } from "./types";
 import { weekStartOf } from "./weeks";
@@ -40,7 +40,7 @@ const time = z
 const durationMin = z
   .int(problem("badDuration"))
   .min(5, problem("badDuration"))
-  .max(14 * MINUTES_A_DAY, problem("badDuration"));
+  .max(LONGEST_EVENT_DAYS * MINUTES_A_DAY, problem("badDuration"));
 const text = z.string().trim().max(200, problem("textTooLong"));
 const weekdays = z.array(z.int().min(1).max(7));
 

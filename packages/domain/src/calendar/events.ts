@@ -145,7 +145,9 @@ export function pausedOn(records: ScheduleRecords, day: Day): CalendarEvent[] {
 
 /** Every id in a range whose attendance matters: attendance also brings a paused or dropped occurrence into view. */
 export function attendableIds(records: ScheduleRecords, range: DayRange): string[] {
-  const dropped = Object.values(records.event).filter(({ lastKnown }) => lastKnown && isWithin(lastKnown.day, range));
+  const dropped = Object.values(records.event).filter(
+    ({ day, lastKnown }) => lastKnown && isWithin(day ?? lastKnown.day, range),
+  );
   return [...new Set([...eventsBetween({ ...records, break: {} }, range), ...dropped].map(({ id }) => id))];
 }
 

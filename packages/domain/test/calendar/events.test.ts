@@ -145,3 +145,12 @@ test("birthdays are found across New Year, on 28 February for a leap day, and no
     { day: "2026-12-31", age: 15 },
   ]);
 });
+
+test("a camp covers its days, and a late evening only its own", () => {
+  const lastDay = (time, durationMin) => calendar.lastDayOf({ day: "2027-12-30", time, durationMin });
+  expect([lastDay("22:00", 240), lastDay(undefined, 3 * 1440), lastDay("10:00", 1e12)]).toEqual([
+    "2027-12-30",
+    "2028-01-01",
+    "2028-01-13",
+  ]);
+});

@@ -1,11 +1,4 @@
-import {
-  ALL_TIME,
-  awaitsNewDay,
-  type CalendarEvent,
-  deleteEvent,
-  deleteSeries,
-  type SeriesScope,
-} from "@coach/domain/calendar";
+import { awaitsNewDay, type CalendarEvent, deleteEvent, deleteSeries, type SeriesScope } from "@coach/domain/calendar";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
@@ -15,10 +8,7 @@ import { useToday } from "@/hooks/useClock";
 import { useRecords } from "@/hooks/useTeam";
 import type { TextKey } from "@/lib/i18n";
 import { goBack, navigationRef } from "@/navigation/actions";
-import { store } from "@/store";
-import { loadAttendance } from "@/store/history";
 import { save } from "@/store/save";
-import { selectRecords } from "@/store/selectors";
 import { ActionMenu } from "./ActionMenu";
 import { CancelForm } from "./CancelForm";
 import { NotesForm } from "./NotesForm";
@@ -54,11 +44,7 @@ export function EventActions({ event }: { event: CalendarEvent }): ReactElement 
   const remove = async (scope?: SeriesScope): Promise<void> => {
     close();
     goBack();
-    // Which trainings stay depends on attendance, and that of earlier seasons is not loaded by default.
-    if (scope) await loadAttendance(event.teamId, ALL_TIME);
-    const edits = scope
-      ? deleteSeries(selectRecords(store.getState(), event.teamId), event, scope)
-      : deleteEvent(event);
+    const edits = scope ? deleteSeries(records, event, scope) : deleteEvent(event);
     await save(edits, { undoable: t("calendar.actions.deleted") });
   };
   // A single event has no scope to ask for.

@@ -1,5 +1,5 @@
 import { clockTimeSchema } from "@coach/domain";
-import { addMinutes, MINUTES_A_DAY } from "@coach/domain/calendar";
+import { addMinutes, LONGEST_EVENT_DAYS, MINUTES_A_DAY } from "@coach/domain/calendar";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Stepper } from "@/components/ui/Stepper";
@@ -32,7 +32,7 @@ export function DurationField({ time, ...field }: FieldProps<number> & { time?: 
       {...field}
       label={t("calendar.form.duration")}
       min={5}
-      max={14 * MINUTES_A_DAY}
+      max={LONGEST_EVENT_DAYS * MINUTES_A_DAY}
       describe={describe}
       onChange={(next) => onChange(Math.max(5, next > value ? value + stepAt(value) : value - stepAt(next)))}
     />

@@ -51,7 +51,7 @@ export function WeekRow({
   return (
     <View style={styles.row}>
       <WeekBands periods={periods} breaks={breaks} />
-      {markedBand && <View style={[styles.marked, bandStyle(markedBand, 7, 8)]} />}
+      {markedBand && <View testID="marked-days" style={[styles.marked, bandStyle(markedBand, 7, 8)]} />}
       {daysOf(week).map((day, column) => {
         const within = names.filter(({ band }) => isWithin(day, band)).map(({ name }) => name);
         return (

@@ -29,7 +29,7 @@ export function DragGhost({ drag: { carried, finger } }: { drag: EventDrag }): R
   const format = useFormat();
   if (!carried) return null;
   return (
-    <Animated.View style={[styles.ghost, { transform: finger.getTranslateTransform() }]}>
+    <Animated.View testID="carried-event" style={[styles.ghost, { transform: finger.getTranslateTransform() }]}>
       <Text variant="label" color="page" center numberOfLines={1}>
         {eventName(carried.event)}
       </Text>

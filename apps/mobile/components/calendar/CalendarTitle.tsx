@@ -1,0 +1,28 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { layout } from "@/constants/theme";
+
+/** What the gutters and the three buttons beside the title take. */
+const TAKEN_WIDTH = 2 * layout.gutter + 3 * layout.target + 18;
+const LETTER_WIDTH = 0.52;
+
+/** It shrinks to stay on one line, so that the grid beneath keeps its place from month to month. */
+export function CalendarTitle({ title, onPress }: { title: string; onPress(): void }): ReactElement {
+  const { t } = useTranslation();
+  const room = Math.min(useWindowDimensions().width, layout.column) - TAKEN_WIDTH;
+  const fontSize = Math.min(28, Math.floor(room / (title.length * LETTER_WIDTH)));
+  return (
+    <Touchable
+      accessibilityHint={t("calendar.jump.title")}
+      onPress={onPress}
+      style={{ flex: 1, justifyContent: "center" }}
+    >
+      <Text testID="calendar-title" aria-live="polite" variant="title" style={{ fontSize }}>
+        {title}
+      </Text>
+    </Touchable>
+  );
+}
