@@ -1,7 +1,8 @@
 import { changesResponseSchema, compareVersions, mentionedMediaIds } from "@coach/domain/api";
 import { z } from "zod";
+import { markAccepted, type Row } from "../store/rows";
 import { openBatch } from "../versions/batch";
-import { asAccepted, learnClockOffset } from "../versions/clock";
+import { learnClockOffset } from "../versions/clock";
 import { isSyncRecord } from "../versions/wire";
 import { commitReply, type SessionContext } from "./context";
 import { type Link, saveLink } from "./links";
@@ -31,14 +32,16 @@ export async function pullPage(
 
   await commitReply(context, link, async (transaction, current) => {
     const batch = await openBatch(transaction, { teamId, device: database.device }, records);
+    const accepted: Row[] = [];
     for (const record of records) {
       if (batch.merge(record)) continue;
       const local = batch.get(record);
       if (!local?.unsent || compareVersions(record, local) !== 0) continue;
       // Only the reply to a push tells whether the server has the pictures too.
-      if (mentionedMediaIds(JSON.stringify(record.data)).length === 0) batch.annotate(asAccepted(local));
+      if (mentionedMediaIds(JSON.stringify(record.data)).length === 0) accepted.push(local);
     }
     await batch.save();
+    await markAccepted(transaction.sql, accepted);
     await saveLink(transaction.sql, { ...current, cursor: page.cursor, caughtUp: current.caughtUp || !page.more });
   });
   return { records: records.length, more: page.more };

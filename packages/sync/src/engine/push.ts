@@ -1,15 +1,8 @@
-import {
-  compareVersions,
-  LIMITS,
-  type PushRequest,
-  type PushResult,
-  pushResponseSchema,
-  type SyncRecord,
-} from "@coach/domain/api";
+import { compareVersions, LIMITS, type PushRequest, type PushResult, pushResponseSchema } from "@coach/domain/api";
 import type { SqlDriver } from "../store/driver";
-import { type Row, selectRows } from "../store/rows";
+import { markAccepted, type Row, selectRows } from "../store/rows";
 import { openBatch, type RowBatch } from "../versions/batch";
-import { asAccepted, learnClockOffset, mendStamp } from "../versions/clock";
+import { learnClockOffset, mendStamp } from "../versions/clock";
 import { toSyncRecord } from "../versions/wire";
 import { commitReply, type SessionContext } from "./context";
 import { type Link, saveLink } from "./links";
@@ -26,53 +19,59 @@ export async function readUnsent(sql: SqlDriver, link: Link): Promise<Row[]> {
   return selectRows(sql, source, [link.teamId, link.caughtUp ? "offer" : "edit", LIMITS.pushRecords]);
 }
 
-function fillPush(rows: Row[]): { records: SyncRecord[]; oversized: SyncRecord[] } {
-  const records: SyncRecord[] = [];
-  const oversized: SyncRecord[] = [];
+function fillPush(rows: Row[]): { sent: Row[]; oversized: Row[] } {
+  const sent: Row[] = [];
+  const oversized: Row[] = [];
   let characters = 0;
-  for (const record of rows.map(toSyncRecord)) {
-    const { length } = JSON.stringify(record);
-    if (length > LIMITS.recordBytes) oversized.push(record);
+  for (const row of rows) {
+    const { length } = JSON.stringify(toSyncRecord(row));
+    if (length > LIMITS.recordBytes) oversized.push(row);
     else if (characters + length <= PUSH_CHARACTERS) {
       characters += length;
-      records.push(record);
+      sent.push(row);
     }
   }
-  return { records, oversized };
+  return { sent, oversized };
 }
 
-function applyResult(batch: RowBatch, sent: SyncRecord, result: PushResult, mend: (row: Row) => Row | undefined): void {
+/** A version that the server did not take. */
+type Refusal = Row & { result: Extract<PushResult, { status: "stale" | "rejected" }> };
+
+function applyRefusal(batch: RowBatch, refusal: Refusal, mend: (row: Row) => Row | undefined): void {
+  const { result } = refusal;
   if (result.status === "stale" && batch.merge(result.winner)) return;
-  const row = batch.get(sent);
+  const row = batch.get(refusal);
   // The result is about the version that was sent. An edit made since stays in the queue.
-  if (!row?.unsent || compareVersions(row, sent) !== 0) return;
-  if (result.status === "stale") batch.annotate({ ...row, rejected: "invalid" });
-  else if (result.status !== "rejected") batch.annotate(asAccepted(row));
-  else {
-    const mended = result.code === "clock" && row.unsent === "edit" && mend(row);
-    if (mended) batch.put(mended);
-    else batch.annotate({ ...row, rejected: result.code });
-  }
+  if (!row?.unsent || compareVersions(row, refusal) !== 0) return;
+  const code = result.status === "rejected" ? result.code : "invalid";
+  const mended = code === "clock" && row.unsent === "edit" && mend(row);
+  if (mended) batch.put(mended);
+  else batch.annotate({ ...row, rejected: code });
 }
 
 /** Sends as many of the rows as one request holds. Its reply never moves the pull cursor. */
 export async function pushRows(context: SessionContext, link: Link, rows: Row[], failures: number): Promise<void> {
   const { database } = context;
   const { teamId } = link;
-  const { records, oversized } = fillPush(rows);
-  const body: PushRequest = { teamId, records, since: link.cursor, mark: link.mark };
+  const { sent, oversized } = fillPush(rows);
+  const body: PushRequest = { teamId, records: sent.map(toSyncRecord), since: link.cursor, mark: link.mark };
   const reply = await context.call({ method: "POST", path: "/sync/push", body }, pushResponseSchema, { failures });
-  if (reply.results.length !== records.length) throw new ServerError("bad_reply");
+  if (reply.results.length !== sent.length) throw new ServerError("bad_reply");
   await learnClockOffset(database, reply.serverTime);
   if (reply.missingMedia?.length) await context.onMissingMedia(teamId, reply.missingMedia);
 
+  const accepted: Row[] = [];
+  const refusals: Refusal[] = [];
+  [...sent, ...oversized].forEach((row, index) => {
+    const result = reply.results[index] ?? { status: "rejected", code: "too_large" };
+    if (result.status === "stale" || result.status === "rejected") refusals.push({ ...row, result });
+    else accepted.push(row);
+  });
   const mend = (row: Row): Row | undefined => mendStamp(row, database.clockOffset, reply.serverTime);
   await commitReply(context, link, async (transaction, current) => {
-    const judged = [...records, ...oversized];
-    const batch = await openBatch(transaction, { teamId, device: database.device }, judged);
-    judged.forEach((record, index) => {
-      applyResult(batch, record, reply.results[index] ?? { status: "rejected", code: "too_large" }, mend);
-    });
+    await markAccepted(transaction.sql, accepted);
+    const batch = await openBatch(transaction, { teamId, device: database.device }, refusals);
+    for (const refusal of refusals) applyRefusal(batch, refusal, mend);
     await batch.save();
     await saveLink(transaction.sql, { ...current, mark: reply.mark });
   });

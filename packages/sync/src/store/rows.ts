@@ -1,5 +1,6 @@
 import type { StoredRecord } from "@coach/domain";
 import { type SqlDriver, type SqlValue, selectJson } from "./driver";
+import { earlierStamp } from "./stamps";
 
 export type Fields = Record<string, unknown>;
 export type RecordKey = Pick<StoredRecord, "teamId" | "type" | "id">;
@@ -43,7 +44,7 @@ type Columns = [string, string, string, string, string, string | null, Row["unse
 type Item = [Columns, Row["seen"], Row["own"], Row["ancestors"] | null, unknown];
 
 // The JSON columns are spliced in as they stand, so SQLite never parses what another device wrote.
-const ROW_JSON = `'[' || json_array(team_id, records.type, records.id, updated_at, device, deleted_at, unsent, rejected)
+const ROW_JSON = `'[' || json_array(team_id, type, id, updated_at, device, deleted_at, unsent, rejected)
   || ',' || seen || ',' || own || ',' || ifnull(ancestors, 'null') || ',' || data || ']'`;
 
 function toRow([columns, seen, own, ancestors, data]: Item): Row {
@@ -68,35 +69,59 @@ export async function selectRows(sql: SqlDriver, source: string, params: SqlValu
   return (await selectJson<Item>(sql, ROW_JSON, source, params)).map(toRow);
 }
 
-export async function readRows(sql: SqlDriver, keys: RecordKey[]): Promise<Map<string, Row>> {
-  const rows = await selectRows(
-    sql,
-    `json_each(?) AS wanted CROSS JOIN records
-     ON team_id = wanted.value ->> 0 AND records.type = wanted.value ->> 1 AND records.id = wanted.value ->> 2`,
-    [JSON.stringify(keys.map(({ teamId, type, id }) => [teamId, type, id]))],
-  );
-  return new Map(rows.map((row) => [keyOf(row), row]));
+/** The arrays of the JSON list in parameter 1, each as `given`. The offset makes SQLite parse each just once. */
+const GIVEN = "(SELECT jsonb(value) AS given FROM json_each(?1) LIMIT -1 OFFSET 0)";
+
+/** The team is parameter 2 of a bulk statement, as it would be a fifth of the text in each row. */
+function byTeam<Keyed extends RecordKey>(items: Keyed[], values: (item: Keyed) => unknown[]): [string, string][] {
+  const teams = new Map<string, unknown[][]>();
+  for (const item of items) {
+    if (!teams.has(item.teamId)) teams.set(item.teamId, []);
+    teams.get(item.teamId)?.push(values(item));
+  }
+  return [...teams].map(([teamId, list]) => [JSON.stringify(list), teamId]);
 }
 
-const COLUMNS = "team_id type id updated_at device seen deleted_at data unsent rejected ancestors own".split(" ");
-const SAVE_ROWS = `INSERT OR REPLACE INTO records (${COLUMNS.join(", ")})
-  SELECT ${COLUMNS.map((_, index) => `value ->> ${index}`).join(", ")} FROM json_each(?)`;
+const IS_GIVEN = "team_id = ?2 AND type = given ->> 0 AND id = given ->> 1";
+
+export async function readRows(sql: SqlDriver, keys: RecordKey[]): Promise<Map<string, Row>> {
+  const rows = new Map<string, Row>();
+  for (const params of byTeam(keys, ({ type, id }) => [type, id])) {
+    for (const row of await selectRows(sql, `${GIVEN} CROSS JOIN records ON ${IS_GIVEN}`, params)) {
+      rows.set(keyOf(row), row);
+    }
+  }
+  return rows;
+}
+
+const COLUMNS = "type id updated_at device seen own data unsent ancestors deleted_at rejected".split(" ");
+const SAVE_ROWS = `INSERT OR REPLACE INTO records (team_id, ${COLUMNS.join(", ")})
+  SELECT ?2, ${COLUMNS.map((_, index) => `given ->> ${index}`).join(", ")} FROM ${GIVEN}`;
+
+function toValues(row: Row): unknown[] {
+  const { type, id, updatedAt, device, seen, own, data, unsent, ancestors, deletedAt, rejected } = row;
+  const values = [type, id, updatedAt, device, JSON.stringify(seen), JSON.stringify(own), JSON.stringify(data ?? null)];
+  // Most rows have none of these, and what an array lacks is NULL.
+  return unsent || deletedAt
+    ? [...values, unsent, ancestors && JSON.stringify(ancestors), deletedAt, rejected]
+    : values;
+}
 
 export async function saveRows(sql: SqlDriver, rows: Row[]): Promise<void> {
-  if (rows.length === 0) return;
-  const values = rows.map((row) => [
-    row.teamId,
-    row.type,
-    row.id,
-    row.updatedAt,
-    row.device,
-    JSON.stringify(row.seen),
-    row.deletedAt,
-    JSON.stringify(row.data ?? null),
-    row.unsent,
-    row.rejected,
-    row.ancestors && JSON.stringify(row.ancestors),
-    JSON.stringify(row.own),
-  ]);
-  await sql.run(SAVE_ROWS, [JSON.stringify(values)]);
+  for (const params of byTeam(rows, toValues)) await sql.run(SAVE_ROWS, params);
+}
+
+/** Takes exactly these versions out of the queue. A row that has been edited since stays in it. */
+export async function markAccepted(sql: SqlDriver, versions: Row[]): Promise<void> {
+  const update = `UPDATE records SET unsent = NULL, rejected = NULL, ancestors = NULL, own = ifnull(given ->> 4, own)
+    FROM ${GIVEN} WHERE ${IS_GIVEN} AND updated_at = given ->> 2 AND device = given ->> 3`;
+  const values = (row: Row): unknown[] => [row.type, row.id, row.updatedAt, row.device, mendedOwn(row)];
+  for (const params of byTeam(versions, values)) await sql.run(update, params);
+}
+
+/** After a mended clock, `own` has kept stamps from the future. Nothing where it has none. */
+function mendedOwn({ own, updatedAt }: Row): string | undefined {
+  const stamps = Object.entries(own);
+  if (stamps.every(([, stamp]) => stamp <= updatedAt)) return undefined;
+  return JSON.stringify(Object.fromEntries(stamps.map(([field, stamp]) => [field, earlierStamp(stamp, updatedAt)])));
 }

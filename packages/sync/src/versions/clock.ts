@@ -30,10 +30,3 @@ export function mendStamp(row: Row, clockOffset: number, serverTime: string): Ro
   if (ownSeen && floor) seen[row.device] = earlierStamp(ownSeen, floor);
   return { ...row, updatedAt, deletedAt: row.deletedAt && updatedAt, seen, ancestors };
 }
-
-/** The row once the server is known to hold exactly this version. */
-export function asAccepted(row: Row): Row {
-  const own: Row["own"] = {};
-  for (const [field, stamp] of Object.entries(row.own)) own[field] = earlierStamp(stamp, row.updatedAt);
-  return { ...row, unsent: undefined, rejected: undefined, ancestors: undefined, own };
-}
