@@ -11,7 +11,7 @@ test("check 4: an eleventh play shows the limit, stores nothing and keeps the dr
     await tapPitch(page, [0.5, 0.5]);
     await button(page, "Save play").click();
     await input(page, "Name").fill(`Play ${number}`);
-    await input(page, "Name").press("Enter");
+    await button(page, "Save").click();
     await expect(text(page, `${number} of 10 plays`)).toBeVisible();
   }
   await button(page, "New play").click();

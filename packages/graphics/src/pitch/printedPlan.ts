@@ -44,7 +44,7 @@ p { white-space: pre-line; }
 .legend { font-size: 8pt; margin-top: 2mm; }
 section { margin-top: 4mm; break-inside: avoid; }
 .rules { min-height: 18mm; padding: 3mm 4mm; border: 0.5pt solid #C9D6CB; border-radius: 2.5mm; }
-ul { columns: 4; column-gap: 4mm; padding: 0; margin-top: 1.5mm; list-style: none; }
+ul { columns: 4; column-gap: 4mm; padding: 0; margin: 1.5mm 0 2mm; list-style: none; }
 li { display: flex; gap: 2mm; padding: 1.1mm 0; border-bottom: 0.5pt solid #C9D6CB; break-inside: avoid; }
 .box { flex: none; width: 4.2mm; height: 4.2mm; border: 0.8pt solid #142016; border-radius: 1mm; line-height: 3.8mm; text-align: center; }
 `;

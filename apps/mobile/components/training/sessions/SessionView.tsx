@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { EventHeader } from "@/components/calendar/EventHeader";
 import { AttendanceChecklist } from "@/components/team/AttendanceChecklist";
 import { WithDrills } from "@/components/training/drills/WithDrills";
+import { NotesCard } from "@/components/training/NotesCard";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
@@ -14,7 +15,6 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
 import { SectionTitle } from "@/components/ui/SectionTitle";
-import { TextField } from "@/components/ui/TextField";
 import { useAutosavedText } from "@/hooks/training/useAutosavedText";
 import { useDrillLibrary } from "@/hooks/training/useDrillLibrary";
 import { useFormat } from "@/hooks/useFormat";
@@ -90,16 +90,7 @@ export function SessionView({ event }: { event: CalendarEvent }): ReactElement {
               />
             </Row>
           )}
-          <Card>
-            <TextField
-              multiline
-              label={t("sessions.rules")}
-              placeholder={canEdit ? t("sessions.rulesExample") : undefined}
-              maxLength={4000}
-              readOnly={!canEdit}
-              {...rules}
-            />
-          </Card>
+          <NotesCard label={t("sessions.rules")} example={t("sessions.rulesExample")} text={rules} />
         </>
       ) : (
         <Card list>
