@@ -39,6 +39,7 @@ export function EventHeader({ event }: { event: CalendarEvent }): ReactElement {
         {state && <Pill {...state} />}
       </Row>
       {event.opponent && <OpponentLine name={event.opponent} records={records} />}
+      {event.type === "training" && event.title && <Text variant="cardTitle">{event.title}</Text>}
       <EventFactList event={event} />
       {kind ? <Fact icon="trophy-outline" value={kind} /> : null}
       {event.seriesId && <Fact icon="repeat" value={t("calendar.event.repeats")} />}

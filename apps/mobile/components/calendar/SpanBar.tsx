@@ -37,7 +37,10 @@ export function SpanBar({ span, day, flush }: SpanBarProps): ReactElement {
   const isFocus = "focus" in span;
   const ink = isFocus ? "onFocus" : "text";
   const name = isFocus
-    ? joinFacts([t(`common.focus.${span.focus}`), day && t("calendar.focus.week", focusWeek(span, day))])
+    ? joinFacts([
+        t(`common.focus.${span.focus}`),
+        day && t("calendar.focus.week", focusWeek(span, day)).replaceAll(" ", "\u00a0"),
+      ])
     : span.name || t("calendar.break.title");
   const open = (): void => {
     if (isFocus) navigationRef.navigate("FocusPeriod", { periodId: span.id });

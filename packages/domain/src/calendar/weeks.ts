@@ -67,3 +67,9 @@ export function compareText(a: string, b: string): number {
 
 /** Every day that a calendar can hold. */
 export const ALL_TIME: DayRange = { start: "0001-01-01", end: "9998-12-31" };
+
+/** A month with the days of its neighbours that fill its first and last week. */
+export function monthGridOf(day: Day, firstWeekday: number): DayRange {
+  const { start, end } = monthOf(day);
+  return { start: weekStartOf(start, firstWeekday), end: weekOf(end, firstWeekday).end };
+}
