@@ -152,3 +152,13 @@ test("a page that is not the server's answer counts as offline", async () => {
   await set(ben, "q", { number: 2 }).then(settle);
   expect(await statusOf(ben)).toMatchObject({ waiting: 1, problem: "offline" });
 });
+
+test("records that are only offered again do not count as the coach's unsent edits", async () => {
+  const { server, ben, settle } = await createClub();
+  const backup = server.backup();
+  await set(ben, "q", { number: 2 }).then(settle);
+  refuse(server, "internal", "/sync/push");
+  server.restore(backup);
+  await set(ben, "r", { number: 3 }).then(settle);
+  expect(await statusOf(ben)).toMatchObject({ waiting: 2, unsentEdits: 1 });
+});

@@ -18,7 +18,7 @@ export function AccountDetails({ user }: { user: User }): ReactElement {
   const [sheet, setSheet] = useState<"password" | "delete">();
   const close = (): void => setSheet(undefined);
   const count = useAppSelector(({ sync }) =>
-    Object.values(sync.status.teams).reduce((sum, { waiting }) => sum + waiting, 0),
+    Object.values(sync.status.teams).reduce((sum, { unsentEdits }) => sum + unsentEdits, 0),
   );
 
   async function askToSignOut(): Promise<void> {

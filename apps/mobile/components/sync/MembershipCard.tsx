@@ -4,16 +4,17 @@ import { useTranslation } from "react-i18next";
 import { Card } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import { useServerAction } from "@/hooks/sync/useServerAction";
-import { useSyncSummary } from "@/hooks/sync/useSyncSummary";
 import { goHome } from "@/navigation/actions";
 import { confirm } from "@/services/dialog";
 import { syncEngine } from "@/services/sync/engine";
 import { rotateIds } from "@/services/sync/teamAdmin";
+import { useAppSelector } from "@/store/hooks";
+import { selectUploads } from "@/store/slices/sync";
 
 export function MembershipCard({ teamId, status }: { teamId: string; status: TeamStatus }): ReactElement {
   const { t } = useTranslation();
   const { run } = useServerAction();
-  const unsent = useSyncSummary(teamId).waiting + status.rejected.length;
+  const unsent = status.unsentEdits + useAppSelector((state) => selectUploads(state, teamId).length);
 
   async function askThenRun(title: string, lines: (string | false)[], action: () => Promise<void>): Promise<boolean> {
     const message = lines.filter(Boolean).join("\n\n");

@@ -24,8 +24,6 @@ export interface SyncSummary {
   tone: ToneName;
   icon: IconName;
   text: string;
-  /** Edits and pictures that have not reached the server. */
-  waiting: number;
 }
 
 function kindOf(status: TeamStatus | undefined, uploads: Upload[], waiting: number): SyncKind {
@@ -44,5 +42,5 @@ export function summarize(status: TeamStatus | undefined, uploads: Upload[], t: 
     kind !== "waiting" && t(`sync.status.${kind}`),
     kind !== "downloading" && waiting > 0 && t("sync.status.waiting", { count: waiting }),
   ];
-  return { kind, ...LOOKS[kind], text: parts.filter(Boolean).join(" · "), waiting };
+  return { kind, ...LOOKS[kind], text: parts.filter(Boolean).join(" · ") };
 }

@@ -23,7 +23,10 @@ export interface TeamStatus {
   /** The first pull has not ended. `received` counts its records. */
   downloading: boolean;
   received: number;
+  /** Records that the server may lack, whoever wrote them. */
   waiting: number;
+  /** Edits made here that the server lacks, rejected ones included. */
+  unsentEdits: number;
   rejected: RejectedEdit[];
   replaced: ReplacedEdit[];
 }
@@ -42,16 +45,18 @@ async function readQueue(
   sql: SqlDriver,
   teamId: string,
   role: Role,
-): Promise<Pick<TeamStatus, "waiting" | "rejected">> {
+): Promise<Pick<TeamStatus, "waiting" | "unsentEdits" | "rejected">> {
   const stuck = role === "viewer" ? "unsent = 'edit'" : "rejected IS NOT NULL";
-  const [counts] = await selectAll<{ total: number; stuck: number }>(
+  const [counts] = await selectAll<{ total: number; edits: number; stuck: number }>(
     sql,
-    `SELECT count(*) AS total, count(*) FILTER (WHERE ${stuck}) AS stuck FROM ${UNSENT}`,
+    `SELECT count(*) AS total, count(*) FILTER (WHERE unsent = 'edit') AS edits,
+     count(*) FILTER (WHERE ${stuck}) AS stuck FROM ${UNSENT}`,
     [teamId],
   );
   const rows = counts?.stuck ? await selectRows(sql, `${UNSENT} AND ${stuck}`, [teamId]) : [];
   return {
     waiting: role === "viewer" ? 0 : (counts?.total ?? 0) - rows.length,
+    unsentEdits: counts?.edits ?? 0,
     rejected: rows.map((row) => ({
       type: row.type,
       id: row.id,

@@ -1,7 +1,7 @@
 import { Lifetime } from "./lifetime";
 import type { Timers } from "./task";
 
-export interface ServerRequest {
+interface ServerRequest {
   method: "GET" | "POST" | "PATCH" | "DELETE";
   path: string;
   query?: Record<string, string | number | undefined>;
