@@ -15,6 +15,7 @@ interface Drag {
 
 interface GridShape {
   days: DayRange;
+  width: number;
   rowHeight: number;
   /** How far down a row a hold takes hold of its band. */
   gripHeight: number;
@@ -24,14 +25,12 @@ interface FocusDrag {
   gesture: PanGesture;
   /** The days under the drag. */
   marked?: DayRange;
-  setWidth(width: number): void;
 }
 
 const clamp = (value: number, most: number): number => Math.max(0, Math.min(most, Math.floor(value)));
 
 /** Dragging across a month's days starts a focus period, and dragging a band moves or resizes one. */
-export function useFocusDrag(records: TeamRecords, { days, rowHeight, gripHeight }: GridShape): FocusDrag {
-  const [width, setWidth] = useState(1);
+export function useFocusDrag(records: TeamRecords, { days, width, rowHeight, gripHeight }: GridShape): FocusDrag {
   const current = useRef<Drag>(undefined);
   const [marked, setMarked] = useState<DayRange>();
 
@@ -67,5 +66,5 @@ export function useFocusDrag(records: TeamRecords, { days, rowHeight, gripHeight
       else navigationRef.navigate("FocusForm", span);
     },
   });
-  return { gesture, marked, setWidth };
+  return { gesture, marked };
 }

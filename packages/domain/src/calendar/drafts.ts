@@ -121,7 +121,6 @@ const checkSpan = checks<DayRange>(({ start, end }, report) => {
 export const focusDraftSchema = z
   .object({ focus: focusSchema, start: day, end: day, goal: text })
   .superRefine(checkSpan);
-export type FocusDraft = z.infer<typeof focusDraftSchema>;
 
 export const breakDraftSchema = z
   .object({ name: text.min(1, problem("nameMissing")), start: day, end: day })
@@ -129,7 +128,6 @@ export const breakDraftSchema = z
 export type BreakDraft = z.infer<typeof breakDraftSchema>;
 
 export const moveDraftSchema = z.object({ day, time });
-export type MoveDraft = z.infer<typeof moveDraftSchema>;
 
 /** The usual lengths of a focus period. */
 export const BLOCK_WEEKS = [2, 3, 4, 5, 6];

@@ -9,7 +9,7 @@ export const MAX_SERIES_EVENTS = 500;
 
 const OCCURRENCE_ID = /^(.+)~(\d{4}-\d\d-\d\d)~(\d+)$/;
 
-export interface OccurrenceKey {
+interface OccurrenceKey {
   rootId: string;
   /** Always a Monday, whatever day a device starts its weeks on. */
   week: Day;

@@ -7,7 +7,7 @@ import type { CalendarEvent, ScheduleRecords } from "./types";
 const DAYS_AHEAD = 42;
 const TIME_IF_UNSET = "09:00";
 
-export interface EventReminder {
+interface EventReminder {
   event: CalendarEvent;
   /** The instant, in milliseconds. */
   at: number;

@@ -19,7 +19,7 @@ export interface SeriesRule {
 }
 
 type SharedFacts = Pick<EventFacts, "time" | "durationMin" | "title" | "place" | "meetTime">;
-export type SeriesChanges = Partial<SharedFacts & SeriesRule>;
+type SeriesChanges = Partial<SharedFacts & SeriesRule>;
 type Records = ScheduleRecords & Pick<TeamRecords, "session">;
 
 export function createSeries(teamId: string, id: string, facts: EventFacts, rule: SeriesRule): Edit[] {

@@ -19,7 +19,7 @@ export function addMonths(day: Day, months: number): Day {
   return earlier(`${end.slice(0, 8)}${day.slice(8)}`, end);
 }
 
-export function monthOf(day: Day): DayRange {
+function monthOf(day: Day): DayRange {
   const start = `${day.slice(0, 8)}01`;
   return { start, end: addDays(addMonths(start, 1), -1) };
 }

@@ -1,24 +1,26 @@
-import { type Day, isWithin, type TeamRecords } from "@coach/domain";
-import { activeFocusPeriod, pausedOn } from "@coach/domain/calendar";
-import type { ReactElement } from "react";
+import { type Day, type EventType, isWithin, type TeamRecords } from "@coach/domain";
+import { activeFocusPeriod, monthGridOf, pausedOn } from "@coach/domain/calendar";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { DayExtras } from "@/components/calendar/DayExtras";
 import { EventRow } from "@/components/calendar/EventRow";
 import { SpanBar } from "@/components/calendar/SpanBar";
 import { SectionTitle } from "@/components/ui/SectionTitle";
-import type { DayAgenda } from "@/hooks/calendar/useAgenda";
+import { agendaOf } from "@/hooks/calendar/useAgenda";
 import { useFormat } from "@/hooks/useFormat";
 
 interface ChosenDayProps {
   day: Day;
-  agenda: DayAgenda;
+  type?: EventType;
   records: TeamRecords;
 }
 
 /** Everything on the chosen day, beneath the month. */
-export function ChosenDay({ day, agenda: { events, birthdays }, records }: ChosenDayProps): ReactElement {
+export const ChosenDay = memo(function ChosenDay({ day, type, records }: ChosenDayProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const { start, end } = monthGridOf(day, format.firstWeekday);
+  const { events, birthdays } = agendaOf(records, start, end, type)(day);
   const period = activeFocusPeriod(records, day);
   const breaks = Object.values(records.break).filter((pause) => isWithin(day, pause));
   const paused = pausedOn(records, day);
@@ -38,4 +40,4 @@ export function ChosenDay({ day, agenda: { events, birthdays }, records }: Chose
       ))}
     </>
   );
-}
+});

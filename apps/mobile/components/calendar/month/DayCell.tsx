@@ -34,16 +34,18 @@ interface DayCellProps {
   isOutside: boolean;
   isToday: boolean;
   isChosen: boolean;
+  inTabOrder: boolean;
   onChoose(day: Day): void;
 }
 
 /** Plain views and not the kit's, since a month draws 42 of these at once. */
 export const DayCell = memo(function DayCell(props: DayCellProps): ReactElement {
-  const { day, label, agenda, isOutside, isToday, isChosen, onChoose } = props;
+  const { day, label, agenda, isOutside, isToday, isChosen, inTabOrder, onChoose } = props;
   const styles = useStyles();
   return (
     <Pressable
       role="button"
+      tabIndex={inTabOrder ? 0 : -1}
       aria-label={label}
       aria-pressed={isChosen}
       onPress={() => onChoose(day)}

@@ -12,6 +12,7 @@ interface MonthPageProps {
   day: Day;
   type?: EventType;
   marked?: DayRange;
+  inTabOrder: boolean;
   onChoose(day: Day): void;
 }
 
@@ -20,13 +21,14 @@ export const MonthPage = memo(function MonthPage({
   day,
   type,
   marked,
+  inTabOrder,
   onChoose,
 }: MonthPageProps): ReactElement {
   const format = useFormat();
   const today = useToday();
   const days = monthGridOf(day, format.firstWeekday);
   const agenda = useAgenda(records, days, type);
-  const shared = { records, agenda, format, today, marked, onChoose };
+  const shared = { records, agenda, format, today, marked, inTabOrder, onChoose };
   return (
     <>
       {weeksOf(days, format.firstWeekday).map((week, row) => (

@@ -1,11 +1,10 @@
 import { type Day, daysBetween } from "@coach/domain";
 import { addMonths, monthGridOf } from "@coach/domain/calendar";
-import { type ReactElement, useMemo } from "react";
+import { type ReactElement, useMemo, useState } from "react";
 import { Platform, StyleSheet, View, type ViewStyle } from "react-native";
 import { Swipeable } from "@/components/calendar/Swipeable";
 import type { CalendarViewProps } from "@/components/calendar/viewProps";
 import { Card } from "@/components/ui/Card";
-import { agendaOf } from "@/hooks/calendar/useAgenda";
 import { useFocusDrag } from "@/hooks/calendar/useFocusDrag";
 import { useSettled } from "@/hooks/calendar/useSettled";
 import { useFormat } from "@/hooks/useFormat";
@@ -17,53 +16,69 @@ import { WeekdayNames } from "./WeekdayNames";
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, overflow: "hidden" },
-  page: { position: "absolute", top: 0, left: 0, right: 0 },
-  // In a browser, only `visibility` also takes the days out of the tab order.
-  waiting: { opacity: 0, pointerEvents: "none", ...Platform.select({ web: { visibility: "hidden" } as ViewStyle }) },
+  page: {
+    position: "absolute",
+    top: 0,
+    left: 0,
+    right: 0,
+    // On a layer of its own, a page slides in without being painted again.
+    ...Platform.select({ web: { willChange: "transform" } as ViewStyle }),
+  },
+  before: { transform: [{ translateX: "-100%" }] },
+  after: { transform: [{ translateX: "100%" }] },
 });
 
 const PAGES = [0, 1, 2];
 /** Three months in a row always fall on three different pages. */
 const pageOf = (day: Day): number => Number(day.slice(5, 7)) % PAGES.length;
 
-/** The months before and after are drawn ahead, out of sight, so that turning to one only has to show it. */
+/** A pager: the months before and after are drawn ahead, on either side, so that turning only has to slide one in. */
 export function MonthView({ records, day, type, onChoose, onTurn }: CalendarViewProps): ReactElement {
   const days = monthGridOf(day, useFormat().firstWeekday);
   const shown = useMemo(() => ({ records, day, type }), [records, day, type]);
   const settled = useSettled(shown);
   const waiting = settled ? [-1, 0, 1].map((step) => ({ ...settled, day: addMonths(settled.day, step) })) : [];
-  const { gesture, marked, setWidth } = useFocusDrag(records, {
+  // After a turn the grid is painted first, and the day's list follows with the neighbours.
+  const listed = settled && settled.day.slice(0, 7) !== day.slice(0, 7) ? settled : shown;
+  const [width, setWidth] = useState(0);
+  const { gesture, marked } = useFocusDrag(records, {
     days,
+    width,
     rowHeight: ROW_HEIGHT,
     gripHeight: STRIP_HEIGHT + 4,
   });
   const height = ((daysBetween(days.start, days.end) + 1) / 7) * ROW_HEIGHT;
 
+  const pages = PAGES.map((page) => {
+    const isShown = page === pageOf(day);
+    const content = isShown ? shown : waiting.find((month) => pageOf(month.day) === page);
+    const side = page === (pageOf(day) + 1) % PAGES.length ? styles.after : styles.before;
+    return (
+      <View key={page} aria-hidden={!isShown} collapsable={false} style={[styles.page, !isShown && side]}>
+        {content && (
+          <MonthPage
+            {...content}
+            inTabOrder={page === pageOf(listed.day)}
+            marked={isShown ? marked : undefined}
+            onChoose={onChoose}
+          />
+        )}
+      </View>
+    );
+  });
+
   return (
     <>
       <Card testID="month" style={styles.card}>
         <WeekdayNames />
-        <Swipeable onTurn={onTurn} drag={gesture}>
+        <Swipeable onTurn={onTurn} drag={gesture} pageWidth={width}>
           <View style={{ height }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-            {PAGES.map((page) => {
-              const isShown = page === pageOf(day);
-              const content = isShown ? shown : waiting.find((month) => pageOf(month.day) === page);
-              return (
-                <View
-                  key={page}
-                  aria-hidden={!isShown}
-                  collapsable={false}
-                  style={[styles.page, !isShown && styles.waiting]}
-                >
-                  {content && <MonthPage {...content} marked={isShown ? marked : undefined} onChoose={onChoose} />}
-                </View>
-              );
-            })}
+            {pages}
           </View>
         </Swipeable>
         <MonthLegend />
       </Card>
-      <ChosenDay day={day} agenda={agendaOf(records, days.start, days.end, type)(day)} records={records} />
+      <ChosenDay {...listed} />
     </>
   );
 }

@@ -26,6 +26,7 @@ interface WeekRowProps {
   chosen: Day;
   /** The days under a drag. */
   marked?: DayRange;
+  inTabOrder: boolean;
   onChoose(day: Day): void;
 }
 
@@ -37,6 +38,7 @@ export function WeekRow({
   today,
   chosen,
   marked,
+  inTabOrder,
   onChoose,
 }: WeekRowProps): ReactElement {
   const styles = useStyles();
@@ -64,6 +66,7 @@ export function WeekRow({
             isOutside={!day.startsWith(month)}
             isToday={day === today}
             isChosen={day === chosen}
+            inTabOrder={inTabOrder}
             onChoose={onChoose}
           />
         );
