@@ -1,5 +1,5 @@
 import type { DayRange } from "@coach/domain";
-import { eventsBetween } from "@coach/domain/calendar";
+import { attendableIds } from "@coach/domain/calendar";
 import { localStore } from "@/services/localStore";
 import { store } from "./index";
 import { recordsChanged } from "./slices/records";
@@ -10,7 +10,7 @@ const loads = new Map<string, Promise<void>>();
 export async function loadAttendance(teamId: string, range: DayRange): Promise<void> {
   const records = store.getState().records[teamId];
   if (!records) return;
-  const eventIds = eventsBetween(records, range).map(({ id }) => id);
+  const eventIds = attendableIds(records, range);
   const missing = eventIds.filter((id) => !loads.has(`${teamId} ${id}`));
   if (missing.length > 0) {
     const load = localStore()

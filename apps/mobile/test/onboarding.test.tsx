@@ -2,7 +2,7 @@ import { fireEvent, render, screen } from "@testing-library/react-native";
 import { App } from "@/App";
 import { localStore } from "@/services/localStore";
 
-const PATIENT = { timeout: 60_000 };
+const PATIENT = { timeout: 30_000 };
 const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }, PATIENT));
 
 test("a coach onboards and adds a player, and a failed write keeps the form", async () => {

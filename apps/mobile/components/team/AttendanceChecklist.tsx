@@ -4,6 +4,7 @@ import type { CalendarEvent } from "@coach/domain/calendar";
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { type ReactElement, useCallback, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { SyncNotice } from "@/components/sync/SyncNotice";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
@@ -99,6 +100,7 @@ export function AttendanceChecklist({ event }: { event: CalendarEvent }): ReactE
           onMark={mark}
         />
       ))}
+      <SyncNotice />
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import { BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from "react";
+import { type ReactElement, type ReactNode, useCallback, useEffect, useLayoutEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { BackHandler, Platform, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -47,6 +47,15 @@ function OpenSheet({ title, onClose, children }: Omit<SheetProps, "open">): Reac
       close.current = () => {};
     };
   }, []);
+
+  // The library leaves a sheet on screen for good if it is unmounted before it has begun to rise.
+  useLayoutEffect(
+    () => () => {
+      close.current = () => {};
+      modal.current?.dismiss();
+    },
+    [],
+  );
 
   const Backdrop = useCallback(
     () => <Pressable aria-hidden tabIndex={-1} onPress={() => close.current()} style={styles.backdrop} />,

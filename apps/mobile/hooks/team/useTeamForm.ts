@@ -31,7 +31,7 @@ const schema = teamSchema
   });
 
 type TeamValues = z.infer<typeof schema>;
-export type TeamForm = AppForm<TeamValues, TeamValues> & { saveThen(next: () => void): () => Promise<void> };
+export type TeamForm = AppForm<TeamValues, TeamValues> & { saveThen(next?: () => void): () => Promise<void> };
 
 function startingValues(team: Team | undefined): TeamValues {
   const { start, end } = team
@@ -69,7 +69,7 @@ export function useTeamForm(team?: Team): TeamForm {
         };
         if (!(await save([setRecord(teamId, "team", teamId, { ...changed, ...season })]))) return;
         switchTeam(teamId);
-        next();
+        next?.();
       }),
   };
 }

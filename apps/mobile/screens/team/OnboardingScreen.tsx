@@ -12,7 +12,6 @@ import { SectionTitle } from "@/components/ui/SectionTitle";
 import { Stack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { useTeamForm } from "@/hooks/team/useTeamForm";
-import { goHome } from "@/navigation/actions";
 import { addDemoTeam } from "@/store/teams";
 
 export function OnboardingScreen(): ReactElement {
@@ -20,9 +19,7 @@ export function OnboardingScreen(): ReactElement {
   const navigation = useNavigation();
   const form = useTeamForm();
   return (
-    <Page
-      footer={<Button size="large" label={t("onboarding.start")} busy={form.saving} onPress={form.saveThen(goHome)} />}
-    >
+    <Page footer={<Button size="large" label={t("onboarding.start")} busy={form.saving} onPress={form.saveThen()} />}>
       <Stack style={{ paddingTop: 160, marginTop: -36, paddingBottom: 6 }}>
         <PitchBackdrop id="welcome" />
         <Text role="heading" aria-level={1} variant="title">
