@@ -1,6 +1,7 @@
 import { Router } from "express";
 import type { Context } from "../context";
 import { checkHealth } from "../controllers/health.controller";
+import { assistantRoutes } from "./assistant.routes";
 import { authRoutes } from "./auth.routes";
 import { calendarRoutes } from "./calendar.routes";
 import { mediaRoutes } from "./media.routes";
@@ -8,7 +9,14 @@ import { syncRoutes } from "./sync.routes";
 import { teamRoutes } from "./teams.routes";
 
 /** The busiest come first. */
-const ROUTERS: ((context: Context) => Router)[] = [syncRoutes, teamRoutes, authRoutes, mediaRoutes, calendarRoutes];
+const ROUTERS: ((context: Context) => Router)[] = [
+  syncRoutes,
+  teamRoutes,
+  authRoutes,
+  mediaRoutes,
+  calendarRoutes,
+  assistantRoutes,
+];
 
 export function apiRoutes(context: Context): Router {
   return Router()

@@ -1,3 +1,4 @@
+export * from "./assistant";
 export * from "./auth";
 export * from "./errors";
 export * from "./limits";

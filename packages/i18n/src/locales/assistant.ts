@@ -1,3 +1,38 @@
 import { defineMessages } from "../defineMessages";
 
-export const assistant = defineMessages({ en: {}, de: {} });
+export const assistant = defineMessages({
+  en: {
+    title: "AI assistant",
+    pitch: "Tactics and team speeches for your next opponent.",
+    kind: "What do you need?",
+    kinds: { tactics: "Tactics", speech: "Speech" },
+    opponent: "Opponent",
+    formation: "Their formation",
+    strengths: "Their strengths",
+    weaknesses: "Their weaknesses",
+    examples: { formation: "4-4-2", strengths: "Counter-attacks, corners", weaknesses: "Slow defenders" },
+    ask: "Ask",
+    offline: "Needs a connection; saved answers still available",
+    ruleBased: "This answer is rule-based. No language model was asked.",
+    save: "Save to match",
+    saved: "Saved answers",
+    deleted: "Answer deleted",
+  },
+  de: {
+    title: "KI-Assistent",
+    pitch: "Taktik und Ansprachen für deinen nächsten Gegner.",
+    kind: "Was brauchst du?",
+    kinds: { tactics: "Taktik", speech: "Ansprache" },
+    opponent: "Gegner",
+    formation: "Formation des Gegners",
+    strengths: "Stärken des Gegners",
+    weaknesses: "Schwächen des Gegners",
+    examples: { formation: "4-4-2", strengths: "Konter, Ecken", weaknesses: "Langsame Abwehr" },
+    ask: "Fragen",
+    offline: "Braucht eine Verbindung; gespeicherte Antworten bleiben verfügbar",
+    ruleBased: "Diese Antwort ist regelbasiert. Es wurde kein Sprachmodell gefragt.",
+    save: "Zum Spiel speichern",
+    saved: "Gespeicherte Antworten",
+    deleted: "Antwort gelöscht",
+  },
+});
