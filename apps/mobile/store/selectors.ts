@@ -3,16 +3,16 @@ import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
 import { deviceTimeZone } from "@/services/timeZone";
 import type { RootState } from "./index";
-import { selectHiddenTeamIds, selectTeamRole } from "./slices/sync";
+import { selectTeamRole } from "./slices/sync";
 
 const NO_RECORDS = emptyTeamRecords();
 
 /** Every team on this device, by name: own, joined and only viewed. */
 export const selectTeams = createSelector(
-  [(state: RootState) => state.records, selectHiddenTeamIds],
-  (records, hidden): Team[] =>
+  [(state: RootState) => state.records],
+  (records): Team[] =>
     Object.entries(records)
-      .flatMap(([teamId, { team }]) => (hidden.includes(teamId) ? [] : (team[teamId] ?? [])))
+      .flatMap(([teamId, { team }]) => team[teamId] ?? [])
       .sort((a, b) => a.name.localeCompare(b.name)),
   { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
@@ -27,7 +27,7 @@ export function selectActiveTeam(state: RootState): Team | undefined {
 }
 
 export function selectRecords(state: RootState, teamId = selectActiveTeam(state)?.id): TeamRecords {
-  return (teamId && !selectHiddenTeamIds(state).includes(teamId) && state.records[teamId]) || NO_RECORDS;
+  return (teamId && state.records[teamId]) || NO_RECORDS;
 }
 
 export function selectCanEdit(state: RootState, teamId = selectActiveTeam(state)?.id): boolean {

@@ -7,9 +7,6 @@ import { selectActiveTeam } from "@/store/selectors";
 import { preferenceChanged } from "@/store/slices/settings";
 import { scheduled, tapped } from "./support/recordingNotifier";
 
-// On Android the picker looks for its native module as it loads.
-jest.mock("@react-native-community/datetimepicker", () => () => null);
-
 const PATIENT = { timeout: 60_000 };
 const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }, PATIENT));
 const reminders = () => [...scheduled].filter(([id]) => id.startsWith("event:")).map(([, reminder]) => reminder);

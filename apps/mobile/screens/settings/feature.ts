@@ -4,10 +4,14 @@ import type { Feature } from "@/navigation/feature";
 export type SettingsParams = {
   Settings: undefined;
   Subscription: undefined;
+  About: undefined;
+  Game: undefined;
 };
 
 export const settingsFeature: Feature<SettingsParams> = {
   screens: {
+    About: { path: "about", load: () => require("./AboutScreen").AboutScreen },
+    Game: { path: "game", load: () => require("./GameScreen").GameScreen },
     Settings: { path: "settings", load: () => require("./SettingsScreen").SettingsScreen },
     Subscription: {
       path: "subscription",
@@ -18,6 +22,7 @@ export const settingsFeature: Feature<SettingsParams> = {
   menu: [
     { group: "app", screen: "Settings", label: "settings.title", icon: "settings-outline" },
     { group: "app", screen: "Subscription", label: "settings.subscription.title", icon: "sparkles-outline" },
+    { group: "app", screen: "About", label: "settings.about.title", icon: "information-circle-outline" },
   ],
   Background: ShortcutOffers,
 };

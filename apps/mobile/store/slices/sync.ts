@@ -55,9 +55,3 @@ export function selectTeamRole(state: State, teamId: string): Role | undefined {
 export function selectUploads(state: State, teamId: string): Upload[] {
   return state.sync.uploads.filter((upload) => upload.teamId === teamId);
 }
-
-const NO_TEAMS: string[] = [];
-
-export function selectHiddenTeamIds(_state: State): string[] {
-  return NO_TEAMS;
-}

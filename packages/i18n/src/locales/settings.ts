@@ -39,7 +39,7 @@ export const settings = defineMessages({
       legend: "The legend. Double-tap for a game of table football.",
       text: "Made for amateur coaches on cold pitches. The drills, tips, articles and books in this app are model-written: judge them as you would any colleague's idea.",
       licences: "Licences",
-      licencesLead: "This app is built on these open-source libraries and fonts.",
+      licencesLead: "This app is built on open-source libraries and fonts, chiefly these.",
     },
     privacy: {
       title: "Privacy",
@@ -53,11 +53,11 @@ export const settings = defineMessages({
       },
       account: {
         title: "Your account",
-        text: "The server keeps your e-mail address, name and a hash of your password. A drill that you publish shows your name, and never your address or team. You can delete your account in the app.",
+        text: "The server keeps your e-mail address, name and a hash of your password. You can delete your account in the app.",
       },
       online: {
-        title: "Assistant, news and predictions",
-        text: "The assistant sends what you type about an opponent to that same server. News and predictions are fetched from it, and send nothing about your team.",
+        title: "The assistant",
+        text: "The assistant sends what you type about an opponent to that same server.",
       },
       children: {
         title: "Children",
@@ -106,7 +106,7 @@ export const settings = defineMessages({
       legend: "Die Legende. Doppelt tippen für eine Runde Tischfußball.",
       text: "Gemacht für Amateurtrainer auf kalten Plätzen. Übungen, Tipps, Artikel und Bücher in dieser App hat ein Sprachmodell geschrieben: Prüfe sie wie jede Idee aus dem Trainerteam.",
       licences: "Lizenzen",
-      licencesLead: "Diese App baut auf diesen quelloffenen Bibliotheken und Schriften auf.",
+      licencesLead: "Diese App baut auf quelloffenen Bibliotheken und Schriften auf, vor allem auf diesen.",
     },
     privacy: {
       title: "Datenschutz",
@@ -120,11 +120,11 @@ export const settings = defineMessages({
       },
       account: {
         title: "Dein Konto",
-        text: "Der Server speichert deine E-Mail-Adresse, deinen Namen und einen Hash deines Passworts. Eine veröffentlichte Übung zeigt deinen Namen, nie deine Adresse oder dein Team. Du kannst dein Konto in der App löschen.",
+        text: "Der Server speichert deine E-Mail-Adresse, deinen Namen und einen Hash deines Passworts. Du kannst dein Konto in der App löschen.",
       },
       online: {
-        title: "Assistent, Artikel und Prognosen",
-        text: "Der Assistent schickt deine Angaben zum Gegner an denselben Server. Artikel und Prognosen kommen von dort und verraten nichts über dein Team.",
+        title: "Der Assistent",
+        text: "Der Assistent schickt deine Angaben zum Gegner an denselben Server.",
       },
       children: {
         title: "Kinder",
