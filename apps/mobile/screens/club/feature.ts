@@ -6,4 +6,15 @@ export type ClubParams = {
   ClubOverview: undefined;
 };
 
-export const clubFeature: Feature<ClubParams> = { screens: {} };
+export const clubFeature: Feature<ClubParams> = {
+  screens: {
+    Lab: { path: "lab", load: () => require("./LabScreen").LabScreen },
+    HallOfFame: { path: "hall-of-fame", load: () => require("./HallOfFameScreen").HallOfFameScreen },
+    ClubOverview: { path: "club", teamless: true, load: () => require("./ClubOverviewScreen").ClubOverviewScreen },
+  },
+  menu: [
+    { group: "team", screen: "Lab", label: "lab.title", icon: "flask-outline" },
+    { group: "team", screen: "HallOfFame", label: "seasons.title", icon: "trophy-outline" },
+    { group: "team", screen: "ClubOverview", label: "club.title", icon: "shield-outline" },
+  ],
+};

@@ -1,3 +1,58 @@
 import { defineMessages } from "../defineMessages";
 
-export const lab = defineMessages({ en: {}, de: {} });
+export const lab = defineMessages({
+  en: {
+    title: "Lab",
+    attendance: "Attendance by position",
+    season: "Season",
+    noAttendance: "No attendance this season yet. Tick it off at your next training.",
+    ratings: "Ratings by position",
+    noPositions: "Give your players a position in the squad to see this.",
+    radar: "Player profile",
+    player: "Player",
+    scouting: "Scouting recommendations",
+    noWeakness: "No weak position: depth, ratings and attendance are all sound.",
+    reason: {
+      thin: "Too few players: {{value}}, and {{wanted}} would give you cover.",
+      rating: "The average rating is {{value}}, below {{wanted}}.",
+      attendance: "Attendance is {{value}}, below {{wanted}}.",
+    },
+    transfers: {
+      title: "Transfer list",
+      empty: "Note down players you would like to bring in.",
+      add: "Add a target",
+      name: "Name",
+      position: "Position",
+      status: "Status",
+      deleted: "Target deleted",
+    },
+    status: { watch: "Watching", contacted: "Contacted", signed: "Signed", dropped: "Dropped" },
+  },
+  de: {
+    title: "Labor",
+    attendance: "Anwesenheit nach Position",
+    season: "Saison",
+    noAttendance: "In dieser Saison gibt es noch keine Anwesenheit. Hake sie beim nächsten Training ab.",
+    ratings: "Bewertungen nach Position",
+    noPositions: "Gib deinen Spielern im Kader eine Position, um das zu sehen.",
+    radar: "Spielerprofil",
+    player: "Spieler",
+    scouting: "Scouting-Empfehlungen",
+    noWeakness: "Keine Schwachstelle: Breite, Bewertungen und Anwesenheit stimmen.",
+    reason: {
+      thin: "Zu wenige Spieler: {{value}}, mit {{wanted}} hättest du Ersatz.",
+      rating: "Die Bewertung liegt im Schnitt bei {{value}}, unter {{wanted}}.",
+      attendance: "Die Anwesenheit liegt bei {{value}}, unter {{wanted}}.",
+    },
+    transfers: {
+      title: "Transferliste",
+      empty: "Notiere Spieler, die du gern holen würdest.",
+      add: "Kandidat hinzufügen",
+      name: "Name",
+      position: "Position",
+      status: "Status",
+      deleted: "Kandidat gelöscht",
+    },
+    status: { watch: "Beobachten", contacted: "Kontaktiert", signed: "Verpflichtet", dropped: "Verworfen" },
+  },
+});

@@ -1,0 +1,52 @@
+import {
+  changedFields,
+  type Entity,
+  POSITIONS,
+  removeRecord,
+  setRecord,
+  TRANSFER_STATUSES,
+  transferSchema,
+} from "@coach/domain";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/ui/Button";
+import { ChipGroup } from "@/components/ui/ChipGroup";
+import { Stack } from "@/components/ui/Stack";
+import { TextField } from "@/components/ui/TextField";
+import { useAppForm } from "@/hooks/useAppForm";
+import { useTeam } from "@/hooks/useTeam";
+import { requiredText } from "@/lib/formFields";
+import { newId } from "@/services/ids";
+import { save } from "@/store/save";
+
+const schema = transferSchema.extend({ name: requiredText(80) });
+
+export function TransferForm({ target, onDone }: { target?: Entity<"transfer">; onDone(): void }): ReactElement {
+  const { t } = useTranslation();
+  const team = useTeam();
+  const { field, submit, saving } = useAppForm(schema, target ?? { name: "", position: "MID", status: "watch" });
+  const store = submit(async (values) => {
+    if (await save([setRecord(team.id, "transfer", target?.id ?? newId(), changedFields(target ?? {}, values))]))
+      onDone();
+  });
+  async function remove(id: string): Promise<void> {
+    if (await save([removeRecord(team.id, "transfer", id)], { undoable: t("lab.transfers.deleted") })) onDone();
+  }
+  return (
+    <Stack>
+      <TextField label={t("lab.transfers.name")} {...field("name")} />
+      <ChipGroup
+        label={t("lab.transfers.position")}
+        options={POSITIONS.map((value) => ({ value, label: t(`common.position.${value}`) }))}
+        {...field("position")}
+      />
+      <ChipGroup
+        label={t("lab.transfers.status")}
+        options={TRANSFER_STATUSES.map((value) => ({ value, label: t(`lab.status.${value}`) }))}
+        {...field("status")}
+      />
+      <Button label={t("common.save")} busy={saving} onPress={store} />
+      {target && <Button variant="danger" label={t("common.delete")} onPress={() => remove(target.id)} />}
+    </Stack>
+  );
+}
