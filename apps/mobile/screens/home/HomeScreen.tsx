@@ -6,7 +6,6 @@ import { OpenTasks } from "@/components/calendar/OpenTasks";
 import { AttendanceTile } from "@/components/home/AttendanceTile";
 import { HomeHeader } from "@/components/home/HomeHeader";
 import { UpcomingEvents } from "@/components/home/UpcomingEvents";
-import { NewsTeaser } from "@/components/online/NewsTeaser";
 import { StudioHomeCards } from "@/components/studio/StudioHomeCards";
 import { TrainingHomeCards } from "@/components/training/TrainingHomeCards";
 import { Banner } from "@/components/ui/Banner";
@@ -63,7 +62,6 @@ export function HomeScreen(): ReactElement {
       </Row>
       <OpenTasks />
       <TrainingHomeCards />
-      <NewsTeaser />
     </Page>
   );
 }

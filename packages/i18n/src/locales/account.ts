@@ -3,7 +3,7 @@ import { defineMessages } from "../defineMessages";
 export const account = defineMessages({
   en: {
     title: "Account",
-    why: "An account is needed only to share a team and for the drill community.",
+    why: "An account is needed only to share a team.",
     signedOut: "Not signed in",
     signIn: "Sign in",
     register: "Create account",
@@ -67,7 +67,7 @@ export const account = defineMessages({
   },
   de: {
     title: "Konto",
-    why: "Ein Konto brauchst du nur, um ein Team zu teilen, und für die Übungs-Community.",
+    why: "Ein Konto brauchst du nur, um ein Team zu teilen.",
     signedOut: "Nicht angemeldet",
     signIn: "Anmelden",
     register: "Konto erstellen",

@@ -3,7 +3,6 @@ export { assistant } from "./assistant";
 export { calendar } from "./calendar";
 export { club } from "./club";
 export { common } from "./common";
-export { community } from "./community";
 export { drills } from "./drills";
 export { exchange } from "./exchange";
 export { game } from "./game";

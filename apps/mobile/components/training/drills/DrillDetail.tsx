@@ -3,7 +3,6 @@ import { type Drill, paragraphsOf } from "@coach/domain/training";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { PublishButton } from "@/components/online/PublishButton";
 import { PitchDiagram } from "@/components/training/pitch/PitchDiagram";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
@@ -71,7 +70,6 @@ export function DrillDetail({ drill, library, onShow }: DrillDetailProps): React
           ))}
         </Card>
       ) : null}
-      {own && <PublishButton drill={own} />}
       {family.length > 0 && (
         <>
           <SectionTitle title={t("drills.progressions")} />

@@ -1,7 +1,6 @@
 import type { DrillFilter } from "@coach/domain/training";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { CommunityDrills } from "@/components/online/CommunityDrills";
 import { DrillFilters } from "@/components/training/drills/DrillFilters";
 import { DrillList } from "@/components/training/drills/DrillList";
 import { WithDrills } from "@/components/training/drills/WithDrills";
@@ -11,7 +10,7 @@ import { Segmented } from "@/components/ui/Segmented";
 import { Stack } from "@/components/ui/Stack";
 import type { ScreenProps } from "@/navigation/types";
 
-const TABS = ["builtin", "mine", "community"] as const;
+const TABS = ["builtin", "mine"] as const;
 
 export function DrillLibraryScreen({ navigation }: ScreenProps<"DrillLibrary">): ReactElement {
   const { t } = useTranslation();
@@ -38,20 +37,16 @@ export function DrillLibraryScreen({ navigation }: ScreenProps<"DrillLibrary">):
       />
       <DrillFilters filter={filter} onChange={setFilter} />
       <Stack grow>
-        {tab === "community" ? (
-          <CommunityDrills filter={filter} />
-        ) : (
-          <WithDrills>
-            {({ builtin, own }) => (
-              <DrillList
-                key={tab}
-                drills={tab === "mine" ? own : builtin}
-                filter={filter}
-                onClearFilter={() => setFilter({})}
-              />
-            )}
-          </WithDrills>
-        )}
+        <WithDrills>
+          {({ builtin, own }) => (
+            <DrillList
+              key={tab}
+              drills={tab === "mine" ? own : builtin}
+              filter={filter}
+              onClearFilter={() => setFilter({})}
+            />
+          )}
+        </WithDrills>
       </Stack>
     </Screen>
   );
