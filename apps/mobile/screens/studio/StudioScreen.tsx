@@ -1,8 +1,10 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import { TabScreen } from "@/components/ui/TabScreen";
+import { StudioTab } from "@/components/studio/editor/StudioTab";
+import { useTeam } from "@/hooks/useTeam";
+import type { TabProps } from "@/navigation/types";
 
-export function StudioScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <TabScreen title={t("common.tabs.Studio")}>{null}</TabScreen>;
+export function StudioScreen({ route }: TabProps<"Studio">): ReactElement {
+  const team = useTeam();
+  const eventId = route.params?.eventId;
+  return <StudioTab key={`${team.id} ${eventId}`} team={team} eventId={eventId} />;
 }

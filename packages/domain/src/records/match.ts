@@ -1,7 +1,10 @@
 import { z } from "zod";
 import { idSchema, mediaUriSchema } from "./fields";
+import { teamSchema } from "./team";
 
 const goals = z.int().min(0).max(999);
+/** Milliseconds since the epoch. */
+const instant = z.number();
 
 /** Its id is the event's. Goals count from our side. */
 export const resultSchema = z.object({
@@ -21,6 +24,22 @@ export const goalSchema = z.object({
   scorerId: idSchema.optional(),
   scorerName: z.string().optional(),
   ownGoal: z.boolean().optional(),
+  enteredAt: instant.optional(),
+  /** Tells one phone's entries from another's. */
+  enteredBy: idSchema.optional(),
+  /** Goals that look like this one, and that the coach has said are not. */
+  differsFrom: z.array(idSchema).optional(),
+});
+
+/** When each whistle of a match was blown. Its id is the event's, and full time is the Result. */
+export const liveMatchSchema = z.object({
+  halfMinutes: z.int().min(1).max(60).optional(),
+  kickOff: instant.optional(),
+  halfTime: instant.optional(),
+  secondHalf: instant.optional(),
+  penalties: instant.optional(),
+  penaltiesFor: goals.optional(),
+  penaltiesAgainst: goals.optional(),
 });
 
 /** Events name their opponent as text; this record, under `opponentId(name)`, adds what is entered once. */
@@ -49,9 +68,22 @@ export const scoutingNoteSchema = z.object({
   pinned: z.boolean().default(false),
 });
 
+/** The brand of graphics for a whole club. It is personal, since a representative may only view the club's teams. */
+export const clubKitSchema = teamSchema.pick({
+  name: true,
+  shortName: true,
+  crestUri: true,
+  primaryColor: true,
+  secondaryColor: true,
+  hashtags: true,
+  sponsorUris: true,
+});
+
 export const matchSchemas = {
   result: resultSchema,
   goal: goalSchema,
+  liveMatch: liveMatchSchema,
+  clubKit: clubKitSchema,
   opponent: opponentSchema,
   matchPlan: matchPlanSchema,
   scoutingNote: scoutingNoteSchema,

@@ -1,0 +1,8 @@
+import type { ReactElement } from "react";
+
+/** The browser's own parser is many times quicker than a React element for each shape. */
+export function GraphicView({ svg }: { svg: string }): ReactElement {
+  const markup = svg.replace("<svg ", '<svg style="display:block;width:100%;height:100%" ');
+  // The templates draw users' text as outlines, or escape it
+  return <div style={{ height: "100%", contain: "strict" }} dangerouslySetInnerHTML={{ __html: markup }} />;
+}

@@ -1,0 +1,33 @@
+import type { CalendarEvent } from "@coach/domain/calendar";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Card } from "@/components/ui/Card";
+import { Eyebrow } from "@/components/ui/Eyebrow";
+import { Pill } from "@/components/ui/Pill";
+import { Row } from "@/components/ui/Row";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { scoreState } from "@/hooks/calendar/useEventState";
+import { useFormat } from "@/hooks/useFormat";
+import { useRecords } from "@/hooks/useTeam";
+import { openEvent } from "@/navigation/actions";
+import { eventName, joinFacts } from "@/services/calendar/eventTexts";
+import { MatchGraphicButton } from "./MatchGraphicButton";
+
+export function LastMatchCard({ event }: { event: CalendarEvent }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const result = useRecords().result[event.id];
+  return (
+    <Card>
+      <Touchable onPress={() => openEvent(event)} style={{ gap: 4 }}>
+        <Row spread>
+          <Eyebrow label={joinFacts([t("studio.lastMatch"), format.day(event.day, "weekday")])} />
+          {result && <Pill {...scoreState(result)} />}
+        </Row>
+        <Text variant="heading">{eventName(event)}</Text>
+      </Touchable>
+      <MatchGraphicButton event={event} variant="soft" />
+    </Card>
+  );
+}

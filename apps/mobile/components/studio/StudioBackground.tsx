@@ -1,0 +1,12 @@
+import type { ReactElement } from "react";
+import { BirthdayReminders } from "./BirthdayReminders";
+import { CaptureStage } from "./CaptureStage";
+
+export function StudioBackground(): ReactElement {
+  return (
+    <>
+      <BirthdayReminders />
+      <CaptureStage />
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { publishesScores } from "@coach/domain/match";
+import { type ReactElement, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/ui/Button";
+import { Row } from "@/components/ui/Row";
+import { Sheet } from "@/components/ui/Sheet";
+import { SwitchRow } from "@/components/ui/SwitchRow";
+import { TextField } from "@/components/ui/TextField";
+import type { Draft } from "@/hooks/studio/useDraft";
+import type { Proof } from "@/hooks/studio/useProof";
+import { copyCaption, draw } from "@/services/studio/publish";
+
+interface DetailsSheetProps {
+  draft: Draft;
+  proof: Proof;
+  onClose(): void;
+}
+
+/** The words on the picture and under it. Each keystroke is kept, so closing it loses nothing. */
+export function DetailsSheet({ draft, proof, onClose }: DetailsSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { engine, scene, caption } = proof;
+  const { template, format, page } = proof.graphic;
+  // Unedited, since a text that was emptied is no longer drawn, and must keep its field.
+  const fields = useMemo(
+    () => draw(engine, { ...scene, template, format, page }).editable,
+    [engine, scene, template, format, page],
+  );
+  const hasScore = draft.type === "result" && Boolean(draft.source.records.result[draft.subject?.id ?? ""]);
+  return (
+    <Sheet open title={t("studio.details.title")} onClose={onClose}>
+      {hasScore && (
+        <SwitchRow
+          label={t("studio.details.showScore")}
+          hint={publishesScores(draft.source.team) ? undefined : t("studio.missing.youngTeam.message")}
+          value={draft.withScore}
+          onChange={(withScore) => draft.change({ withScore })}
+        />
+      )}
+      {fields.map(({ key, text }) => (
+        <TextField
+          key={key}
+          label={t(`graphics.fields.${key}`)}
+          placeholder={t("studio.details.hidden")}
+          maxLength={engine.MAX_TEXT_LENGTH}
+          value={draft.edits?.[key] ?? text.replaceAll("\u200b", "")}
+          onChange={(typed) => draft.change({ edits: { ...draft.edits, [key]: typed } })}
+        />
+      ))}
+      <TextField
+        multiline
+        label={t("studio.details.caption")}
+        hint={t("studio.details.captionHint")}
+        value={caption}
+        onChange={(typed) => draft.change({ caption: typed })}
+      />
+      <Row>
+        <Button
+          grow
+          variant="neutral"
+          label={t("studio.details.reset")}
+          disabled={!draft.edits && draft.caption === undefined}
+          onPress={() => draft.change({ edits: undefined, caption: undefined })}
+        />
+        <Button grow variant="soft" label={t("studio.details.copy")} onPress={() => copyCaption(caption)} />
+      </Row>
+      <Button label={t("common.done")} onPress={onClose} />
+    </Sheet>
+  );
+}

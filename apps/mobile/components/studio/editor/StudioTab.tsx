@@ -1,0 +1,46 @@
+import type { Team } from "@coach/domain";
+import type { GraphicType } from "@coach/graphics";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/ui/Button";
+import { TabScreen } from "@/components/ui/TabScreen";
+import { useDraft } from "@/hooks/studio/useDraft";
+import { BrandKitButton } from "./BrandKitButton";
+import { Editor } from "./Editor";
+import { TypeChips } from "./TypeChips";
+
+/** The title, the chips and the tab bar. */
+const SURROUNDINGS = 206;
+
+export function StudioTab({ team, eventId }: { team: Team; eventId?: string }): ReactElement {
+  const { t } = useTranslation();
+  const [type, setType] = useState<GraphicType>("announcement");
+  const draft = useDraft(team, type, { eventId });
+  return (
+    <Editor draft={draft} surroundings={SURROUNDINGS}>
+      {({ children, footer }, editDetails) => (
+        <TabScreen
+          title={t("common.tabs.Studio")}
+          footer={footer}
+          actions={
+            <>
+              <BrandKitButton draft={draft} />
+              {editDetails && (
+                <Button
+                  size="small"
+                  variant="neutral"
+                  icon="create-outline"
+                  label={t("studio.details.title")}
+                  onPress={editDetails}
+                />
+              )}
+            </>
+          }
+        >
+          <TypeChips value={type} onChange={setType} />
+          {children}
+        </TabScreen>
+      )}
+    </Editor>
+  );
+}

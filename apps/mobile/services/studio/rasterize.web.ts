@@ -1,0 +1,43 @@
+import type { Drawing } from "@coach/graphics";
+import { fromByteArray } from "base64-js";
+import { looksBlank } from "./blank";
+import { picturesIn } from "./scene";
+
+const SAMPLE_SIDE = 64;
+
+/** An SVG that is drawn as an image may load nothing, so its pictures go inside it. */
+async function withPicturesInline(svg: string): Promise<string> {
+  let inlined = svg;
+  for (const href of picturesIn(svg)) {
+    const bytes = new Uint8Array(await (await fetch(href)).arrayBuffer());
+    const type = bytes[0] === 0x89 ? "png" : "jpeg";
+    inlined = inlined.replaceAll(` href="${href}"`, ` href="data:image/${type};base64,${fromByteArray(bytes)}"`);
+  }
+  return inlined;
+}
+
+function drawOn(source: CanvasImageSource, width: number, height: number): CanvasRenderingContext2D {
+  const canvas = Object.assign(document.createElement("canvas"), { width, height });
+  // The pixels are read back at once, which is quicker where they never went to the graphics card.
+  const context = canvas.getContext("2d", { willReadFrequently: true });
+  if (!context) throw new Error("The browser gave no canvas");
+  context.drawImage(source, 0, 0, width, height);
+  return context;
+}
+
+export async function rasterize({ svg, width, height }: Drawing): Promise<Uint8Array> {
+  const image = new Image();
+  image.src = URL.createObjectURL(new Blob([await withPicturesInline(svg)], { type: "image/svg+xml" }));
+  await image.decode().finally(() => URL.revokeObjectURL(image.src));
+  const { canvas } = drawOn(image, width, height);
+  try {
+    const sample = drawOn(canvas, SAMPLE_SIDE, SAMPLE_SIDE).getImageData(0, 0, SAMPLE_SIDE, SAMPLE_SIDE);
+    if (looksBlank(sample.data)) throw new Error("The canvas is blank");
+    const png = await new Promise<Blob | null>((resolve) => canvas.toBlob(resolve, "image/png"));
+    if (!png) throw new Error("The canvas gave no PNG");
+    return new Uint8Array(await png.arrayBuffer());
+  } finally {
+    // Safari counts a canvas against its limit until it is emptied.
+    canvas.width = 0;
+  }
+}
