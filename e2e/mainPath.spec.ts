@@ -1,5 +1,8 @@
-import { addPlayers, button, onboard, openTab, playerNames, radio, setClock } from "./support/app";
-import { addTraining, eventCard } from "./support/calendar";
+import { readFile } from "node:fs/promises";
+import { addPlayers, button, onboard, openTab, playerNames, radio, setClock, text } from "./support/app";
+import { addFocusPeriod, addTraining, eventCard } from "./support/calendar";
+import { chooseFile, openImport } from "./support/exchange";
+import { joinTeam, shareTeam } from "./support/sync";
 import { expect, test } from "./support/test";
 
 test("check 3: a training with 10 present and 2 absent shows 83% on Home", async ({ page }) => {
@@ -18,4 +21,29 @@ test("check 3: a training with 10 present and 2 absent shows 83% on Home", async
   await button(page, "Back").click();
   await openTab(page, "Home");
   await expect(page.getByTestId("attendance-tile")).toContainText("83%");
+});
+
+test("a fixture file becomes a posted graphic, and staff mark availability for it", async ({ page, newDevice }) => {
+  const assistant = await newDevice();
+  await Promise.all([setClock(page), setClock(assistant)]);
+  await onboard(page);
+  await addPlayers(page, ["Mia Sommer"]);
+  await openImport(page);
+  await chooseFile(page, "e2e/fixtures/league-calendar.ics");
+  await button(page, "Import 3 entries").click();
+
+  await addFocusPeriod(page, "First touch");
+  await expect(text(page, /First touch/).first()).toBeVisible();
+
+  await openTab(page, "Home");
+  const download = page.waitForEvent("download");
+  await button(page, "Post announcement").click();
+  const png = await readFile(await (await download).path());
+  expect([png.readUInt32BE(16), png.readUInt32BE(20)]).toEqual([1080, 1350]);
+
+  await joinTeam(assistant, (await shareTeam(page)).syncId);
+  await page.goto("/app/");
+  for (const device of [page, assistant]) await button(device, /Next match/i).click();
+  await radio(assistant, "Mia Sommer: Available").click();
+  await expect(radio(page, "Mia Sommer: Available")).toBeChecked();
 });

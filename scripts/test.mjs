@@ -2,6 +2,7 @@ import { findChromium } from "./chromium.mjs";
 import { buildWebApp, run } from "./run.mjs";
 
 run("npx biome ci --error-on-warnings .");
+run("npx knip --no-progress --include files,dependencies,exports,types");
 run("npx turbo run typecheck --output-logs=errors-only");
 run("npx turbo run test --concurrency=2 --log-order=grouped");
 buildWebApp();

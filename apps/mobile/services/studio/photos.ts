@@ -9,7 +9,7 @@ import { save } from "@/store/save";
 export type Crop = Required<Pick<Photo, "zoom" | "offsetX" | "offsetY">>;
 
 export const WHOLE_PHOTO: Crop = { zoom: 1, offsetX: 0, offsetY: 0 };
-export const MOST_ZOOM = 4;
+const MOST_ZOOM = 4;
 
 export function withinBounds({ zoom, offsetX, offsetY }: Crop): Crop {
   const offset = (value: number): number => Math.max(-1, Math.min(1, value));
