@@ -1,9 +1,12 @@
 // The API and Expo's dev server, with the app pointed at this computer's address on the local network.
 import { spawn } from "node:child_process";
-import { lanNetwork } from "lan-network";
+import { networkInterfaces } from "node:os";
 
 const port = process.env.PORT ?? "4000";
-const { address } = await lanNetwork();
+const lan = Object.values(networkInterfaces())
+  .flat()
+  .find(({ family, internal }) => family === "IPv4" && !internal);
+const address = process.env.HOST ?? lan?.address ?? "127.0.0.1";
 const serverUrl = `http://${address}:${port}`;
 console.log(`The app will use ${serverUrl}. Keep the phone on the same network.`);
 
