@@ -54,16 +54,16 @@ test("a player's card flips, an edit is guarded, and a delete can be undone", as
 test("the demo team sits beside a real one, and goes in one step", async ({ page }) => {
   await startDemo(page);
   await expect(page.getByTestId("attendance-tile")).toContainText(/\d\d%/);
-  await button(page, /switch or edit team/).click();
+  await button(page, /Switch or edit team/).click();
   await row(page, "Add a team").click();
   await input(page, "Team name").fill("FC Echt");
   await button(page, "Save").click();
   await expect(page.getByTestId("attendance-tile")).toContainText("–");
 
-  await button(page, "FC Echt: switch or edit team").click();
+  await button(page, /^FC Echt.*Switch or edit team/).click();
   await row(page, "SV Grünwald 09").click();
   await button(page, "Remove demo").click();
-  await expect(button(page, "FC Echt: switch or edit team")).toBeVisible();
+  await expect(button(page, /^FC Echt.*Switch or edit team/)).toBeVisible();
 });
 
 test("an unknown link lands on Home with a message", async ({ page }) => {

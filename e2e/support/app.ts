@@ -39,6 +39,12 @@ export async function setClock(page: Page, moment = "2027-01-13T10:00:00+01:00")
   await page.clock.setSystemTime(moment);
 }
 
+/** Sets the browser's font size to 160%. Call it before the first visit. */
+export async function largeText(page: Page): Promise<void> {
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send("Page.setFontSizes", { fontSizes: { standard: 26 } });
+}
+
 export async function onboard(page: Page, { name = "SV Testhausen", ageGroup = "Adults" } = {}): Promise<void> {
   await page.goto("/app/");
   await input(page, "Team name").fill(name);

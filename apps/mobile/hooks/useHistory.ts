@@ -1,5 +1,7 @@
 import type { DayRange } from "@coach/domain";
 import { useEffect, useState } from "react";
+import { i18n } from "@/lib/i18n";
+import { showToast } from "@/services/toast";
 import { loadAttendance } from "@/store/history";
 
 /** Brings earlier seasons' attendance into the store, and is true once it is there. */
@@ -7,7 +9,10 @@ export function useHistory(teamId: string, { start, end }: DayRange): boolean {
   const wanted = `${teamId} ${start} ${end}`;
   const [loaded, setLoaded] = useState<string>();
   useEffect(() => {
-    void loadAttendance(teamId, { start, end }).then(() => setLoaded(wanted));
+    loadAttendance(teamId, { start, end }).then(
+      () => setLoaded(wanted),
+      () => showToast(i18n.t("common.errors.loadFailed"), { tone: "danger" }),
+    );
   }, [teamId, start, end, wanted]);
   return loaded === wanted;
 }

@@ -19,6 +19,10 @@ export async function loadAttendance(teamId: string, range: DayRange): Promise<v
         if (marks.length > 0) store.dispatch(recordsChanged({ records: marks }));
       });
     for (const id of missing) loads.set(`${teamId} ${id}`, load);
+    // The next look at these days tries again.
+    load.catch(() => {
+      for (const id of missing) loads.delete(`${teamId} ${id}`);
+    });
   }
   await Promise.all(new Set(eventIds.map((id) => loads.get(`${teamId} ${id}`))));
 }

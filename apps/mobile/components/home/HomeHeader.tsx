@@ -38,14 +38,16 @@ export function HomeHeader(): ReactElement {
           onPress={() => navigation.navigate("Settings")}
         />
       </Row>
-      <Touchable aria-label={t("home.switchTeam", { name: team.name })} onPress={() => setSwitching(true)}>
+      <Touchable onPress={() => setSwitching(true)}>
         <Row>
           <Crest club={team} size={66} />
           <Stack gap={0} grow>
             <Text variant={team.name.length > 18 ? "stat" : "title"}>{team.name}</Text>
             {team.slogan ? <Text>{team.slogan}</Text> : null}
           </Stack>
-          <Icon name="chevron-down" color="secondary" />
+          <View role="img" aria-label={t("home.switchTeam")}>
+            <Icon name="chevron-down" color="secondary" />
+          </View>
         </Row>
       </Touchable>
       <TeamSwitcher open={switching} onClose={() => setSwitching(false)} />

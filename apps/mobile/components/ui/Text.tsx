@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from "react-native";
 import { type ColorName, fonts } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
+import { enlargeText } from "@/lib/enlargeText";
 
 const variants = StyleSheet.create({
   hero: { fontFamily: fonts.bold, fontSize: 38, lineHeight: 44, letterSpacing: -1 },
@@ -22,12 +23,23 @@ interface TextProps extends NativeTextProps {
   center?: boolean;
 }
 
-export function Text({ variant = "body", color = "text", center, style, ...props }: TextProps): ReactElement {
+export function Text({
+  variant = "body",
+  color = "text",
+  center,
+  style,
+  maxFontSizeMultiplier,
+  ...props
+}: TextProps): ReactElement {
   const { colors } = useTheme();
+  const limit = maxFontSizeMultiplier ?? (variants[variant].fontSize > 20 ? 1.2 : 1.6);
   return (
     <NativeText
-      maxFontSizeMultiplier={variants[variant].fontSize > 20 ? 1.2 : 1.6}
-      style={[variants[variant], { color: colors[color], flexShrink: 1 }, center && { textAlign: "center" }, style]}
+      maxFontSizeMultiplier={limit}
+      style={enlargeText(
+        [variants[variant], { color: colors[color], flexShrink: 1 }, center && { textAlign: "center" }, style],
+        limit,
+      )}
       {...props}
     />
   );

@@ -2,7 +2,10 @@ import { BottomSheetTextInput, useBottomSheetInternal } from "@gorhom/bottom-she
 import type { ReactElement, Ref } from "react";
 import { Platform, TextInput, type TextInputProps } from "react-native";
 import { useTheme } from "@/hooks/useTheme";
+import { enlargeText } from "@/lib/enlargeText";
 import { Field, type FieldFrame, useInputStyles } from "./Field";
+
+const LARGEST_TEXT = 1.6;
 
 interface TextFieldProps extends FieldFrame, Omit<TextInputProps, "onChange" | "onChangeText"> {
   onChange(text: string): void;
@@ -32,12 +35,11 @@ export function TextField({
         value={value ?? ""}
         onChangeText={onChange}
         placeholderTextColor={colors.secondary}
-        maxFontSizeMultiplier={1.6}
-        style={[
-          styles.input,
-          props.multiline && { minHeight: 104, paddingVertical: 12, textAlignVertical: "top" },
-          style,
-        ]}
+        maxFontSizeMultiplier={LARGEST_TEXT}
+        style={enlargeText(
+          [styles.input, props.multiline && { minHeight: 104, paddingVertical: 12, textAlignVertical: "top" }, style],
+          LARGEST_TEXT,
+        )}
         {...props}
       />
     </Field>

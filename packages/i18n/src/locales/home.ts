@@ -2,7 +2,7 @@ import { defineMessages } from "../defineMessages";
 
 export const home = defineMessages({
   en: {
-    switchTeam: "{{name}}: switch or edit team",
+    switchTeam: "Switch or edit team",
     teams: "Your teams",
     viewOnly: "View only",
     demo: "Demo",
@@ -27,7 +27,7 @@ export const home = defineMessages({
     menu: { training: "Training and tactics", team: "Team and club", reading: "Read", app: "App" },
   },
   de: {
-    switchTeam: "{{name}}: Team wechseln oder bearbeiten",
+    switchTeam: "Team wechseln oder bearbeiten",
     teams: "Deine Teams",
     viewOnly: "Nur ansehen",
     demo: "Demo",
