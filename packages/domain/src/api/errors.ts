@@ -16,6 +16,7 @@ export const ERROR_STATUS = {
   removed: 404,
   email_taken: 409,
   team_taken: 409,
+  too_many_teams: 409,
   owner_must_hand_over: 409,
   /** `since` or `mark` is not in the server's log, or `since` was issued under another role. */
   reset: 409,

@@ -11,6 +11,8 @@ export const LIMITS = {
   maxPageRecords: 10_000,
   maxWaitSeconds: 30,
   watchedTeams: 200,
+  /** Shared teams that one account may start. */
+  ownedTeams: 100,
   /** A stamp further ahead of the server than this is rejected with `clock`. */
   clockAheadMs: 5 * MINUTE_MS,
   mediaBytes: 5 * 1024 * 1024,

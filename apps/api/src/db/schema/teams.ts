@@ -15,6 +15,8 @@ export const teams = pgTable("teams", {
   nonce: text().notNull(),
   calendarSecret: text().unique("teams_calendar_secret_unique"),
   calendarLanguage: text().$type<Language>().notNull().default("en"),
+  /** At least the size of the team's records: each push adds to it, and it is counted anew only at the quota. */
+  bytes: bigint({ mode: "number" }).notNull().default(0),
 });
 
 export const members = pgTable(
@@ -29,6 +31,8 @@ export const members = pgTable(
     role: text().$type<Role>().notNull(),
     held: boolean().notNull().default(false),
     joinedAt: timestamp({ withTimezone: true }).notNull().default(sql`clock_timestamp()`),
+    /** The last devices that this member pushed from, so that a colleague can be told whose version won. */
+    devices: text().array().notNull().default(sql`'{}'`),
   },
   (table) => [
     primaryKey({ columns: [table.teamId, table.userId] }),
