@@ -1,6 +1,6 @@
 import type { EventType } from "@coach/domain";
 import type { SeriesScope } from "@coach/domain/calendar";
-import { EventReminders } from "@/components/calendar/EventReminders";
+import { CalendarBackground } from "@/components/calendar/CalendarBackground";
 import type { Feature } from "@/navigation/feature";
 
 export type CalendarTabParams = { day?: string; view?: string } | undefined;
@@ -26,5 +26,5 @@ export const calendarFeature: Feature<CalendarParams> = {
     BreakForm: { path: "break-form", load: () => require("./BreakFormScreen").BreakFormScreen },
     PlanSeason: { path: "plan-season", load: () => require("./PlanSeasonScreen").PlanSeasonScreen },
   },
-  Background: EventReminders,
+  Background: CalendarBackground,
 };

@@ -17,6 +17,11 @@ function write(records: ScheduleRecords, event: CalendarEvent, fields: EventFiel
   return [...pinEvent(records, event), setRecord(event.teamId, "event", event.id, fields)];
 }
 
+function putBackOn(records: ScheduleRecords, event: CalendarEvent, fields: EventFields): Edit[] {
+  const lifted = event.status === "cancelled" ? [removeRecord(event.teamId, "cancellation", event.id)] : [];
+  return [...lifted, ...write(records, event, { ...fields, status: "planned", cancelReason: undefined })];
+}
+
 export function createEvent(teamId: string, id: string, { day, time, ...facts }: EventFacts): Edit[] {
   return [setRecord(teamId, "event", id, { ...facts, start: startOf({ day, time }), status: "planned" })];
 }
@@ -68,10 +73,8 @@ export function moveEvent(records: ScheduleRecords, event: CalendarEvent, target
 export function postponeEvent(records: ScheduleRecords, event: CalendarEvent, target?: Target): Edit[] {
   const postponedFrom = event.postponedFrom ?? event.day;
   if (!target) return write(records, event, { status: "cancelled", postponedFrom: event.day });
-  return write(records, event, {
+  return putBackOn(records, event, {
     ...fieldsFor(records, event, changesToReach(event, target)),
-    status: "planned",
-    cancelReason: undefined,
     postponedFrom: postponedFrom === target.day ? undefined : postponedFrom,
   });
 }
@@ -87,13 +90,8 @@ export function duplicateEvent(event: CalendarEvent, id: string, target: Target)
   return createEvent(event.teamId, id, { ...facts, ...changesToReach(event, target) });
 }
 
-export function cancelEvent(records: ScheduleRecords, event: CalendarEvent, reason: string): Edit[] {
-  return write(records, event, { status: "cancelled", cancelReason: reason.trim() || undefined });
-}
-
 export function reinstateEvent(records: ScheduleRecords, event: CalendarEvent): Edit[] {
-  const fields = { status: "planned", cancelReason: undefined } as const;
-  return write(records, event, awaitsNewDay(event) ? { ...fields, postponedFrom: undefined } : fields);
+  return putBackOn(records, event, awaitsNewDay(event) ? { postponedFrom: undefined } : {});
 }
 
 /** Lets one training of a series take place inside a break. */

@@ -1,6 +1,7 @@
 export * from "./activeFocus";
 export * from "./bands";
 export * from "./birthdays";
+export * from "./cancellations";
 export * from "./clock";
 export * from "./drafts";
 export * from "./eventEdits";

@@ -34,6 +34,8 @@ export const eventSchema = z.object({
   competition: z.string().optional(),
   status: z.enum(["planned", "done", "cancelled"]).optional(),
   cancelReason: z.string().optional(),
+  /** The `serial` of the last cancellation that this version of the event knows of. */
+  cancelSerial: z.int().optional(),
   importKey: z.string().optional(),
   /** An occurrence that shows even inside a break. */
   kept: z.boolean().optional(),
@@ -47,6 +49,9 @@ export const eventSchema = z.object({
   /** The day first planned. While no new day is set, the status is `cancelled`. */
   postponedFrom: daySchema.optional(),
 });
+
+/** Stands under a cancelled event's id, where no edit of the event made on another device can overwrite it. */
+export const cancellationSchema = z.object({ serial: z.int().min(1), cancelReason: z.string().optional() });
 
 /** A weekly rule. "This and following" adds a record with the same `rootId`, which takes over from its `start`. */
 export const seriesSchema = z.object({
@@ -86,6 +91,7 @@ export const noteSchema = z.object({ text: z.string() });
 
 export const calendarSchemas = {
   event: eventSchema,
+  cancellation: cancellationSchema,
   series: seriesSchema,
   break: breakSchema,
   focusPeriod: focusPeriodSchema,

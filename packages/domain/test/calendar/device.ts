@@ -1,5 +1,5 @@
 import { emptyTeamRecords, readEntity, setRecord } from "../../src";
-import { ALL_TIME, createSeries, eventsBetween } from "../../src/calendar";
+import { ALL_TIME, createSeries, eventsBetween, upholdCancellations } from "../../src/calendar";
 
 let clock = 1e12;
 
@@ -33,7 +33,7 @@ export class Device {
       if (!own || row.stamp > own.stamp || (row.stamp === own.stamp && row.device > own.device))
         this.rows.set(key, row);
     }
-    return this.read();
+    return this.write(upholdCancellations(this.read().records));
   }
 
   read() {

@@ -133,13 +133,19 @@ test("no run of series edits rewrites the past or loses a training with attendan
 
 test("two devices that edit one series offline get no duplicates, and a cancelled training stays cancelled", () => {
   const edits = fc.array(seriesEdit, { minLength: 1, maxLength: 3 });
+  const own = fc.constantFrom(
+    calendar.pinEvent,
+    (records, event) => calendar.updateEvent(records, event, { place: "Gym" }),
+    (records, event) => calendar.moveEvent(records, event, { day: event.day, time: "16:00" }),
+    (records, event) => calendar.markDone(records, event, true),
+  );
   check(
-    fc.property(edits, edits, fc.nat(), dayFrom("2027-02-25", 40), (editsOfA, editsOfB, index, today) => {
+    fc.property(edits, edits, fc.nat(), dayFrom("2027-02-25", 40), own, (editsOfA, editsOfB, index, today, touch) => {
       const a = withSeries(SEASON);
       const b = new Device("b").pull(a);
       const cancelled = pick(a.events(), index);
       a.write(calendar.cancelEvent(a.records, cancelled, "Flooded"));
-      b.write(calendar.pinEvent(b.records, cancelled));
+      b.write(touch(b.records, cancelled));
       for (const edit of editsOfA) editSeries(a, edit, today);
       for (const edit of editsOfB) editSeries(b, edit, today);
 
