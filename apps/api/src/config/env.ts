@@ -29,6 +29,16 @@ const envSchema = z.object({
     .optional(),
   RATE_LIMITS: z.enum(["on", "off"]).default("on"),
   MEDIA_QUOTA_MB: z.coerce.number().positive().default(200),
+  TEAM_QUOTA_MB: z.coerce.number().positive().default(100),
+  /** The operator's own articles. Unset, they lie in `news` under `DATA_DIR`. */
+  NEWS_DIR: pathSchema.optional(),
+  FIXTURES_CREDIT: z.string().max(200).default("openfootball/football.json (CC0)"),
+  /** A language model behind llama.cpp's chat API. Unset, the server calls nothing. */
+  AI_BASE_URL: z.url({ protocol: /^https?$/, error: "must start with http:// or https://" }).optional(),
+  AI_API_KEY: z.string().optional(),
+  AI_MODEL: z.string().optional(),
+  /** Under the app's 20 seconds, so that the built-in advice can still take a slow model's place. */
+  AI_TIMEOUT_SECONDS: z.coerce.number().positive().max(18).default(15),
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
 });
 
