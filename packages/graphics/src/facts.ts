@@ -1,4 +1,4 @@
-import type { ClockTime, Day, HomeAway, Position, SKILLS } from "@coach/domain";
+import type { AgeGroup, ClockTime, Day, HomeAway, Position, SKILLS } from "@coach/domain";
 
 /** Images are addresses that the renderer can load: `data:` on the web, `data:` or `file:` on a phone. */
 export interface Club {
@@ -13,6 +13,8 @@ export interface Brand extends Club {
   colors: readonly [string, string];
   hashtags?: readonly string[];
   sponsors?: readonly string[];
+  /** Decides whether silhouettes are children or adults. */
+  ageGroup?: AgeGroup;
 }
 
 export interface Photo {

@@ -1,3 +1,4 @@
+import { monogramOf } from "@coach/domain/monogram";
 import { Image } from "expo-image";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -9,16 +10,8 @@ import { inkOn } from "@/lib/inkOn";
 
 interface CrestProps {
   /** A team or an opponent. */
-  club: { name: string; crestUri?: string; primaryColor?: string; secondaryColor?: string };
+  club: { name: string; shortName?: string; crestUri?: string; primaryColor?: string; secondaryColor?: string };
   size?: number;
-}
-
-function initials(name: string): string {
-  const words = name.match(/\p{L}+/gu) ?? [];
-  const telling = words.filter((word) => word.length > 3);
-  const letters =
-    telling.length === 1 ? [...(telling[0] ?? "")] : (telling.length > 0 ? telling : words).map(([first]) => first);
-  return letters.slice(0, 3).join("").toUpperCase();
 }
 
 /** A club's crest, or a shield with its initials. Decoration beside its name. */
@@ -27,6 +20,7 @@ export function Crest({ club, size = 48 }: CrestProps): ReactElement {
   const source = useMediaSource(club.crestUri);
   if (source) return <Image source={source} alt="" contentFit="contain" style={{ width: size, height: size }} />;
   const fill = club.primaryColor ?? kitColors.black;
+  const monogram = monogramOf(club);
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 100 100">
@@ -37,8 +31,15 @@ export function Crest({ club, size = 48 }: CrestProps): ReactElement {
           strokeWidth={5}
           strokeLinejoin="round"
         />
-        <SvgText x={50} y={56} fontSize={28} fontFamily={fonts.bold} textAnchor="middle" fill={inkOn(fill)}>
-          {initials(club.name)}
+        <SvgText
+          x={50}
+          y={56}
+          fontSize={monogram.length > 3 ? 22 : 28}
+          fontFamily={fonts.bold}
+          textAnchor="middle"
+          fill={inkOn(fill)}
+        >
+          {monogram}
         </SvgText>
         <Path d="m37 68 13 8 13-8" fill="none" stroke={inkOn(fill)} strokeWidth={4} strokeLinecap="round" />
       </Svg>

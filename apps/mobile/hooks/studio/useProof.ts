@@ -1,5 +1,5 @@
 import type { Drawing, Format, Template } from "@coach/graphics";
-import { useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { usePreference } from "@/hooks/usePreference";
 import { usePremium } from "@/hooks/usePremium";
@@ -30,6 +30,10 @@ export function useProof(engine: Engine | undefined, draft: Draft): Proof | unde
   const scene = useScene(typeof draft.content === "string" ? undefined : draft.content);
   const [storedFormat, chooseFormat] = usePreference<Format>("studio.format", "post");
   const [chosen, setChosen] = useState<Template[]>([]);
+  const chooseTemplate = useCallback(
+    (template: Template) => setChosen((earlier) => [template, ...earlier.filter((other) => other !== template)]),
+    [],
+  );
   const { edits, crop, page } = draft;
 
   // The engine words its drawings in the app's language
@@ -54,7 +58,7 @@ export function useProof(engine: Engine | undefined, draft: Draft): Proof | unde
       ...drawn,
       caption: draft.caption ?? drawn.caption,
       locked: isLocked(drawn.graphic.template, premium),
-      chooseTemplate: (template) => setChosen([template, ...chosen.filter((other) => other !== template)]),
+      chooseTemplate,
       chooseFormat,
     }
   );

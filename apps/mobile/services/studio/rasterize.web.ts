@@ -16,20 +16,26 @@ async function withPicturesInline(svg: string): Promise<string> {
   return inlined;
 }
 
+/** Waits for the load, since `decode()` would also wait for the page's next frame. */
+function imageOf(svg: string): Promise<HTMLImageElement> {
+  const src = URL.createObjectURL(new Blob([svg], { type: "image/svg+xml" }));
+  return new Promise<HTMLImageElement>((resolve, onerror) => {
+    const image: HTMLImageElement = Object.assign(new Image(), { onload: () => resolve(image), onerror, src });
+  }).finally(() => URL.revokeObjectURL(src));
+}
+
 function drawOn(source: CanvasImageSource, width: number, height: number): CanvasRenderingContext2D {
   const canvas = Object.assign(document.createElement("canvas"), { width, height });
   // The pixels are read back at once, which is quicker where they never went to the graphics card.
-  const context = canvas.getContext("2d", { willReadFrequently: true });
+  const context = canvas.getContext("2d", { willReadFrequently: true, alpha: false });
   if (!context) throw new Error("The browser gave no canvas");
   context.drawImage(source, 0, 0, width, height);
   return context;
 }
 
+/** The drawing as a PNG of its own size. It fails rather than give a blank one. */
 export async function rasterize({ svg, width, height }: Drawing): Promise<Uint8Array> {
-  const image = new Image();
-  image.src = URL.createObjectURL(new Blob([await withPicturesInline(svg)], { type: "image/svg+xml" }));
-  await image.decode().finally(() => URL.revokeObjectURL(image.src));
-  const { canvas } = drawOn(image, width, height);
+  const { canvas } = drawOn(await imageOf(await withPicturesInline(svg)), width, height);
   try {
     const sample = drawOn(canvas, SAMPLE_SIDE, SAMPLE_SIDE).getImageData(0, 0, SAMPLE_SIDE, SAMPLE_SIDE);
     if (looksBlank(sample.data)) throw new Error("The canvas is blank");

@@ -1,5 +1,5 @@
 import type { Template } from "@coach/graphics";
-import { type ReactElement, useEffect, useState } from "react";
+import { memo, type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
@@ -14,9 +14,7 @@ import type { Scene } from "@/services/studio/scene";
 import { isLocked } from "@/services/studio/templates";
 import { GraphicView } from "../GraphicView";
 
-/** Those in sight are drawn at once, and the others one by one, so that taps get through. */
-const IN_SIGHT = 5;
-const TURN_MS = 60;
+export const THUMBNAIL_WIDTH = 72;
 
 const useStyles = makeStyles(({ colors }) => ({
   ring: { padding: 2, borderRadius: 13, borderWidth: 2, borderColor: colors.page },
@@ -34,34 +32,31 @@ const useStyles = makeStyles(({ colors }) => ({
 
 interface ThumbnailProps {
   engine: Engine;
-  scene: Scene;
+  /** Without one, the picture stays empty. */
+  scene?: Scene;
   template: Template;
-  index: number;
   selected: boolean;
   /** The first of each style is labelled with the style's name. */
   leadsStyle: boolean;
-  onPress(): void;
+  chooseTemplate(template: Template): void;
 }
 
-export function Thumbnail({
+export const Thumbnail = memo(function Thumbnail({
   engine,
   scene,
   template,
-  index,
   selected,
   leadsStyle,
-  onPress,
+  chooseTemplate,
 }: ThumbnailProps): ReactElement {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
   const locked = isLocked(template, usePremium());
-  const [svg, setSvg] = useState<string>();
   // The engine words its drawings in the app's language
-  useEffect(() => {
-    const paint = (): void => setSvg(draw(engine, { ...scene, template, format: "post" }).svg);
-    const timer = setTimeout(paint, index < IN_SIGHT ? 0 : index * TURN_MS);
-    return () => clearTimeout(timer);
-  }, [engine, scene, template, index, i18n.language]);
+  const picture = useMemo(
+    () => scene && <GraphicView svg={draw(engine, { ...scene, template, format: "post" }).svg} />,
+    [engine, scene, template, i18n.language],
+  );
 
   const style = t(`graphics.styles.${template.style}`);
   const name = engine.t(`graphics.templates.${template.name}`);
@@ -70,12 +65,12 @@ export function Thumbnail({
       role="radio"
       aria-label={[style, name, locked && t("common.premium.title")].filter(Boolean).join(", ")}
       aria-checked={selected}
-      onPress={onPress}
-      style={{ width: 72, gap: 2 }}
+      onPress={() => chooseTemplate(template)}
+      style={{ width: THUMBNAIL_WIDTH, gap: 2 }}
     >
       <View aria-hidden style={[styles.ring, selected && styles.chosen]}>
         <View testID="thumbnail" style={styles.picture}>
-          {svg && <GraphicView svg={svg} />}
+          {picture}
         </View>
         {locked && (
           <View style={styles.lock}>
@@ -88,4 +83,4 @@ export function Thumbnail({
       </Text>
     </Touchable>
   );
-}
+});
