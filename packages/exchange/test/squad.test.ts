@@ -57,3 +57,35 @@ test("players that the coach typed are matched and filled in, and namesakes stay
   expect(club.importSquad(file).rows.flatMap(({ edits }) => edits)).toEqual([]);
   expect(Object.keys(club.records.player)).toHaveLength(4);
 });
+
+test("a number, position or birthdate that cannot be read is pointed out, and not stored", () => {
+  const file = "Name,Number,Position,Born\nMia Roth,7a,Utility,2014\nBen Kurz,9,GK,-\nLeo Au,10,MID,";
+  expect(readPlayers(file).items.map(({ unread }) => unread?.map(({ value }) => value))).toEqual([
+    ["7a", "Utility", "2014"],
+    undefined,
+    undefined,
+  ]);
+  expect(new Club().importSquad(file).rows[0].edits[0].set).toEqual({ firstName: "Mia", lastName: "Roth" });
+});
+
+test("a list of last names stays last names, and finds a player only where no other could be meant", () => {
+  const club = new Club();
+  club.importSquad("Name,No\nMia Roth,\nBen Kurz,2\nTom Kurz,3");
+  const { rows } = club.importSquad("Surname,No,Position\nRoth,7,MID\nKurz,3,GK\nvan Au,9,FWD");
+  expect(rows.map(({ state }) => state)).toEqual(["changed", "changed", "new"]);
+  expect(Object.values(club.records.player)).toMatchObject([
+    { firstName: "Mia", number: 7 },
+    { firstName: "Ben", number: 2 },
+    { firstName: "Tom", position: "GK" },
+    { firstName: "", lastName: "van Au" },
+  ]);
+  expect(club.importSquad("Name\nLeo van Au").rows[0].changes).toEqual([
+    { field: "firstName", before: "", after: "Leo" },
+  ]);
+});
+
+test("a whole name that was typed as a first name gains no second last name", () => {
+  const club = new Club();
+  club.write([setRecord("team", "player", "a", { firstName: "Mia Roth" })]);
+  expect(club.importSquad("Name\nMia Roth").rows).toMatchObject([{ state: "unchanged" }]);
+});

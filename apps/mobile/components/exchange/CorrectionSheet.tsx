@@ -5,6 +5,7 @@ import { Sheet } from "@/components/ui/Sheet";
 import { BreakCorrection } from "./BreakCorrection";
 import { EventCorrection } from "./EventCorrection";
 import { PlayerCorrection } from "./PlayerCorrection";
+import { SeriesCorrection } from "./SeriesCorrection";
 
 interface CorrectionSheetProps {
   item: ImportedItem;
@@ -21,6 +22,7 @@ export function CorrectionSheet({ item, onSave, onClose }: CorrectionSheetProps)
   return (
     <Sheet open title={t("exchange.preview.correction")} onClose={onClose}>
       {item.kind === "event" && <EventCorrection item={item} onSave={apply} />}
+      {item.kind === "series" && <SeriesCorrection item={item} onSave={apply} />}
       {item.kind === "break" && <BreakCorrection item={item} onSave={apply} />}
       {item.kind === "player" && <PlayerCorrection item={item} onSave={apply} />}
     </Sheet>

@@ -1,5 +1,5 @@
 import { scheduleColumns, squadColumns } from "@coach/exchange/import";
-import { type ImportedItem, SCHEDULE_FIELDS, SQUAD_FIELDS } from "@coach/exchange/model";
+import { type Column, type ImportedItem, SCHEDULE_FIELDS, SQUAD_FIELDS } from "@coach/exchange/model";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/ui/Banner";
@@ -15,7 +15,9 @@ import { openTab } from "@/navigation/actions";
 import { save } from "@/store/save";
 import { ColumnsSheet } from "./ColumnsSheet";
 import { CorrectionSheet } from "./CorrectionSheet";
+import { MendSheet } from "./MendSheet";
 import { PreviewList } from "./PreviewList";
+import { isUnread } from "./previewLines";
 import { QuestionCard } from "./QuestionCard";
 
 interface ImportReviewProps {
@@ -33,6 +35,9 @@ export function ImportReview({ kind, opened, onClose }: ImportReviewProps): Reac
   const leave = useLeaveGuard(plan.hasCorrections);
   const [showsColumns, setShowsColumns] = useState(false);
   const [correcting, setCorrecting] = useState<ImportedItem>();
+  const [mendedLine, setMendedLine] = useState<number>();
+  const mending = plan.skipped.find((row) => row.line === mendedLine && isUnread(row));
+  const columns = (): Column[] => (kind === "squad" ? squadColumns : scheduleColumns)(opened.source, answers);
   const [saving, setSaving] = useState(false);
   const ticked = plan.rows.filter(plan.isTicked);
   const showsPreview = !question && !problem;
@@ -51,6 +56,8 @@ export function ImportReview({ kind, opened, onClose }: ImportReviewProps): Reac
   }
 
   const { fields, ...answered } = answers;
+  // A sheet that has closed because its row now reads must not open again when other columns are chosen.
+  if (mendedLine !== undefined && !mending) setMendedLine(undefined);
   const tools = (
     <Row gap={6} wrap>
       <Chip icon="swap-horizontal" label={t("exchange.import.startOver")} onPress={onClose} />
@@ -91,13 +98,25 @@ export function ImportReview({ kind, opened, onClose }: ImportReviewProps): Reac
           onAnswer={(answer) => plan.setAnswers({ ...answers, ...answer })}
         />
       )}
-      {showsPreview ? <PreviewList plan={plan} header={tools} onCorrect={setCorrecting} /> : tools}
+      {showsPreview ? (
+        <PreviewList plan={plan} header={tools} onCorrect={setCorrecting} onMend={setMendedLine} />
+      ) : (
+        tools
+      )}
       {showsColumns && (
         <ColumnsSheet
-          columns={(kind === "squad" ? squadColumns : scheduleColumns)(opened.source, answers)}
+          columns={columns()}
           fields={kind === "squad" ? SQUAD_FIELDS : SCHEDULE_FIELDS}
           onChange={(next) => plan.setAnswers({ ...answers, fields: next })}
           onClose={() => setShowsColumns(false)}
+        />
+      )}
+      {mending && (
+        <MendSheet
+          row={mending}
+          columns={columns()}
+          onSave={(mend) => plan.mend(mending.line, mend)}
+          onClose={() => setMendedLine(undefined)}
         />
       )}
       {correcting && (

@@ -30,7 +30,10 @@ export function PlayerCorrection({ item, onSave }: CorrectionProps<ImportedPlaye
         options={POSITIONS.map((value) => ({ value, label: t(`common.positionShort.${value}`) }))}
         {...field("position")}
       />
-      <Button label={t("common.done")} onPress={submit((values) => onSave({ ...item, ...values }))} />
+      <Button
+        label={t("common.done")}
+        onPress={submit((values) => onSave({ ...item, ...values, unread: undefined }))}
+      />
     </>
   );
 }

@@ -10,15 +10,16 @@ import type { ImportPlan } from "@/hooks/exchange/useImportPlan";
 import { useImportTexts } from "@/hooks/exchange/useImportTexts";
 import { PreviewRow } from "./PreviewRow";
 import { PreviewSection } from "./PreviewSection";
-import { type PreviewLine, previewLines, type SectionName } from "./previewLines";
+import { isUnread, type PreviewLine, previewLines, type SectionName } from "./previewLines";
 
 interface PreviewListProps {
   plan: ImportPlan;
   header: ReactElement;
   onCorrect(item: ImportedItem): void;
+  onMend(line: number): void;
 }
 
-export function PreviewList({ plan, header, onCorrect }: PreviewListProps): ReactElement {
+export function PreviewList({ plan, header, onCorrect, onMend }: PreviewListProps): ReactElement {
   const { t } = useTranslation();
   const texts = useImportTexts();
   const [opened, setOpened] = useState<Partial<Record<SectionName, boolean>>>({});
@@ -62,7 +63,11 @@ export function PreviewList({ plan, header, onCorrect }: PreviewListProps): Reac
     const where = t("exchange.preview.line", { line: number });
     return (
       <Card list>
-        <ListRow title={t(`exchange.skipped.${reason}`, { value })} subtitle={text ? `${where}: ${text}` : where} />
+        <ListRow
+          title={t(`exchange.skipped.${reason}`, { value })}
+          subtitle={text ? `${where}: ${text}` : where}
+          onPress={isUnread(line.row) ? () => onMend(number) : undefined}
+        />
       </Card>
     );
   }

@@ -48,14 +48,15 @@ export function PreviewRow({ row, ticked, onTick, onCorrect }: PreviewRowProps):
           {item.place}
         </Text>
       ) : null}
-      {changes.map(texts.changeOf).map((change) => (
+      {[...changes.map(texts.changeOf), ...texts.warningsOf(item)].map((change) => (
         <Text key={change} variant="label" color="warning">
           {change}
         </Text>
       ))}
     </Stack>
   );
-  if (state === "unchanged") return <Card style={{ paddingVertical: 10, flexDirection: "row" }}>{content}</Card>;
+  if (state === "unchanged" && texts.warningsOf(item).length === 0)
+    return <Card style={{ paddingVertical: 10, flexDirection: "row" }}>{content}</Card>;
   return (
     <Card
       style={{
@@ -70,6 +71,7 @@ export function PreviewRow({ row, ticked, onTick, onCorrect }: PreviewRowProps):
       <Touchable
         role="checkbox"
         aria-checked={ticked}
+        aria-disabled={state === "unchanged"}
         onPress={() => onTick(!ticked)}
         style={{ flex: 1, flexDirection: "row", alignItems: "center", gap: 10 }}
       >
@@ -80,15 +82,13 @@ export function PreviewRow({ row, ticked, onTick, onCorrect }: PreviewRowProps):
         />
         {content}
       </Touchable>
-      {item.kind !== "series" && (
-        <IconButton
-          icon="create-outline"
-          fill="none"
-          color="secondary"
-          label={t("exchange.preview.correct", { name: title })}
-          onPress={onCorrect}
-        />
-      )}
+      <IconButton
+        icon="create-outline"
+        fill="none"
+        color="secondary"
+        label={t("exchange.preview.correct", { name: title })}
+        onPress={onCorrect}
+      />
     </Card>
   );
 }

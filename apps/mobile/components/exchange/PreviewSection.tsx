@@ -37,7 +37,7 @@ export function PreviewSection({
   const { t } = useTranslation();
   const title = t(`exchange.section.${name}`);
   const tickLabel = t(allTicked ? "exchange.preview.untickAll" : "exchange.preview.tickAll");
-  const hasHint = name === "missing" || name === "played" || name === "deleted";
+  const hasHint = name === "missing" || name === "played" || name === "deleted" || name === "unread";
   return (
     <Stack gap={0} style={{ paddingTop: 6 }}>
       <Row>

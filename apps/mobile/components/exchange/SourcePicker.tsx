@@ -22,6 +22,7 @@ export function SourcePicker({ kind, source, pasted, onPasted }: SourcePickerPro
       {source.problem && (
         <Banner tone="danger" icon="alert-circle-outline" text={t(`exchange.problem.${source.problem}`)} />
       )}
+      {source.slow && <Banner icon="hourglass-outline" text={t("exchange.import.slow")} />}
       <Card>
         <EmptyState
           icon={kind === "squad" ? "people-outline" : "calendar-outline"}

@@ -14,26 +14,33 @@ export type PreviewLine = { key: string } & (
 /** Leaving these out is what the coach wants. Any other skipped row is a fault that they should see. */
 const EXPECTED_SKIPS = new Set<SkippedRow["reason"]>(["otherTeams", "otherAgeClass", "bye", "duplicate", "notAPlayer"]);
 
+export function isUnread({ reason }: SkippedRow): boolean {
+  return !EXPECTED_SKIPS.has(reason);
+}
+
 /** The preview as one flat list, with what needs the coach's eye first. */
 export function previewLines(
   { rows, missing }: Plan,
   skipped: SkippedRow[],
   isOpen: (name: SectionName) => boolean,
 ): PreviewLine[] {
-  const sectionOf = ({ state, note }: PlanRow): SectionName => (state === "changed" ? state : (note ?? state));
+  const sectionOf = ({ item, state, note }: PlanRow): SectionName => {
+    if (state === "unchanged" && item.kind === "player" && item.unread) return "unread";
+    return state === "changed" ? state : (note ?? state);
+  };
   const planned = (name: SectionName): Entry[] =>
     rows.filter((row) => sectionOf(row) === name).map((row) => ({ kind: "row", row }));
-  const leftOut = (expected: boolean): Entry[] =>
-    skipped.filter(({ reason }) => EXPECTED_SKIPS.has(reason) === expected).map((row) => ({ kind: "skipped", row }));
+  const leftOut = (unread: boolean): Entry[] =>
+    skipped.filter((row) => isUnread(row) === unread).map((row) => ({ kind: "skipped", row }));
   const sections: [SectionName, Entry[]][] = [
     ["changed", planned("changed")],
     ["missing", missing.map((event) => ({ kind: "missing", event }))],
     ["played", planned("played")],
-    ["unread", leftOut(false)],
+    ["unread", [...leftOut(true), ...planned("unread")]],
     ["new", planned("new")],
     ["deleted", planned("deleted")],
     ["unchanged", planned("unchanged")],
-    ["skipped", leftOut(true)],
+    ["skipped", leftOut(false)],
   ];
   return sections.flatMap(([name, entries]): PreviewLine[] => {
     if (entries.length === 0) return [];

@@ -5,6 +5,7 @@ import {
   ImportError,
   type ImportedItem,
   type ImportProblem,
+  type Mend,
   type Plan,
   type PlanRow,
   type Reading,
@@ -24,13 +25,16 @@ export interface ImportPlan extends Plan, Omit<Reading<ImportedItem>, "items"> {
   isTicked(row: PlanRow): boolean;
   tick(rows: PlanRow[], ticked: boolean): void;
   correct(item: ImportedItem): void;
+  /** Reads a row again as the coach has put it right. */
+  mend(line: number, mend: Mend): void;
   hasCorrections: boolean;
 }
 
 type Corrections = Record<string, ImportedItem>;
 
-function corrected<Item extends ImportedItem>(item: Item, corrections: Corrections): Item {
-  if (item.kind !== "series") return (corrections[item.ref] ?? item) as Item;
+function corrected<Item extends ImportedItem>(read: Item, corrections: Corrections): Item {
+  const item = (corrections[read.ref] ?? read) as Item;
+  if (item.kind !== "series") return item;
   const occurrences = item.occurrences.map((own) => ({
     ...own,
     event: own.event && corrected(own.event, corrections),
@@ -46,18 +50,19 @@ export function useImportPlan(kind: ImportKind, { source, deletedIds }: OpenedSo
   const [answers, setAnswers] = useState<Answers>({});
   const [ticks, setTicks] = useState<Record<string, boolean>>({});
   const [corrections, setCorrections] = useState<Corrections>({});
+  const [mends, setMends] = useState<Answers["mends"]>();
   const { name: ownName, timeZone } = team;
   const seasonStart = currentSeason(records).start;
 
   const reading = useMemo((): Reading<ImportedItem> & { problem?: ImportProblem } => {
     try {
       const read = kind === "squad" ? readSquad : readSchedule;
-      return read(source, { ...answers, ownName, timeZone, today, seasonStart });
+      return read(source, { ...answers, mends, ownName, timeZone, today, seasonStart });
     } catch (error) {
       if (!(error instanceof ImportError)) throw error;
       return { items: [], skipped: [], problem: error.code };
     }
-  }, [kind, source, answers, ownName, timeZone, today, seasonStart]);
+  }, [kind, source, answers, mends, ownName, timeZone, today, seasonStart]);
 
   // Made from the live records, so that what sync brings during the preview is taken into account.
   const plan = useMemo(() => {
@@ -85,10 +90,12 @@ export function useImportPlan(kind: ImportKind, { source, deletedIds }: OpenedSo
       setAnswers(next);
       setTicks({});
       setCorrections({});
+      if (next.sheet !== answers.sheet) setMends(undefined);
     },
     isTicked: ({ item, state, note }) => state !== "unchanged" && (ticks[item.ref] ?? note !== "deleted"),
     tick: (rows, ticked) => setTicks({ ...ticks, ...Object.fromEntries(rows.map(({ item }) => [item.ref, ticked])) }),
     correct: (item) => setCorrections({ ...corrections, [item.ref]: item }),
-    hasCorrections: Object.keys(corrections).length > 0,
+    mend: (line, mend) => setMends({ ...mends, [line]: mend }),
+    hasCorrections: Object.keys({ ...corrections, ...mends }).length > 0,
   };
 }

@@ -5,6 +5,8 @@ import { useTeam } from "@/hooks/useTeam";
 import { pickFile } from "@/services/files";
 import { localStore } from "@/services/localStore";
 
+const SLOW_FROM_BYTES = 300_000;
+
 export interface OpenedSource {
   /** Pasted rows have none. */
   fileName?: string;
@@ -16,6 +18,8 @@ export interface ImportSource {
   opened?: OpenedSource;
   problem?: ImportProblem | "unreadable";
   busy: boolean;
+  /** The file being read is large enough to hold a phone up. */
+  slow?: boolean;
   pick(): Promise<void>;
   paste(text: string): Promise<void>;
   close(): void;
@@ -24,7 +28,7 @@ export interface ImportSource {
 /** The first step of an import: getting a file or pasted rows open. */
 export function useImportSource(): ImportSource {
   const team = useTeam();
-  const [state, setState] = useState<Pick<ImportSource, "opened" | "problem" | "busy">>({ busy: false });
+  const [state, setState] = useState<Pick<ImportSource, "opened" | "problem" | "busy" | "slow">>({ busy: false });
 
   async function open(read: () => Promise<Omit<OpenedSource, "deletedIds"> | undefined>): Promise<void> {
     try {
@@ -44,8 +48,11 @@ export function useImportSource(): ImportSource {
         const file = await pickFile();
         if (!file) return undefined;
         if (file.size > MAX_FILE_BYTES) throw new ImportError("tooLarge");
-        setState({ busy: true });
-        return { fileName: file.name, source: await openFile(await file.read()) };
+        setState({ busy: true, slow: file.size > SLOW_FROM_BYTES });
+        const bytes = await file.read();
+        // Opening blocks the screen, so the word that it is busy gets painted first.
+        await new Promise((painted) => requestAnimationFrame(() => setTimeout(painted)));
+        return { fileName: file.name, source: await openFile(bytes) };
       }),
     paste: (text) => open(async () => ({ source: openText(text) })),
     close: () => setState({ busy: false }),

@@ -8,6 +8,8 @@ export interface ImportTexts {
   titleOf(item: ImportedItem): string;
   /** When it is, or for a player what the file says of them. */
   summaryOf(item: ImportedItem): string;
+  /** What the file has for it that is left out. */
+  warningsOf(item: ImportedItem): string[];
   /** "Time: 10:30 → 12:00" */
   changeOf(change: Change): string;
 }
@@ -27,7 +29,7 @@ export function useImportTexts(): ImportTexts {
     start === end ? fullDay(start) : `${format.day(start, "date")} – ${format.day(end, "date")}`;
 
   function valueText(field: Change["field"], value: Change["before"]): string {
-    if (value === undefined) return "–";
+    if (value === undefined || value === "") return "–";
     if (Array.isArray(value)) return weekdayNames(value);
     const text = String(value);
     if (field === "day" || field === "start" || field === "end") return format.day(text);
@@ -63,6 +65,10 @@ export function useImportTexts(): ImportTexts {
       const fortnightly = item.everyWeeks === 2 && t("exchange.preview.fortnightly");
       return joined([weekdayNames(item.weekdays), fortnightly, time, span(item.day, item.end)]);
     },
+    warningsOf: (item) =>
+      ((item.kind === "player" && item.unread) || []).map(({ field, value }) =>
+        t("exchange.preview.unread", { column: t(`exchange.column.${field}`), value }),
+      ),
     changeOf({ field, before, after, on }) {
       const column = field in COLUMN_OF ? COLUMN_OF[field as keyof typeof COLUMN_OF] : (field as "time");
       const label = field === "everyWeeks" ? t("exchange.preview.weeksApart") : t(`exchange.column.${column}`);

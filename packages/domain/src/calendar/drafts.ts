@@ -78,6 +78,13 @@ function checkRule(range: DayRange, chosen: number[], everyWeeks: number, endFie
   else if (count > MAX_SERIES_EVENTS) report(endField, "seriesTooLong");
 }
 
+export const checkWeeklyRule = checks<{ day: Day; end: Day; weekdays: number[]; everyWeeks: number }>(
+  (rule, report) => {
+    if (!isDay(rule.day) || !isDay(rule.end)) return;
+    checkRule({ start: rule.day, end: rule.end }, rule.weekdays, rule.everyWeeks, "end", report);
+  },
+);
+
 /** A match never repeats, whatever was chosen before the type was switched. */
 export function isRepeating({ type, everyWeeks }: { type: string; everyWeeks: number }): boolean {
   return everyWeeks > 0 && type !== "match";

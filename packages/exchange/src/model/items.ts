@@ -52,6 +52,8 @@ export interface ImportedPlayer extends Item {
   number?: number;
   position?: Position;
   birthdate?: Day;
+  /** Cells that hold something that could not be read. The player is imported without them. */
+  unread?: { field: "number" | "position" | "birthdate"; value: string }[];
 }
 
 export type ScheduleItem = ImportedEvent | ImportedSeries | ImportedBreak;
@@ -78,6 +80,20 @@ export interface SkippedRow {
   reason: SkipReason;
   /** The value that could not be read. */
   value?: string;
+  /** Of a table's row that could not be read, so that it can be mended. */
+  cells?: string[];
+  /** Of a calendar's event whose rule could not be read. */
+  start?: string;
+}
+
+/** What the coach puts in place of a row that could not be read: a table's cells, or when a calendar's event is. */
+export type Mend = { cells: string[] } | EventMend;
+
+export interface EventMend {
+  day: Day;
+  time?: ClockTime;
+  /** Replaces the event's rule, and 0 drops it. */
+  everyWeeks?: 0 | 1 | 2;
 }
 
 export type DateOrder = "dmy" | "mdy";

@@ -5,7 +5,8 @@ import type { ImportedItem } from "./items";
 // biome-ignore format: by kind of record
 export type ChangedField =
   | "day" | "time" | "durationMin" | "title" | "place" | "meetTime" | "opponent" | "homeAway" | "competition"
-  | "status" | "score" | "weekdays" | "everyWeeks" | "start" | "end" | "number" | "position" | "birthdate" | "lastName";
+  | "status" | "score" | "weekdays" | "everyWeeks" | "start" | "end" | "number" | "position" | "birthdate"
+  | "firstName" | "lastName";
 
 export interface Change {
   field: ChangedField;

@@ -1,5 +1,5 @@
 import type { Day } from "@coach/domain";
-import type { DateOrder } from "./items";
+import type { DateOrder, Mend } from "./items";
 
 // biome-ignore format: related fields share a line
 export const SCHEDULE_FIELDS = [
@@ -41,6 +41,8 @@ export interface Answers {
   sheet?: string;
   /** One entry for each column, in place of what its heading suggests. */
   fields?: (Field | undefined)[];
+  /** By line. */
+  mends?: Record<number, Mend>;
 }
 
 export interface ReadOptions extends Answers {

@@ -11,6 +11,7 @@ export const exchange = defineMessages({
       paste: "Or paste rows",
       readPasted: "Read pasted rows",
       pasted: "Pasted rows",
+      slow: "This is a large file. Reading it can take a minute or two.",
       startOver: "Start over",
       answerAgain: "Change answers",
       schedule: {
@@ -52,6 +53,7 @@ export const exchange = defineMessages({
       missing: "These stay in your calendar. Check whether they were called off.",
       played: "The file has another date for these. What has been played is never moved.",
       deleted: "Tick what should come back.",
+      unread: "Tap a row to correct it. The others are imported either way.",
     },
     preview: {
       title: "Preview",
@@ -65,6 +67,7 @@ export const exchange = defineMessages({
       untickAll: "Untick all",
       correct: "Correct {{name}}",
       correction: "Correct this entry",
+      unread: "{{column}}: “{{value}}” can’t be read, and is left out",
       line: "Row {{line}}",
       noTime: "no time yet",
       break: "Break",
@@ -194,6 +197,7 @@ export const exchange = defineMessages({
       paste: "Oder Zeilen einfügen",
       readPasted: "Eingefügte Zeilen lesen",
       pasted: "Eingefügte Zeilen",
+      slow: "Die Datei ist groß. Das Lesen kann ein, zwei Minuten dauern.",
       startOver: "Von vorn",
       answerAgain: "Antworten ändern",
       schedule: {
@@ -235,6 +239,7 @@ export const exchange = defineMessages({
       missing: "Diese Spiele bleiben im Kalender. Prüfe, ob sie abgesetzt wurden.",
       played: "Die Datei nennt dafür einen anderen Termin. Was gespielt ist, wird nie verschoben.",
       deleted: "Hake an, was zurückkommen soll.",
+      unread: "Tippe auf eine Zeile, um sie zu korrigieren. Die anderen werden auch so importiert.",
     },
     preview: {
       title: "Vorschau",
@@ -248,6 +253,7 @@ export const exchange = defineMessages({
       untickAll: "Alle abwählen",
       correct: "{{name}} korrigieren",
       correction: "Eintrag korrigieren",
+      unread: "{{column}}: „{{value}}“ ist nicht lesbar und wird weggelassen",
       line: "Zeile {{line}}",
       noTime: "Uhrzeit offen",
       break: "Pause",

@@ -1,90 +1,21 @@
-import { MAX_SERIES_EVENTS } from "@coach/domain/calendar";
-import { ImportError, MAX_ROWS, type ReadOptions, type SkippedRow, type SkipReason } from "../../model";
-import { cleanText } from "../cells/text";
-import { type Entries, type Entry, skip } from "../schedule/entry";
-import { type EntryContext, entryMaker, startOf } from "./eventEntry";
-import { clockFor, type Moment, momentsOf } from "./moments";
-import { parseCalendar, propertyOf, type RawEvent, textOf } from "./parseCalendar";
-import { expandRule, type RepeatContext, type Rule, weeklyPattern } from "./repeats";
+import { type EventMend, ImportError, MAX_ROWS, type ReadOptions } from "../../model";
+import type { Entries, Entry } from "../schedule/entry";
+import { startOf } from "./eventEntry";
+import { clockFor } from "./moments";
+import { type Property, parseCalendar, propertyOf, type RawEvent, textOf } from "./parseCalendar";
+import { repeating } from "./repeatingEvent";
+import { type Context, leaveOut, single } from "./singleEvent";
 
-type Context = EntryContext & RepeatContext & { skipped: SkippedRow[] };
-
-function leaveOut(event: RawEvent, reason: SkipReason, { skipped }: Context, value?: string): [] {
-  skipped.push(skip({ line: event.line, text: cleanText(textOf(event, "summary")) }, reason, value));
-  return [];
-}
-
-function teamStarts(event: RawEvent, name: string, master: Moment, { clock }: Context): string[] {
-  const moments = event.properties.filter((property) => property[0] === name).flatMap(momentsOf);
-  return moments.map(({ local, zone }) => clock.inTeamZone({ local, zone: zone || master.zone }));
-}
-
-function single(event: RawEvent, context: Context): Entry[] {
-  const start = startOf(event);
-  if (start) return [entryMaker(event, start, context)(context.clock.inTeamZone(start))];
-  const value = textOf(event, "dtstart");
-  return leaveOut(event, value || event.broken.includes("dtstart") ? "badDate" : "noDate", context, cleanText(value));
-}
-
-/** An override may leave out what it does not change. */
-function withDefaults(override: RawEvent, master: RawEvent): RawEvent {
-  const inherited = master.properties.filter(([name]) => /^(summary|location|categories|x-coach)/.test(name));
-  const [, ...originalStart] = propertyOf(override, "recurrence-id") ?? [];
-  return { ...override, properties: [...override.properties, ...inherited, ["dtstart", ...originalStart] as never] };
-}
-
-function repeating(master: RawEvent, start: Moment, overrides: RawEvent[], context: Context): Entry[] {
-  const rule = propertyOf(master, "rrule")?.[3] as Rule | undefined;
-  const expanded = rule ? expandRule(rule, start, context) : [start];
-  if (typeof expanded === "string") return leaveOut(master, expanded, context);
-
-  const make = entryMaker(master, start, context);
-  const starts = expanded.map(context.clock.inTeamZone);
-  const excluded = new Set(teamStarts(master, "exdate", start, context));
-  const changed = new Map(
-    overrides.map((override) => [teamStarts(override, "recurrence-id", start, context)[0], override]),
-  );
-  const occurrence = (teamStart: string, override?: RawEvent): Entry | undefined => {
-    const regular = make(teamStart);
-    const entry = override ? single(withDefaults(override, master), context)[0] : regular;
-    const key = regular.key && `${regular.key}/${regular.day}`;
-    return entry && { ...entry, durationMin: entry.durationMin ?? regular.durationMin, key };
+/** The event with the start, and perhaps the rule, that the coach gave it. Its end went with the start that it had. */
+function mended(event: RawEvent, { day, time, everyWeeks }: EventMend, timeZone: string): RawEvent {
+  const replaced = ["dtstart", "dtend", ...(everyWeeks === undefined ? [] : ["rrule"])];
+  const start: Property = ["dtstart", { tzid: timeZone }, "date-time", time ? `${day}T${time}:00` : day];
+  const rule: Property[] = everyWeeks ? [["rrule", {}, "recur", { freq: "WEEKLY", interval: everyWeeks }]] : [];
+  return {
+    line: event.line,
+    properties: [start, ...rule, ...event.properties.filter(([name]) => !replaced.includes(name))],
+    broken: event.broken.filter((name) => !replaced.includes(name)),
   };
-  const at = (teamStart: string): Entry | undefined => {
-    const id = changed.has(teamStart) ? teamStart : teamStart.slice(0, 10);
-    const override = changed.get(id);
-    changed.delete(id);
-    return excluded.has(teamStart) || excluded.has(teamStart.slice(0, 10))
-      ? undefined
-      : occurrence(teamStart, override);
-  };
-  const occurrences = starts.map((teamStart) => ({ plannedDay: teamStart.slice(0, 10), entry: at(teamStart) }));
-  const planned = new Set(starts);
-  const added = teamStarts(master, "rdate", start, context)
-    .map((date) => (date.length === 10 ? date + (starts[0]?.slice(10) ?? "") : date))
-    .filter((date) => !planned.has(date));
-  const extras = [
-    ...added.map(at),
-    ...[...changed].map(([id, override]) => (id ? occurrence(id, override) : undefined)),
-  ];
-
-  const first = make(starts[0] ?? start.local);
-  const mayBeSeries =
-    rule?.freq === "WEEKLY" &&
-    starts.length <= MAX_SERIES_EVENTS &&
-    first.type !== "match" &&
-    !first.breakEnd &&
-    !first.cancelled;
-  const pattern = mayBeSeries ? weeklyPattern(starts, rule.interval ?? 1) : undefined;
-  if (!pattern) return [...occurrences.map(({ entry }) => entry), ...extras].filter((entry) => entry !== undefined);
-
-  // A training that was turned into a friendly leaves its series.
-  for (const own of occurrences.filter(({ entry }) => entry?.type === "match")) {
-    extras.push(own.entry);
-    own.entry = undefined;
-  }
-  const weekly = { ...pattern, end: occurrences.at(-1)?.plannedDay ?? first.day, occurrences };
-  return [{ ...first, weekly }, ...extras.filter((entry) => entry !== undefined)];
 }
 
 /** Events that share a UID. Some feeds give many events the same one, so only a rising SEQUENCE makes a revision. */
@@ -107,7 +38,7 @@ function entriesOfGroup(group: RawEvent[], context: Context): Entry[] {
   });
 }
 
-export function calendarEntries(text: string, { timeZone, today }: ReadOptions): Entries {
+export function calendarEntries(text: string, { timeZone, today, mends }: ReadOptions): Entries {
   const calendar = parseCalendar(text);
   const endsOnItsStart = (event: RawEvent): boolean =>
     textOf(event, "dtend").length === 10 && textOf(event, "dtend") === textOf(event, "dtstart");
@@ -120,7 +51,9 @@ export function calendarEntries(text: string, { timeZone, today }: ReadOptions):
     skipped: [],
   };
   const groups = new Map<string | RawEvent, RawEvent[]>();
-  for (const event of calendar.events) {
+  for (const read of calendar.events) {
+    const mend = mends?.[read.line];
+    const event = mend && "day" in mend ? mended(read, mend, timeZone) : read;
     const uid = textOf(event, "uid") || event;
     const group = groups.get(uid) ?? [];
     group.push(event);

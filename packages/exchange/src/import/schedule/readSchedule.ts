@@ -36,8 +36,7 @@ function eventOf(entry: Entry, ref: string): ImportedEvent {
   };
 }
 
-function itemOf(entry: Entry, index: number): ScheduleItem {
-  const ref = `${entry.line}.${index}`;
+function itemOf(entry: Entry, ref: string): ScheduleItem {
   if (entry.breakEnd) return { kind: "break", ref, name: entry.title, start: entry.day, end: entry.breakEnd };
   if (!entry.weekly) return eventOf(entry, ref);
   const occurrences = entry.weekly.occurrences.map(({ plannedDay, entry: own }) => ({
@@ -66,7 +65,9 @@ export function readSchedule(source: Source, options: ReadOptions): Reading<Sche
 
   const skipped = [...read.skipped, ...ours.skipped];
   const seen = new Set<string>();
-  const items = ours.entries.flatMap((entry, index) => {
+  // Counted within each line, so that mending one row leaves the others' ticks and corrections where they are.
+  const counts = new Map<number, number>();
+  const items = ours.entries.flatMap((entry) => {
     const { day, time, type, title, opponent, homeAway, place, score, cancelled, breakEnd, weekly } = entry;
     const identity = JSON.stringify([
       day,
@@ -86,7 +87,9 @@ export function readSchedule(source: Source, options: ReadOptions): Reading<Sche
       return [];
     }
     seen.add(identity);
-    return itemOf(entry, index);
+    const count = (counts.get(entry.line) ?? 0) + 1;
+    counts.set(entry.line, count);
+    return itemOf(entry, `${entry.line}.${count}`);
   });
   return {
     items: items.sort((a, b) => Number(startOf(a) > startOf(b)) - Number(startOf(a) < startOf(b))),

@@ -42,8 +42,17 @@ function nameIn(row: TableRow, table: Table): Name {
   const [firstName = "", lastName = "", fullName = ""] = (["firstName", "lastName", "fullName"] as const).map((field) =>
     bareName(table.cell(row, field)),
   );
-  if (firstName || lastName) return firstName ? { firstName, lastName } : { firstName: lastName, lastName: "" };
+  // A column headed "Surname" may yet hold "Roth, Mia".
+  if (!firstName && lastName.includes(",")) return splitName(lastName, false);
+  if (firstName || lastName) return { firstName, lastName };
   return splitName(fullName, /^(nach|last|sur)?name\W.*(vor|first)/i.test(table.headingOf("fullName")));
+}
+
+function unreadCells(row: TableRow, table: Table, player: ImportedPlayer): ImportedPlayer["unread"] {
+  const unread = (["number", "position", "birthdate"] as const)
+    .map((field) => ({ field, value: table.cell(row, field) }))
+    .filter(({ field, value }) => player[field] === undefined && !isPlaceholder(value));
+  return unread.length > 0 ? unread : undefined;
 }
 
 export function readSquad(source: Source, options: ReadOptions): Reading<ImportedPlayer> {
@@ -74,25 +83,21 @@ export function readSquad(source: Source, options: ReadOptions): Reading<Importe
     const isHeading =
       usuallyFilled &&
       row.cells.length === 1 &&
-      (FOOTER.test(text) || text.startsWith("#") || Boolean(readPosition(text) && !name.lastName));
+      (FOOTER.test(text) || text.startsWith("#") || Boolean(readPosition(text) && !(name.firstName && name.lastName)));
     // A year alone is what many youth lists give, and is no mistake.
     const isBadDate = birthdate ? birthdate > options.today : /\d/.test(dateText) && !/^\d{4}$/.test(dateText);
-    if (!isName(text) || isHeading) skipped.push({ line, text: text || (row.cells[0] ?? ""), reason: "noName" });
+    const origin = { line, text, cells: row.cells };
+    if (!isName(text) || isHeading) skipped.push({ ...origin, text: text || (row.cells[0] ?? ""), reason: "noName" });
     else if (namesStaff(`${table.cell(row, "role")} ${table.cell(row, "position")}`))
-      skipped.push({ line, text, reason: "notAPlayer" });
-    else if (isShifted(row)) skipped.push({ line, text, reason: "extraCells" });
-    else if (isBadDate) skipped.push({ line, text, reason: "badDate", value: dateText });
-    else if (seen.has(identity)) skipped.push({ line, text, reason: "duplicate" });
+      skipped.push({ ...origin, reason: "notAPlayer" });
+    else if (isShifted(row)) skipped.push({ ...origin, reason: "extraCells" });
+    else if (isBadDate) skipped.push({ ...origin, reason: "badDate", value: dateText });
+    else if (seen.has(identity)) skipped.push({ ...origin, reason: "duplicate" });
     else {
       seen.add(identity);
-      items.push({
-        kind: "player",
-        ref: String(line),
-        ...name,
-        number,
-        position: readPosition(table.cell(row, "position")),
-        birthdate,
-      });
+      const position = readPosition(table.cell(row, "position"));
+      const player: ImportedPlayer = { kind: "player", ref: String(line), ...name, number, position, birthdate };
+      items.push({ ...player, unread: unreadCells(row, table, player) });
     }
   }
   if (items.length + skipped.length === 0) throw new ImportError("noPlayers");

@@ -1,5 +1,5 @@
 import type { Answers, Column, Field, Question, Sheet, TableRow } from "../../model";
-import { fold, isPlaceholder } from "../cells/text";
+import { cleanText, fold, isPlaceholder } from "../cells/text";
 
 export interface FieldRule {
   field: Field;
@@ -114,6 +114,17 @@ function tableOf({ name, rows: all }: Sheet, kind: TableKind, byHand?: (Field | 
   };
 }
 
+function mended(table: Table, { mends }: Answers): Table {
+  if (!mends) return table;
+  const rows = table.rows.map((row) => {
+    const mend = mends[row.line];
+    // Cells beyond the headings are what had shifted the row.
+    const width = table.headings.length > 1 ? table.headings.length : undefined;
+    return mend && "cells" in mend ? { ...row, cells: mend.cells.slice(0, width).map(cleanText) } : row;
+  });
+  return { ...table, rows };
+}
+
 /** Finds the sheet, the headings and what each column holds. Several sheets that would do are a question. */
 export function findTable(sheets: Sheet[], kind: TableKind, answers: Answers): { table: Table; question?: Question } {
   const all = sheets.map((sheet) => ({ sheet, table: tableOf(sheet, kind) }));
@@ -122,7 +133,7 @@ export function findTable(sheets: Sheet[], kind: TableKind, answers: Answers): {
   const candidates = headed.length > 0 ? headed : usable;
   const named = all.find(({ sheet }) => sheet.name === (answers.sheet ?? answers.ageClass));
   const chosen = named ?? candidates[0] ?? (all[0] as (typeof all)[number]);
-  const table = answers.fields ? tableOf(chosen.sheet, kind, answers.fields) : chosen.table;
+  const table = mended(answers.fields ? tableOf(chosen.sheet, kind, answers.fields) : chosen.table, answers);
   if (named || candidates.length < 2) return { table };
   return { table, question: { about: "sheet", choices: candidates.map(({ sheet }) => sheet.name) } };
 }

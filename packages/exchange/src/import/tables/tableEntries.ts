@@ -203,7 +203,7 @@ export function tableEntries(table: Table, options: ReadOptions): Entries {
       date && day && !isShifted(row)
         ? entryOf(row, date, day, end && dayOf(end, order, years), table, options.timeZone)
         : skip({ line, text: rowText(row, table) }, day ? "extraCells" : /\d/.test(text) ? "badDate" : "noDate", text);
-    if ("reason" in read) result.skipped.push(read);
+    if ("reason" in read) result.skipped.push({ ...read, cells: row.cells });
     else result.entries.push(read);
   }
   return result;
