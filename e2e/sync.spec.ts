@@ -1,9 +1,9 @@
-import type { Page } from "@playwright/test";
 import { addPlayers, button, input, onboard, openTab, radio, row, setClock, text } from "./support/app";
 import { addTraining, eventCard } from "./support/calendar";
 import {
   chooseCrest,
   crestWidth,
+  editPlayer,
   joinTeam,
   newAccount,
   openTeamSync,
@@ -13,16 +13,6 @@ import {
   syncStatus,
 } from "./support/sync";
 import { expect, test } from "./support/test";
-
-/** From Squad, and back. */
-async function editPlayer(page: Page, name: string, field: string, value: string): Promise<void> {
-  await row(page, name).click();
-  await button(page, "Edit player").click();
-  await input(page, field).fill(value);
-  await button(page, "Save").click();
-  await expect(button(page, "Edit player")).toBeVisible();
-  await button(page, "Back").click();
-}
 
 test("check 7: a second device joins by sync ID and marks attendance, and the first sees it", async ({
   page,
@@ -67,6 +57,7 @@ test("two devices edit offline and converge, and the loser restores only its own
 
   await syncStatus(other, "Needs attention").click();
   await expect(text(other, "Number: your 9 was replaced by 1.")).toBeVisible();
+  await expect(text(other, "The later edit is by Maren Holt.")).toBeVisible();
   await button(other, /^Restore: Mia/).click();
   await expect(text(other, "All changes saved")).toBeVisible();
   await button(other, "Back").click();

@@ -75,6 +75,16 @@ export async function confirmWith(page: Page, label: string): Promise<void> {
   ).click();
 }
 
+/** From Squad, and back. */
+export async function editPlayer(page: Page, name: string, field: string, value: string): Promise<void> {
+  await row(page, name).click();
+  await button(page, "Edit player").click();
+  await input(page, field).fill(value);
+  await button(page, "Save").click();
+  await expect(button(page, "Edit player")).toBeVisible();
+  await button(page, "Back").click();
+}
+
 const CREST = { path: "apps/mobile/public/icon-192.png", width: 192 };
 
 /** From Home, and back. Gives the picture's width. */

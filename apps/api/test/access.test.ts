@@ -16,6 +16,7 @@ const member = `${path}/members/${other.id}`;
 const TEAM_ROUTES = [
   ["get /sync/changes", "viewer", (user) => user.changes(teamId)],
   ["get /sync/teams/:teamId/members", "viewer", (user) => user.get(`${path}/members`)],
+  ["post /sync/records", "viewer", (user) => user.post("/sync/records", { teamId, keys: [] })],
   ["post /sync/push", "staff", (user) => user.push(teamId, [record("p")])],
   ["post /media", "staff", (user) => user.upload({ teamId }, PNG)],
   ["get /sync/teams/:teamId/calendar", "staff", (user) => user.get(`${path}/calendar`)],

@@ -11,5 +11,6 @@ export type { LoadFilter } from "./store/loadRecords";
 export { type LocalStore, openLocalStore } from "./store/localStore";
 export { neededMediaIds, sharedMediaIds } from "./store/mentionedMedia";
 export { NewerFormatError } from "./store/migrations";
+export { renewDevice } from "./store/renewDevice";
 export { ReadOnlyTeamError } from "./store/writeEdits";
 export type { ReplacedEdit } from "./versions/replacedEdits";

@@ -128,3 +128,37 @@ test("a mended stamp stays above an earlier edit whose request arrives late", as
   await time.until(server.handle("ben", late)).then(settle);
   expect((await playersOf(ann)).p.number).toBe(3);
 });
+
+test("a discarded edit gives way to the server's version, one that came in meanwhile included", async () => {
+  const { time, ann, ben, settle } = await createClub();
+  ben.online = false;
+  await set(ann, "p", { number: 4 }).then(settle);
+  await set(ben, "p", { lastName: "x".repeat(70_000) });
+  await set(ben, "huge", { lastName: "x".repeat(70_000) });
+  ben.online = true;
+  await settle();
+  await time.until(ben.engine.discardRejected("a", (await statusOf(ben)).rejected));
+  expect(await playersOf(ben)).toEqual({ p: { firstName: "Pia", number: 4 } });
+  expect(await statusOf(ben)).toMatchObject({ rejected: [], replaced: [], unsentEdits: 0 });
+});
+
+test("a copied phone and its original do not hide each other's edits", async () => {
+  const { time, server, ben, settle } = await createClub();
+  const copy = await createPhone("copy", time, server, ben);
+  copy.online = false;
+  await set(copy, "p", { number: 9 }).then(settle);
+  await set(ben, "p", { skill: 1 }).then(settle);
+  await set(ben, "p", { skill: 2 }).then(settle);
+  copy.online = true;
+  await settle();
+  expect((await statusOf(copy)).replaced).toMatchObject([{ fields: ["number"], by: ben.store.database.device }]);
+});
+
+test("a copied phone is not told of a conflict when a colleague builds on the original's edits", async () => {
+  const { time, server, ann, ben, settle } = await createClub();
+  await ann.signIn("eve");
+  const copy = await createPhone("copy", time, server, ann);
+  await settle();
+  await set(ben, "p", { number: 2 }).then(settle);
+  expect([(await playersOf(copy)).p.number, (await statusOf(copy)).replaced]).toEqual([2, []]);
+});

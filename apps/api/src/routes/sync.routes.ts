@@ -8,5 +8,6 @@ export function syncRoutes(): Router {
   return Router()
     .get("/sync/changes", requireUser, sync.changes)
     .post("/sync/push", requireUser, jsonBody(LIMITS.pushBytes), sync.push)
+    .post("/sync/records", requireUser, jsonBody(LIMITS.pushBytes), sync.records)
     .post("/sync/watch", requireUser, jsonBody(), sync.watch);
 }

@@ -21,6 +21,9 @@ export interface Standing {
 export interface Access {
   role: Role;
   head: Receipt;
+  /** See `teams.bytes`. */
+  bytes: number;
+  devices: string[];
 }
 
 export const RANK: Record<Role, number> = { viewer: 0, staff: 1, owner: 2 };
@@ -43,9 +46,9 @@ export async function requireAccess(db: Db, seat: Seat, needed: Role, { since, m
   const cursor = since ? readCursor(since) : undefined;
   const receipts = [cursor?.head, mark ? readMark(mark) : undefined].filter((receipt) => receipt !== undefined);
   const known = and(sql`true`, ...receipts.map((receipt) => isInLog(seat.teamId, receipt)));
-  const [row] = await selectRows<Receipt & { role: Role; held: boolean; known: boolean }>(
+  const [row] = await selectRows<Receipt & Omit<Access, "head"> & { held: boolean; known: boolean }>(
     db,
-    sql`select role, held, seq::float8, nonce, ${known} as known
+    sql`select role, held, seq::float8, nonce, bytes::float8, devices, ${known} as known
         from members join teams on teams.id = members.team_id
         where team_id = ${seat.teamId} and user_id = ${seat.userId}`,
   );
@@ -60,7 +63,7 @@ export async function requireAccess(db: Db, seat: Seat, needed: Role, { since, m
   if (!row.known || (cursor && cursor.role !== row.role)) {
     throw new ApiError("reset", "The server does not know this position. Sync again from the start.");
   }
-  return { role: row.role, head: { seq: row.seq, nonce: row.nonce } };
+  return { role: row.role, head: { seq: row.seq, nonce: row.nonce }, bytes: row.bytes, devices: row.devices };
 }
 
 /** Held until the commit. Read roles only after it, in a statement of their own, or they may be out of date. */

@@ -7,7 +7,7 @@ import {
   type Role,
   type TeamIds,
 } from "@coach/domain/api";
-import { and, eq, or, type SQL } from "drizzle-orm";
+import { and, eq, or, type SQL, sql } from "drizzle-orm";
 import type { Context } from "../context";
 import type { Db } from "../db/database";
 import { media, members, removals, teams, users } from "../db/schema";
@@ -23,6 +23,8 @@ import {
 } from "./access.service";
 import { eraseTeam, forgetRemoval, readTeamName, replaceIds } from "./teams.service";
 
+const KEPT_DEVICES = 10;
+
 function isSeat({ userId, teamId }: Seat): SQL | undefined {
   return and(eq(members.teamId, teamId), eq(members.userId, userId));
 }
@@ -34,12 +36,22 @@ function mustHandOver(): ApiError {
 /** Longest-standing first. */
 async function readMembers(db: Db, teamId: string): Promise<Member[]> {
   const rows = await db
-    .select({ userId: members.userId, name: users.name, role: members.role, held: members.held })
+    .select({
+      userId: members.userId,
+      name: users.name,
+      role: members.role,
+      held: members.held,
+      devices: members.devices,
+    })
     .from(members)
     .innerJoin(users, eq(users.id, members.userId))
     .where(eq(members.teamId, teamId))
     .orderBy(members.joinedAt, members.userId);
-  return rows.map(({ held, ...member }) => (held ? { ...member, held } : member));
+  return rows.map(({ held, devices, ...member }) => ({
+    ...member,
+    ...(held && { held }),
+    ...(devices.length > 0 && { devices }),
+  }));
 }
 
 async function requireMember(db: Db, teamId: string, userId: string): Promise<Seat> {
@@ -77,6 +89,13 @@ export async function joinTeam({ db, signals }: Context, userId: string, request
   });
   signals.announce(joined.team.id);
   return joined;
+}
+
+export async function noteDevice(tx: Db, seat: Seat, device: string): Promise<void> {
+  await tx
+    .update(members)
+    .set({ devices: sql`(array_prepend(${device}::text, devices))[1:${sql.raw(String(KEPT_DEVICES))}]` })
+    .where(isSeat(seat));
 }
 
 export async function listMembers({ db }: Context, seat: Seat): Promise<Member[]> {

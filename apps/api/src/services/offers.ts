@@ -5,7 +5,13 @@ import { recordKey } from "../db/recordKeys";
 export interface Offer extends Version {
   key: string;
   body: string;
+  bytes: number;
+  deleted: boolean;
   mediaIds: string[];
+}
+
+export function isRecordType(type: string): boolean {
+  return syncRecordSchema.shape.type.safeParse(type).success;
 }
 
 /** Fails on data nested deeper than the stack. */
@@ -30,8 +36,11 @@ export function readOffer(pushed: unknown, latestStamp: string): Offer | Rejecti
   const { data: envelope } = syncRecordSchema.safeParse(record);
   const body = envelope && toJson(record);
   if (!envelope || !body) return "invalid";
-  if (Buffer.byteLength(body) > LIMITS.recordBytes) return "too_large";
+  const bytes = Buffer.byteLength(body);
+  if (bytes > LIMITS.recordBytes) return "too_large";
   const { type, id, updatedAt, device, deletedAt } = envelope;
   if (updatedAt > latestStamp) return "clock";
-  return { key: recordKey(type, id), updatedAt, device, body, mediaIds: deletedAt ? [] : mentionedMediaIds(body) };
+  const deleted = deletedAt !== undefined;
+  const mediaIds = deleted ? [] : mentionedMediaIds(body);
+  return { key: recordKey(type, id), updatedAt, device, body, bytes, deleted, mediaIds };
 }

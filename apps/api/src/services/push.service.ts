@@ -1,11 +1,4 @@
-import {
-  compareVersions,
-  LIMITS,
-  type PushResponse,
-  type PushResult,
-  type RejectionCode,
-  type Version,
-} from "@coach/domain/api";
+import { compareVersions, LIMITS, type PushResponse, type PushResult, type RejectionCode } from "@coach/domain/api";
 import { sql } from "drizzle-orm";
 import type { Context } from "../context";
 import { type Db, selectRows } from "../db/database";
@@ -14,9 +7,10 @@ import { type Receipt, writeMark } from "../lib/cursors";
 import { randomToken } from "../lib/secrets";
 import { lockTeam, requireAccess, type Seat, type Standing } from "./access.service";
 import { notePicturesInUse } from "./mediaUse.service";
+import { noteDevice } from "./members.service";
 import { type Offer, readOffer } from "./offers";
-
-type Winner = Version & { key: string; body: string };
+import { findRoom } from "./quota.service";
+import { readStored, type Stored } from "./storedRecords.service";
 
 /** One key twice would fail the whole upsert. */
 function latestOfEachKey(offers: (Offer | RejectionCode)[]): Offer[] {
@@ -38,6 +32,7 @@ async function storeWinners(
   teamId: string,
   head: Receipt,
   offers: Offer[],
+  bytes: number,
 ): Promise<{ applied: Set<Offer>; head: Receipt }> {
   const nonce = randomToken(9);
   const column = (pick: (offer: Offer) => string): ReturnType<typeof textArray> => textArray(offers.map(pick));
@@ -60,7 +55,7 @@ async function storeWinners(
           select ${teamId}, max(seq), ${nonce} from written having count(*) > 0
           returning seq
         ), moved as (
-          update teams set seq = logged.seq, nonce = ${nonce} from logged where id = ${teamId}
+          update teams set seq = logged.seq, nonce = ${nonce}, bytes = ${bytes} from logged where id = ${teamId}
         )
         select json_agg(seq) as seqs from written`,
   );
@@ -69,48 +64,45 @@ async function storeWinners(
   return { applied, head: { seq: Math.max(...row.seqs), nonce } };
 }
 
-async function readWinners(tx: Db, teamId: string, keys: string[]): Promise<Map<string, Winner>> {
-  if (keys.length === 0) return new Map();
-  const rows = await selectRows<Winner>(
-    tx,
-    sql`select key, updated_at as "updatedAt", device, body
-        from unnest(${textArray(keys)}) as wanted,
-          lateral (select * from records where team_id = ${teamId} and key = wanted limit 1) as winner`,
-  );
-  return new Map(rows.map((row) => [row.key, row]));
-}
-
-function resultOf(offer: Offer | RejectionCode, applied: Set<Offer>, winners: Map<string, Winner>): PushResult {
+function resultOf(offer: Offer | RejectionCode, applied: Set<Offer>, winners: Map<string, Stored>): PushResult {
   if (typeof offer === "string") return { status: "rejected", code: offer };
   if (applied.has(offer)) return { status: "applied" };
   const winner = winners.get(offer.key);
-  if (!winner) throw new Error("An offer lost to a record that is not there.");
-  return compareVersions(offer, winner) === 0
-    ? { status: "duplicate" }
-    : { status: "stale", winner: JSON.parse(winner.body) };
+  const order = winner ? compareVersions(offer, winner) : 1;
+  // It would have won, had there been room for it or for the later version that came with it.
+  if (!winner || order > 0) return { status: "rejected", code: "quota_exceeded" };
+  return order === 0 ? { status: "duplicate" } : { status: "stale", winner: JSON.parse(winner.body) };
+}
+
+interface Push extends Standing {
+  records: unknown[];
+  device?: string | null;
 }
 
 export async function pushRecords(
-  { db, signals, peers }: Context,
+  { db, env, signals, peers }: Context,
   seat: Seat,
-  standing: Standing,
-  pushed: unknown[],
+  { records, device, ...standing }: Push,
 ): Promise<PushResponse> {
   const { teamId } = seat;
   const latestStamp = new Date(Date.now() + LIMITS.clockAheadMs).toISOString();
-  const offers = pushed.map((record) => readOffer(record, latestStamp));
+  const offers = records.map((record) => readOffer(record, latestStamp));
   const candidates = latestOfEachKey(offers);
 
   const { results, push, missingMedia } = await db.transaction(async (tx) => {
     await lockTeam(tx, teamId);
     const access = await requireAccess(tx, seat, "staff", standing);
-    const { applied, head } = await storeWinners(tx, teamId, access.head, candidates);
+    if (device && !access.devices.includes(device)) await noteDevice(tx, seat, device);
+    const { refused, bytes } = await findRoom(tx, teamId, candidates, access.bytes, env.TEAM_QUOTA_MB * 1024 * 1024);
+    const fitting = candidates.filter((offer) => !refused.has(offer));
+    const { applied, head } = await storeWinners(tx, teamId, access.head, fitting, bytes);
     const unapplied = offers.flatMap((offer) => (typeof offer === "string" || applied.has(offer) ? [] : offer.key));
-    const winners = await readWinners(tx, teamId, unapplied);
+    const winners = await readStored(tx, teamId, unapplied);
     const results = offers.map((offer) => resultOf(offer, applied, winners));
-    const mediaIds = offers.flatMap((offer, index) =>
-      typeof offer === "string" || results[index]?.status === "stale" ? [] : offer.mediaIds,
-    );
+    const mediaIds = offers.flatMap((offer, index) => {
+      const status = results[index]?.status;
+      return typeof offer === "string" || status === "stale" || status === "rejected" ? [] : offer.mediaIds;
+    });
     const push = { before: access.head, head, bodies: [...applied].map(({ body }) => body) };
     return { results, push, missingMedia: await notePicturesInUse(tx, seat, mediaIds) };
   });

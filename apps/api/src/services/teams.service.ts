@@ -7,6 +7,7 @@ import { members, pushes, records, removals, teams } from "../db/schema";
 import { ApiError } from "../lib/errors";
 import { randomSyncId, randomToken } from "../lib/secrets";
 import { changeAsOwner, type Seat } from "./access.service";
+import { requireRoomForTeam } from "./quota.service";
 
 /** The columns are unique each, but an ID must not be one team's sync ID and another's view ID either. */
 async function drawUnusedIds(db: Db): Promise<TeamIds> {
@@ -47,6 +48,7 @@ export function shareTeam({ db }: Context, seat: Seat): Promise<{ created: boole
       .onConflictDoNothing({ target: teams.id })
       .returning({ id: teams.id });
     if (team) {
+      await requireRoomForTeam(tx, userId);
       await tx.insert(pushes).values({ teamId, ...start });
       await tx.insert(members).values({ teamId, userId, role: "owner" });
       await forgetRemoval(tx, seat);
@@ -73,7 +75,10 @@ export async function listTeams({ db }: Context, userId: string): Promise<TeamLi
     rows.map(async ({ id, role, held, syncId, viewId }) => {
       const team = { id, name: await readTeamName(db, id), role };
       if (held) return { ...team, held };
-      return role === "viewer" ? { ...team, viewId } : { ...team, syncId, viewId };
+      if (role === "viewer") return { ...team, viewId };
+      const heldMembers =
+        role === "owner" && (await db.$count(members, and(eq(members.teamId, id), eq(members.held, true))));
+      return { ...team, syncId, viewId, ...(heldMembers && { heldMembers }) };
     }),
   );
 }

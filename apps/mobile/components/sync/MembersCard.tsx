@@ -1,4 +1,4 @@
-import { membersResponseSchema } from "@coach/domain/api";
+import type { Member } from "@coach/domain/api";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/components/ui/Card";
@@ -7,23 +7,25 @@ import { Pill } from "@/components/ui/Pill";
 import { SectionTitle } from "@/components/ui/SectionTitle";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
-import { useLiveReply } from "@/hooks/sync/useLiveReply";
-import { membersPath } from "@/services/sync/teamAdmin";
+import type { LiveReply } from "@/hooks/sync/useLiveReply";
 import { useAppSelector } from "@/store/hooks";
 import { selectUser } from "@/store/slices/sync";
 import { Initials } from "./Initials";
 import { MemberActions } from "./MemberActions";
 
+export type LiveMembers = LiveReply<{ members: Member[] }>;
+
 interface MembersCardProps {
   teamId: string;
+  members: LiveMembers;
   isOwner: boolean;
   onRemoved(): void;
 }
 
-export function MembersCard({ teamId, isOwner, onRemoved }: MembersCardProps): ReactElement {
+export function MembersCard({ teamId, members, isOwner, onRemoved }: MembersCardProps): ReactElement {
   const { t } = useTranslation();
   const ownId = useAppSelector(selectUser)?.id;
-  const { reply, reload } = useLiveReply(membersPath(teamId), membersResponseSchema);
+  const { reply, reload } = members;
   const [openId, setOpenId] = useState<string>();
   const opened = reply?.members.find(({ userId }) => userId === openId);
   const close = (): void => setOpenId(undefined);

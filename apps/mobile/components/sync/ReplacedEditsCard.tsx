@@ -1,3 +1,4 @@
+import type { Member } from "@coach/domain/api";
 import type { ReplacedEdit } from "@coach/sync";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,17 +10,26 @@ import { SectionTitle } from "@/components/ui/SectionTitle";
 import { Stack } from "@/components/ui/Stack";
 import { useWording } from "@/hooks/sync/useWording";
 import { useCanEdit } from "@/hooks/useTeam";
-import { describeReplaced, nameRecord } from "@/lib/sync/describeEdits";
+import { describeReplaced, nameRecord, nameWinner } from "@/lib/sync/describeEdits";
 import { syncEngine } from "@/services/sync/engine";
 import { showToast } from "@/services/toast";
+import { useAppSelector } from "@/store/hooks";
+import { selectUser } from "@/store/slices/sync";
 
 const FIRST_SHOWN = 3;
 const MORE_SHOWN = 20;
 
-export function ReplacedEditsCard({ teamId, edits }: { teamId: string; edits: ReplacedEdit[] }): ReactElement {
+interface ReplacedEditsCardProps {
+  teamId: string;
+  edits: ReplacedEdit[];
+  members: Member[];
+}
+
+export function ReplacedEditsCard({ teamId, edits, members }: ReplacedEditsCardProps): ReactElement {
   const { t } = useTranslation();
   const wording = useWording(teamId);
   const canEdit = useCanEdit(teamId);
+  const ownId = useAppSelector(selectUser)?.id;
   const [shown, setShown] = useState(FIRST_SHOWN);
 
   /** For one edit, which has a name, or for all. */
@@ -52,9 +62,10 @@ export function ReplacedEditsCard({ teamId, edits }: { teamId: string; edits: Re
       {edits.length > FIRST_SHOWN && choices(edits.map(({ serial }) => serial))}
       {edits.slice(0, shown).map((edit) => {
         const name = nameRecord(wording, edit);
+        const lines = [describeReplaced(wording, edit), nameWinner(wording, edit, members, ownId)];
         return (
           <Stack key={edit.serial} gap={2}>
-            <ListRow icon="arrow-undo" title={name} subtitle={describeReplaced(wording, edit)} />
+            <ListRow icon="arrow-undo" title={name} subtitle={lines.filter(Boolean).join("\n")} />
             {choices([edit.serial], name)}
           </Stack>
         );

@@ -1,13 +1,16 @@
 import type { Team } from "@coach/domain";
+import { membersResponseSchema } from "@coach/domain/api";
 import type { TeamStatus } from "@coach/sync";
 import { useFocusEffect } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/ui/Banner";
 import { Text } from "@/components/ui/Text";
+import { useLiveReply } from "@/hooks/sync/useLiveReply";
 import { useSyncSummary } from "@/hooks/sync/useSyncSummary";
 import { syncEngine } from "@/services/sync/engine";
 import { requireAccount } from "@/services/sync/requireAccount";
+import { membersPath } from "@/services/sync/teamAdmin";
 import { useAppSelector } from "@/store/hooks";
 import { selectServer } from "@/store/slices/sync";
 import { GoneCard } from "./GoneCard";
@@ -24,6 +27,8 @@ export function SharedTeam({ team, status }: { team: Team; status: TeamStatus })
   const { tone, icon, text } = useSyncSummary(team.id);
   const { problem, role, replaced, rejected } = status;
   const isMember = problem !== "signedOut" && problem !== "gone";
+  const isAdmitted = isMember && problem !== "held";
+  const members = useLiveReply(isAdmitted ? membersPath(team.id) : undefined, membersResponseSchema);
   // The owner may have made new IDs since this device last asked.
   useFocusEffect(refresh);
 
@@ -35,10 +40,15 @@ export function SharedTeam({ team, status }: { team: Team; status: TeamStatus })
     <>
       <Banner tone={tone} icon={icon} text={text} action={action} />
       {problem === "held" && <Text color="secondary">{t("sync.problem.held")}</Text>}
+      {status.heldMembers ? (
+        <Text color="secondary">{t("sync.problem.heldMembers", { count: status.heldMembers })}</Text>
+      ) : null}
       {problem === "gone" && <GoneCard teamId={team.id} role={role} />}
-      {replaced.length > 0 && <ReplacedEditsCard teamId={team.id} edits={replaced} />}
+      {replaced.length > 0 && (
+        <ReplacedEditsCard teamId={team.id} edits={replaced} members={members.reply?.members ?? []} />
+      )}
       <RejectedEditsCard teamId={team.id} edits={rejected} />
-      {isMember && problem !== "held" && server && <SharingCards team={team} status={status} server={server} />}
+      {isAdmitted && server && <SharingCards team={team} status={status} server={server} members={members} />}
       {isMember && <MembershipCard teamId={team.id} status={status} />}
     </>
   );

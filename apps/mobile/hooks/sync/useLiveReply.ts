@@ -8,7 +8,7 @@ import { timers } from "@/services/sync/timers";
 
 const RELOAD_MS = 5000;
 
-interface LiveReply<Reply> {
+export interface LiveReply<Reply> {
   reply: Reply | undefined;
   reload(): void;
 }

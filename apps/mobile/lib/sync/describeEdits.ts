@@ -1,5 +1,6 @@
 // Puts a record, and what happened to an edit of it, into a coach's words.
 import { clockTimeSchema, startSchema, type TeamRecords } from "@coach/domain";
+import type { Member } from "@coach/domain/api";
 import { eventById } from "@coach/domain/calendar";
 import type { ReplacedEdit } from "@coach/sync";
 import type { TFunction } from "i18next";
@@ -90,4 +91,16 @@ export function describeReplaced(wording: Wording, { deleted, fields, data, curr
   }
   if (changes.some(({ field }) => !field)) return t("sync.replaced.details");
   return t("sync.replaced.fields", { fields: changes.map(({ field }) => field).join(", ") });
+}
+
+/** Says whose version won. Nothing for someone who has left, or for a device that two members have used. */
+export function nameWinner(
+  { t }: Wording,
+  { by }: ReplacedEdit,
+  members: Member[],
+  ownId?: string,
+): string | undefined {
+  const [author, another] = members.filter(({ devices }) => by && devices?.includes(by));
+  if (!author || another) return undefined;
+  return author.userId === ownId ? t("sync.replaced.byYou") : t("sync.replaced.by", { name: author.name });
 }

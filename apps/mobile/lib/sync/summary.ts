@@ -28,9 +28,10 @@ export interface SyncSummary {
 
 function kindOf(status: TeamStatus | undefined, uploads: Upload[], waiting: number): SyncKind {
   if (!status) return "local";
-  const { problem, replaced, rejected, downloading } = status;
+  const { problem, replaced, rejected, heldMembers, downloading } = status;
   if (problem === "signedOut" || problem === "held" || problem === "gone") return problem;
-  if (replaced.length + rejected.length > 0 || uploads.some(({ refused }) => refused)) return "attention";
+  if (replaced.length + rejected.length > 0 || heldMembers || uploads.some(({ refused }) => refused))
+    return "attention";
   return problem ?? (downloading ? "downloading" : waiting > 0 ? "waiting" : "saved");
 }
 

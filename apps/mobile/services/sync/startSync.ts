@@ -3,6 +3,7 @@ import { addNetworkStateListener } from "expo-network";
 import { AppState } from "react-native";
 import { localStore } from "@/services/localStore";
 import { store } from "@/store";
+import { claimDevice } from "./claimDevice";
 import { startDownloads } from "./downloads";
 import { showStatusNow, startSyncing, syncEngine } from "./engine";
 import { loadSession, onSessionEnded } from "./session";
@@ -15,7 +16,7 @@ function mentionsPicture({ data }: StoredRecord): boolean {
 
 /** Resolves once the account and the teams' roles are in the store. It never waits for the network. */
 export async function startSync(): Promise<void> {
-  const [session, uploads] = await Promise.all([loadSession(), startUploads()]);
+  const [session, uploads] = await Promise.all([loadSession(), startUploads(), claimDevice()]);
   const engine = syncEngine();
   const downloads = startDownloads();
   startErasingPictures();

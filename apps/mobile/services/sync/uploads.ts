@@ -33,7 +33,7 @@ export async function retryUploads(): Promise<void> {
   task?.wake();
 }
 
-/** Once their pictures are gone from this device, uploads have nothing left to send. */
+/** For pictures that are gone from this device, or that the coach has given up on sending. */
 export function dropUploads(mediaIds: string[]): Promise<void> {
   return storeQueue(queued().filter(({ mediaId }) => !mediaIds.includes(mediaId)));
 }

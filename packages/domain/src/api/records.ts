@@ -44,7 +44,7 @@ export function compareVersions(a: Version, b: Version): number {
   return 0;
 }
 
-export type RejectionCode = "invalid" | "too_large" | "clock";
+export type RejectionCode = "invalid" | "too_large" | "clock" | "quota_exceeded";
 
 export const pushResultSchema = z.discriminatedUnion("status", [
   z.object({ status: z.enum(["applied", "duplicate"]) }),
@@ -63,12 +63,15 @@ export const pushRequestSchema = z.object({
   records: z.array(z.unknown()),
   since: positionSchema,
   mark: positionSchema,
+  /** The sender's own. Records may be those of other devices. */
+  device: deviceSchema.nullish(),
 });
 export interface PushRequest {
   teamId: string;
   records: SyncRecord[];
   since?: string;
   mark?: string;
+  device?: string;
 }
 
 export const pushResponseSchema = z.object({
@@ -79,6 +82,15 @@ export const pushResponseSchema = z.object({
   missingMedia: z.array(z.string()).optional(),
 });
 export type PushResponse = z.infer<typeof pushResponseSchema>;
+
+/** `POST /sync/records`: the server's versions of some records, as far as it has them and the caller may see them. */
+export const recordsRequestSchema = z.object({
+  teamId: teamIdSchema,
+  keys: z.array(z.object({ type: z.string(), id: z.string() })).max(LIMITS.pushRecords),
+  since: positionSchema,
+  mark: positionSchema,
+});
+export const recordsResponseSchema = z.object({ records: z.array(syncRecordSchema) });
 
 const waitSchema = z.coerce
   .number()

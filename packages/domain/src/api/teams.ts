@@ -17,9 +17,14 @@ export const sharedTeamSchema = teamIdsSchema.extend({ teamId: z.string(), role:
 export type SharedTeam = z.infer<typeof sharedTeamSchema>;
 
 /** `name` is empty until the team record has been pushed. A viewer gets `viewId` alone, a held member neither ID. */
-export const teamListingSchema = teamIdsSchema
-  .partial()
-  .extend({ id: z.string(), name: z.string(), role: roleSchema, held: z.boolean().optional() });
+export const teamListingSchema = teamIdsSchema.partial().extend({
+  id: z.string(),
+  name: z.string(),
+  role: roleSchema,
+  held: z.boolean().optional(),
+  /** For the owner: how many members wait to be confirmed, if any do. */
+  heldMembers: z.number().optional(),
+});
 export type TeamListing = z.infer<typeof teamListingSchema>;
 /** `GET /sync/teams`. */
 export const teamsResponseSchema = z.object({ teams: z.array(teamListingSchema) });
@@ -39,6 +44,8 @@ export const memberSchema = z.object({
   name: z.string(),
   role: roleSchema,
   held: z.boolean().optional(),
+  /** The `device` of their last pushes. */
+  devices: z.array(z.string()).optional(),
 });
 export type Member = z.infer<typeof memberSchema>;
 /** `GET /sync/teams/:id/members`, and the answer to a role change or a confirmation. */

@@ -60,6 +60,7 @@ export const account = defineMessages({
       invalid: "The server refused this input.",
       too_large: "This is too large for the server.",
       quota_exceeded: "Your space on the server is full.",
+      too_many_teams: "This account shares as many teams as the server allows. Stop sharing an old one first.",
       not_an_image: "The server does not take this kind of picture.",
       rate_limited: "Too many tries. Wait ten minutes and try again.",
       other: "Something went wrong. Try again.",
@@ -125,6 +126,8 @@ export const account = defineMessages({
       invalid: "Der Server hat diese Eingabe abgelehnt.",
       too_large: "Das ist zu groß für den Server.",
       quota_exceeded: "Dein Speicher auf dem Server ist voll.",
+      too_many_teams:
+        "Dieses Konto teilt so viele Teams, wie der Server erlaubt. Beende zuerst das Teilen eines alten.",
       not_an_image: "Diese Art Bild nimmt der Server nicht an.",
       rate_limited: "Zu viele Versuche. Warte zehn Minuten und versuch es dann noch einmal.",
       other: "Das hat nicht geklappt. Versuch es noch einmal.",

@@ -2,6 +2,7 @@ import type { Database, Transaction } from "../store/database";
 import { selectAll, selectJson } from "../store/driver";
 import { dropTeam } from "../store/dropTeam";
 import { readMeta, saveMeta } from "../store/meta";
+import { signOwnStamps } from "../store/renewDevice";
 import { type Row, saveRows, selectRows, toStoredRecord } from "../store/rows";
 import { dropLink, type Link, readLinks, saveLink } from "./links";
 import { clearRemovals } from "./removals";
@@ -10,6 +11,8 @@ interface ShelvedTeam {
   link: Link;
   rows: Row[];
   replacedEdits: string[];
+  /** The id that this device had then, if it has another by now. */
+  device?: string;
 }
 
 async function shelveTeams(transaction: Transaction, email: string): Promise<void> {
@@ -28,9 +31,10 @@ async function shelveTeams(transaction: Transaction, email: string): Promise<voi
 
 async function unshelveTeams({ sql, announce }: Transaction, email: string): Promise<void> {
   for (const { team } of await selectAll<{ team: string }>(sql, "SELECT team FROM shelf WHERE email = ?", [email])) {
-    const { link, rows, replacedEdits }: ShelvedTeam = JSON.parse(team);
+    const { link, rows, replacedEdits, device }: ShelvedTeam = JSON.parse(team);
     await saveLink(sql, link);
     await saveRows(sql, rows);
+    if (device) await signOwnStamps(sql, device, link.teamId);
     for (const edit of replacedEdits) {
       await sql.run("INSERT INTO replaced_edits (team_id, edit) VALUES (?, ?)", [link.teamId, edit]);
     }

@@ -9,6 +9,7 @@ export interface Link {
   role: Role;
   syncId?: string;
   viewId?: string;
+  heldMembers?: number;
   /** New at each link and each reset. A reply to a request of another generation is dropped. */
   generation: string;
   cursor?: string;

@@ -54,7 +54,13 @@ export async function pushRows(context: SessionContext, link: Link, rows: Row[],
   const { database } = context;
   const { teamId } = link;
   const { sent, oversized } = fillPush(rows);
-  const body: PushRequest = { teamId, records: sent.map(toSyncRecord), since: link.cursor, mark: link.mark };
+  const body: PushRequest = {
+    teamId,
+    records: sent.map(toSyncRecord),
+    since: link.cursor,
+    mark: link.mark,
+    device: database.device,
+  };
   const reply = await context.call({ method: "POST", path: "/sync/push", body }, pushResponseSchema, { failures });
   if (reply.results.length !== sent.length) throw new ServerError("bad_reply");
   await learnClockOffset(database, reply.serverTime);

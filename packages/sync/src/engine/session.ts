@@ -31,10 +31,10 @@ export async function linkTeam(
   database: Database,
   transaction: Transaction,
   userId: string,
-  { id: teamId, role, syncId, viewId }: Omit<TeamListing, "name">,
+  { id: teamId, role, syncId, viewId, heldMembers }: Omit<TeamListing, "name">,
 ): Promise<void> {
   const link = await readLink(transaction.sql, teamId);
-  const membership = { teamId, userId, role, syncId, viewId };
+  const membership = { teamId, userId, role, syncId, viewId, heldMembers };
   if (link?.userId === userId) await saveLink(transaction.sql, { ...link, ...membership });
   else await startOver(database, transaction, membership);
 }

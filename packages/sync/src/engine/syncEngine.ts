@@ -4,6 +4,7 @@ import type { LocalStore } from "../store/localStore";
 import { dismissEdits, restoreEdits } from "../versions/replacedEdits";
 import { releaseAccount, switchAccount } from "./accounts";
 import type { SessionContext } from "./context";
+import { discardRejected, type RejectedKey } from "./discard";
 import { Lifetime } from "./lifetime";
 import { dropLink } from "./links";
 import { joinTeam, leaveTeam, shareTeam, stopSharing } from "./membership";
@@ -44,6 +45,8 @@ export interface SyncEngine {
   restore(serials: number[]): Promise<void>;
   dismiss(serials: number[]): Promise<void>;
   resendRejected(teamId: string): Promise<void>;
+  /** Puts the server's versions in the place of these rejected edits. It needs a connection. */
+  discardRejected(teamId: string, keys: RejectedKey[]): Promise<void>;
   dismissRemovals(): Promise<void>;
   close(): void;
 }
@@ -135,6 +138,7 @@ export function createSyncEngine({ store, timers, onStatus, onMissingMedia }: Sy
       change(({ sql }) =>
         sql.run("UPDATE records SET rejected = NULL WHERE team_id = ? AND rejected IS NOT NULL", [teamId]),
       ),
+    discardRejected: (teamId, keys) => asMember(({ context }) => discardRejected(context, teamId, keys)),
     dismissRemovals: () => reported(database.transact(({ sql }) => clearRemovals(sql))),
     close: () => lifetime.end(),
   };

@@ -23,7 +23,8 @@ export interface DatabaseOptions {
 
 /** The connection behind its one queue, shared by the local store, the sync engine and backups. */
 export interface Database {
-  readonly device: string;
+  /** Changes only when the database turns up on another phone: see `renewDevice`. */
+  device: string;
   /** Server time minus this device's time, in milliseconds, as last learnt. */
   clockOffset: number;
   newId(): string;

@@ -16,7 +16,10 @@ export interface Row extends StoredRecord {
   rejected?: string;
   /** While this is an unsent edit: the stamps that led to it, from the last accepted one on. Any may be on the server. */
   ancestors?: string[];
-  /** The fields whose present value this device wrote, each with the stamp of that edit. */
+  /**
+   * The fields whose present value this device wrote, each with the stamp of that edit. After a space follows the id
+   * that the device had then, if it has another by now.
+   */
   own: Record<string, string>;
 }
 
@@ -121,7 +124,9 @@ export async function markAccepted(sql: SqlDriver, versions: Row[]): Promise<voi
 
 /** After a mended clock, `own` has kept stamps from the future. Nothing where it has none. */
 function mendedOwn({ own, updatedAt }: Row): string | undefined {
-  const stamps = Object.entries(own);
-  if (stamps.every(([, stamp]) => stamp <= updatedAt)) return undefined;
-  return JSON.stringify(Object.fromEntries(stamps.map(([field, stamp]) => [field, earlierStamp(stamp, updatedAt)])));
+  const { length } = updatedAt;
+  const entries = Object.entries(own);
+  if (entries.every(([, entry]) => entry.slice(0, length) <= updatedAt)) return undefined;
+  const mend = (entry: string): string => earlierStamp(entry.slice(0, length), updatedAt) + entry.slice(length);
+  return JSON.stringify(Object.fromEntries(entries.map(([field, entry]) => [field, mend(entry)])));
 }

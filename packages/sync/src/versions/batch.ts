@@ -12,7 +12,9 @@ export interface RowBatch {
   annotate(row: Row): void;
   /** Puts another version in its place, which screens hear of. */
   put(row: Row): void;
-  /** Takes the version if it is later than the one held, and keeps what this device loses by it. */
+  /** Takes the version, and keeps what this device loses by it. */
+  replace(record: SyncRecord): void;
+  /** Replaces only a version that is earlier, and says whether it did. */
   merge(record: SyncRecord): boolean;
   save(): Promise<void>;
 }
@@ -40,12 +42,15 @@ export async function openBatch(
       batch.annotate(row);
       versions.push(row);
     },
+    replace(record) {
+      const { row, loser } = replaceRow(teamId, batch.get(record), record, device);
+      batch.put(row);
+      if (loser) losers.push(loser);
+    },
     merge(record) {
       const local = batch.get(record);
       if (local && compareVersions(record, local) <= 0) return false;
-      const { row, loser } = replaceRow(teamId, local, record, device);
-      batch.put(row);
-      if (loser) losers.push(loser);
+      batch.replace(record);
       return true;
     },
     async save() {

@@ -10,6 +10,8 @@ export interface Loser {
   /** The fields that it had changed and the winner lacks. */
   fields: string[];
   data: Fields;
+  /** The device of the version that won. Older apps did not note it. */
+  by?: string;
 }
 
 interface Replacement {
@@ -43,14 +45,17 @@ export function replaceRow(teamId: string, local: Row | undefined, winner: SyncR
   };
   if (!local) return { row };
 
-  const seenUpTo = row.seen[device] ?? "";
   const lost: string[] = [];
-  for (const [field, stamp] of Object.entries(local.own)) {
+  for (const [field, entry] of Object.entries(local.own)) {
     if (local.deletedAt && field !== EXISTENCE) continue;
-    if (keepsValue(field, local, winner)) row.own[field] = stamp;
-    else if (stamp > seenUpTo) lost.push(field);
+    const [stamp = "", author = device] = entry.split(" ");
+    if (keepsValue(field, local, winner)) row.own[field] = entry;
+    else if (stamp > (row.seen[author] ?? "")) lost.push(field);
   }
   if (lost.length === 0) return { row };
   const fields = lost.filter((field) => field !== EXISTENCE);
-  return { row, loser: { type, id, deleted: Boolean(local.deletedAt), fields, data: fieldsOf(local) } };
+  return {
+    row,
+    loser: { type, id, deleted: Boolean(local.deletedAt), fields, data: fieldsOf(local), by: winner.device },
+  };
 }

@@ -26,10 +26,11 @@ export function createLedger() {
       stamps.push({ base: `${key} ${before?.updated_at}`, stamp: after.updated_at, generated });
     },
 
-    /** A replaced edit that its author has dealt with. Restoring it makes a new claim. */
-    release(phone, key, values) {
+    /** Edits that their author has dealt with: all of them without `values`. Restoring one makes a new claim. */
+    release(phone, key, values?) {
       for (const claim of claims) {
-        if (claim.phone === phone && claim.key === key && values.includes(claim.value)) claim.builtUpon = true;
+        if (claim.phone === phone && claim.key === key && (values?.includes(claim.value) ?? true))
+          claim.builtUpon = true;
       }
     },
 

@@ -3,8 +3,10 @@ import initSqlJs from "sql.js";
 import type { SqlDriver, SqlValue } from "../../src";
 
 /** Real SQLite in memory, for tests and benchmarks. */
-export async function createMemoryDriver(): Promise<SqlDriver & { close(): void }> {
-  const database = new (await initSqlJs()).Database();
+export async function createMemoryDriver(
+  image?: Uint8Array,
+): Promise<SqlDriver & { image(): Uint8Array; close(): void }> {
+  const database = new (await initSqlJs()).Database(image);
   const statements = new Map();
 
   async function all(sql: string, params: SqlValue[]): Promise<unknown[]> {
@@ -20,5 +22,11 @@ export async function createMemoryDriver(): Promise<SqlDriver & { close(): void 
     }
   }
 
-  return { exec: async (sql) => database.run(sql), run: all, all, close: () => database.close() };
+  function exportImage(): Uint8Array {
+    // Exporting frees every prepared statement.
+    statements.clear();
+    return database.export();
+  }
+
+  return { exec: async (sql) => database.run(sql), run: all, all, image: exportImage, close: () => database.close() };
 }

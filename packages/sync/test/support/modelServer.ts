@@ -89,6 +89,11 @@ export function createModelServer(time, { pageSize = 1000 } = {}) {
       await hold(query.wait, () => hasNews(userId, query));
       return changes(userId, query);
     }
+    if (path === "/sync/records") {
+      const { team, role } = admit(userId, body);
+      const visible = body.keys.filter(({ type }) => role !== "viewer" || VIEWER_TYPES.includes(type));
+      return { records: visible.flatMap(({ type, id }) => team.records[`${type}/${id}`]?.record ?? []) };
+    }
     if (path === "/sync/watch") {
       const changed = () => body.teams.filter((team) => hasNews(userId, team)).map(({ teamId }) => teamId);
       await hold(body.wait, () => changed().length > 0);

@@ -1,9 +1,12 @@
-import { createSyncEngine, openLocalStore, ServerError } from "../../src";
+import { createSyncEngine, openLocalStore, renewDevice, ServerError } from "../../src";
 import { createMemoryDriver } from "./memoryDriver";
 
-/** The real store and engine on SQLite, with a clock, a network and a process that can all go wrong. */
-export async function createPhone(name, time, server) {
-  const disk = await createMemoryDriver();
+/**
+ * The real store and engine on SQLite, with a clock, a network and a process that can all go wrong. With `original`,
+ * it starts from a copy of that phone, as after a transfer.
+ */
+export async function createPhone(name, time, server, original?) {
+  const disk = await createMemoryDriver(original?.image());
   let ids = 0;
   let process = { crashed: false };
 
@@ -30,6 +33,8 @@ export async function createPhone(name, time, server) {
 
   const phone = {
     name,
+    account: original?.account ?? name,
+    image: disk.image,
     online: true,
     lossShare: 0,
     lateShare: 0,
@@ -40,7 +45,7 @@ export async function createPhone(name, time, server) {
     store: undefined,
     engine: undefined,
     crashed: () => process.crashed,
-    signIn: (id = name, email = `${id}@example.org`) =>
+    signIn: (id = phone.account, email = `${id}@example.org`) =>
       phone.engine.signIn(
         { id, email },
         (request) =>
@@ -58,6 +63,7 @@ export async function createPhone(name, time, server) {
         newId: () => `${name}-${ids++}`,
         now: () => time.now + phone.skewMs,
       });
+      if (original && ids === 0) await renewDevice(phone.store.database, `${name}-${ids++}`);
       phone.engine = createSyncEngine({
         store: phone.store,
         timers: time,

@@ -11,6 +11,10 @@ const SKEWS = [0, 0, 120_000, -120_000, HOUR, -HOUR, YEAR, -YEAR];
 const RECORDS = ["player/1", "player/2", "attendance/1", "note/1", "fromNewerApp/1"];
 const STEPS = 60;
 
+function misbehave(time, phone) {
+  return Object.assign(phone, { lossShare: 0.1, lateShare: 0.08, skewMs: time.pick(SKEWS) });
+}
+
 async function createWorld(seed) {
   const time = createVirtualTime(seed);
   const server = createModelServer(time, { pageSize: 1 + time.below(3) });
@@ -24,7 +28,7 @@ async function createWorld(seed) {
   }
   // The last phone may never edit, and so ends as a viewer.
   const onlooker = phones.length > 3 && time.chance(0.5) ? phones.at(-1) : undefined;
-  for (const phone of phones) Object.assign(phone, { lossShare: 0.1, lateShare: 0.08, skewMs: time.pick(SKEWS) });
+  for (const phone of phones) misbehave(time, phone);
   return { time, server, teamIds, phones, onlooker, ledger: createLedger(), backups: [server.backup()], values: 0 };
 }
 
@@ -64,8 +68,28 @@ async function restoreReplacedEdit(world, phone) {
   await observe(world, phone, edit, intent, () => phone.engine.restore([edit.serial]));
 }
 
-function changeRole({ time, server, teamIds, phones }, phone) {
-  if (phone !== phones[0]) server.setRole(time.pick(teamIds), phone.name, time.pick(["staff", "staff", "viewer"]));
+async function discardRejectedEdit({ time, ledger }, phone) {
+  const status = await phone.engine.status().catch(() => undefined);
+  const stuck = Object.entries(status?.teams ?? {}).flatMap(([teamId, { rejected }]) =>
+    rejected.map((edit) => ({ ...edit, teamId })),
+  );
+  const edit = time.pick(stuck);
+  if (!edit) return;
+  ledger.release(phone, `${edit.teamId}/${edit.type}/${edit.id}`);
+  // The run goes on meanwhile, so pulls and edits come between the question and its answer.
+  phone.engine.discardRejected(edit.teamId, [edit]).catch(() => undefined);
+}
+
+/** Both phones stay in use. */
+async function copyPhone({ time, server, phones, onlooker }, phone) {
+  if (phones.length < 5 && phone !== onlooker) {
+    phones.push(misbehave(time, await createPhone(`copy${phones.length}`, time, server, phone)));
+  }
+}
+
+function changeRole({ time, server, teamIds, phones }, { account }) {
+  if (account !== phones[0].account)
+    server.setRole(time.pick(teamIds), account, time.pick(["staff", "staff", "viewer"]));
 }
 
 const ACTIONS = [
@@ -74,6 +98,8 @@ const ACTIONS = [
   [3, (world, phone) => write(world, phone, "delete")],
   [3, restoreReplacedEdit],
   [3, changeRole],
+  [3, discardRejectedEdit],
+  [1, copyPhone],
   [5, ({ time }, phone) => Object.assign(phone, { online: time.chance(0.6) })],
   [3, ({ time }, phone) => Object.assign(phone, { skewMs: time.pick(SKEWS) })],
   [4, ({ time }, phone) => Object.assign(phone, { callsUntilCrash: time.below(20) })],
@@ -89,8 +115,8 @@ async function calmDown({ time, server, teamIds, phones, onlooker }) {
     if (phone.crashed()) await phone.launch();
     await phone.signIn();
     phone.engine.setForeground(true);
-    if (phone === phones[0]) continue;
-    for (const teamId of teamIds) server.setRole(teamId, phone.name, phone === onlooker ? "viewer" : "staff");
+    if (phone.account === phones[0].account) continue;
+    for (const teamId of teamIds) server.setRole(teamId, phone.account, phone === onlooker ? "viewer" : "staff");
   }
   // Long enough for the latest of the late requests to arrive and be pulled.
   await time.pass(27_000);

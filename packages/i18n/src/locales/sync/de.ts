@@ -88,6 +88,9 @@ export const syncDe = {
   problem: {
     held: "Der Server wurde aus einer Sicherung wiederhergestellt. Bitte die Teamleitung, dich zu bestätigen. Deine Änderungen warten hier.",
     gone: "Der Server kennt dieses Team oder dein Konto darin nicht mehr. Auf diesem Gerät ist noch alles da.",
+    heldMembers_one: "Der Server wurde wiederhergestellt. 1 Person unter „Mitglieder“ wartet auf deine Bestätigung.",
+    heldMembers_other:
+      "Der Server wurde wiederhergestellt. {{count}} Personen unter „Mitglieder“ warten auf deine Bestätigung.",
     shareAgain: "Erneut teilen",
     joinAgain: "Mit neuer ID beitreten",
     keep: "Nur auf diesem Gerät behalten",
@@ -107,6 +110,8 @@ export const syncDe = {
     fields: "Deine Änderungen wurden ersetzt: {{fields}}.",
     deleted: "Jemand hat das gelöscht, ohne deine Änderung zu sehen.",
     revived: "Du hast das gelöscht, und eine spätere Änderung hat es zurückgeholt.",
+    by: "Die spätere Änderung ist von {{name}}.",
+    byYou: "Die spätere Änderung ist von dir, auf einem anderen Gerät.",
     quoted: "„{{value}}“",
     empty: "leer",
     yes: "ja",
@@ -126,14 +131,22 @@ export const syncDe = {
     clock: "Die Uhrzeit liegt weit vor der des Servers. Prüf das Datum dieses Geräts.",
     forbidden: "Du darfst dieses Team nur noch lesen. Gesendet wird, sobald du es wieder bearbeiten darfst.",
     other: "Der Server hat es abgelehnt. Es bleibt auf diesem Gerät.",
+    quota_exceeded:
+      "Der Speicher des Teams auf dem Server ist voll. Lösch, was ihr nicht mehr braucht, und sende erneut.",
     resend: "Erneut senden",
+    discard: "Verwerfen",
+    discardOne: "Verwerfen: {{name}}",
+    discardAll: "Alle verwerfen",
+    discardEdit:
+      "Was nicht gesendet wurde, geht verloren, und du bekommst den Stand der anderen. Dafür brauchst du Netz.",
+    discardPicture: "Ein nicht gesendetes Bild ist nur auf diesem Gerät zu sehen.",
   },
   // biome-ignore format: a list of words
   types: {
     team: "Team", player: "Spieler", consent: "Foto-Einwilligung", transfer: "Transfer", seasonArchive: "Saison",
     event: "Termin", series: "Serie", break: "Pause", focusPeriod: "Schwerpunkt", attendance: "Anwesenheit",
     note: "Trainernotizen", result: "Ergebnis", goal: "Tor", opponent: "Gegner", matchPlan: "Matchplan",
-    scoutingNote: "Scouting-Notiz", drill: "Übung", session: "Einheit", tacticPlay: "Spielzug", other: "Eintrag",
+    scoutingNote: "Scouting-Notiz", drill: "Übung", session: "Einheit", tacticPlay: "Spielzug", cancellation: "Absage", other: "Eintrag",
   },
   // biome-ignore format: a list of words
   fields: {
@@ -144,7 +157,7 @@ export const syncDe = {
     competition: "Wettbewerb", status: "Status", focus: "Schwerpunkt", goal: "Ziel", state: "Status", text: "Text",
     scoreFor: "Unsere Tore", scoreAgainst: "Gegentore", minute: "Minute", formation: "Formation", lineup: "Aufstellung",
     bench: "Bank", captainId: "Kapitän", opponentNotes: "Gegnernotizen", drills: "Übungen", finalGameRules: "Spielregeln",
-    description: "Beschreibung", diagram: "Skizze", drawing: "Zeichnung",
+    description: "Beschreibung", diagram: "Skizze", cancelReason: "Grund", drawing: "Zeichnung",
   },
   // biome-ignore format: a list of words
   statuses: {

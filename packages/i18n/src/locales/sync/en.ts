@@ -87,6 +87,9 @@ export const syncEn = {
   problem: {
     held: "The server was restored from a backup. Ask the owner to confirm you. Your changes wait here.",
     gone: "The server no longer knows this team, or your account in it. Everything is still on this device.",
+    heldMembers_one: "The server was restored from a backup. 1 person under Members waits for you to confirm them.",
+    heldMembers_other:
+      "The server was restored from a backup. {{count}} people under Members wait for you to confirm them.",
     shareAgain: "Share it again",
     joinAgain: "Join with a new ID",
     keep: "Keep it on this device only",
@@ -105,6 +108,8 @@ export const syncEn = {
     fields: "Your changes to {{fields}} were replaced.",
     deleted: "Someone deleted this without seeing your edit.",
     revived: "You deleted this, and a later edit brought it back.",
+    by: "The later edit is by {{name}}.",
+    byYou: "The later edit is yours, from another device.",
     quoted: "“{{value}}”",
     empty: "empty",
     yes: "yes",
@@ -124,14 +129,20 @@ export const syncEn = {
     clock: "Its time is far ahead of the server's. Check this device's date.",
     forbidden: "You can only view this team now. It goes out if the owner lets you edit again.",
     other: "The server refused it. It stays on this device.",
+    quota_exceeded: "The team's space on the server is full. Delete what you no longer need, then send again.",
     resend: "Send again",
+    discard: "Discard",
+    discardOne: "Discard: {{name}}",
+    discardAll: "Discard all",
+    discardEdit: "What was not sent is lost, and you get the version that the others have. This needs a connection.",
+    discardPicture: "A picture that was not sent shows on this device only.",
   },
   // biome-ignore format: a list of words
   types: {
     team: "Team", player: "Player", consent: "Photo consent", transfer: "Transfer", seasonArchive: "Season", event: "Event",
     series: "Series", break: "Break", focusPeriod: "Focus period", attendance: "Attendance", note: "Staff notes",
     result: "Result", goal: "Goal", opponent: "Opponent", matchPlan: "Match plan", scoutingNote: "Scouting note",
-    drill: "Drill", session: "Session", tacticPlay: "Play", other: "Entry",
+    drill: "Drill", session: "Session", tacticPlay: "Play", cancellation: "Cancellation", other: "Entry",
   },
   // biome-ignore format: a list of words
   fields: {
@@ -142,7 +153,7 @@ export const syncEn = {
     focus: "Focus", goal: "Aim", state: "Mark", text: "Text", scoreFor: "Our goals", scoreAgainst: "Their goals",
     minute: "Minute", formation: "Formation", lineup: "Line-up", bench: "Bench", captainId: "Captain",
     opponentNotes: "Opponent notes", drills: "Drills", finalGameRules: "Match rules", description: "Description",
-    diagram: "Diagram", drawing: "Drawing",
+    diagram: "Diagram", drawing: "Drawing", cancelReason: "Reason",
   },
   // biome-ignore format: a list of words
   statuses: {
