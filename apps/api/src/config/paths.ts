@@ -11,10 +11,14 @@ function findServerRoot(folder: string): string {
 
 const serverRoot = findServerRoot(dirname(fileURLToPath(import.meta.url)));
 const packagedWebDir = join(serverRoot, "web");
+const packagedArticlesDir = join(serverRoot, "articles");
 
 export const MIGRATIONS_DIR = join(serverRoot, "drizzle");
 export const CACHE_DIR = join(serverRoot, "node_modules", ".cache");
 export const DEFAULT_WEB_DIR = existsSync(packagedWebDir) ? packagedWebDir : join(serverRoot, "..", "mobile", "dist");
+export const ARTICLES_DIR = existsSync(packagedArticlesDir)
+  ? packagedArticlesDir
+  : join(serverRoot, "..", "..", "packages", "content", "articles");
 
 /** Where the embedded database keeps its files. */
 export function clusterFolderIn(dataDir: string): string {

@@ -5,6 +5,8 @@ import { assistantRoutes } from "./assistant.routes";
 import { authRoutes } from "./auth.routes";
 import { calendarRoutes } from "./calendar.routes";
 import { mediaRoutes } from "./media.routes";
+import { newsRoutes } from "./news.routes";
+import { predictionRoutes } from "./predictions.routes";
 import { syncRoutes } from "./sync.routes";
 import { teamRoutes } from "./teams.routes";
 
@@ -16,6 +18,8 @@ const ROUTERS: ((context: Context) => Router)[] = [
   mediaRoutes,
   calendarRoutes,
   assistantRoutes,
+  newsRoutes,
+  predictionRoutes,
 ];
 
 export function apiRoutes(context: Context): Router {

@@ -3,6 +3,8 @@ export * from "./auth";
 export * from "./errors";
 export * from "./limits";
 export * from "./media";
+export * from "./news";
+export * from "./predictions";
 export * from "./records";
 export * from "./syncId";
 export * from "./teams";

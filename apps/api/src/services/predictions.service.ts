@@ -1,0 +1,48 @@
+import { addDays, type Day } from "@coach/domain";
+import type { Prediction, Predictions } from "@coach/domain/api";
+import { fitModel, headToHead, MODEL_MEMORY_DAYS } from "@coach/domain/predictions";
+import { between, eq, gte, inArray, min } from "drizzle-orm";
+import type { Db } from "../db/database";
+import { fixtures } from "../db/schema";
+import { selectResults } from "./fixtures.service";
+
+const MAX_FIXTURES = 200;
+
+type Fixture = typeof fixtures.$inferSelect;
+
+async function predictLeague(db: Db, league: string, day: Day, matches: Fixture[]): Promise<Prediction[]> {
+  const remembered = between(fixtures.day, addDays(day, -MODEL_MEMORY_DAYS), day);
+  const predict = fitModel(await selectResults(db, eq(fixtures.league, league), remembered), day);
+  const teams = matches.flatMap(({ home, away }) => [home, away]);
+  const meetings = await selectResults(db, inArray(fixtures.home, teams), inArray(fixtures.away, teams));
+  return matches.map(({ competition, time, home, away }) => ({
+    competition,
+    time: time ?? undefined,
+    home,
+    away,
+    forecast: predict?.(home, away),
+    headToHead: headToHead(meetings, { day, home, away }),
+  }));
+}
+
+/** The fixtures of `today`, or else of the next day that has any, each predicted from the results before that day. */
+export async function predictNextMatchDay(db: Db, today: Day): Promise<Omit<Predictions, "credit">> {
+  const [next] = await db
+    .select({ day: min(fixtures.day) })
+    .from(fixtures)
+    .where(gte(fixtures.day, today));
+  const day = next?.day;
+  if (!day) return { fixtures: [] };
+  const matches = await db
+    .select()
+    .from(fixtures)
+    .where(eq(fixtures.day, day))
+    .orderBy(fixtures.competition, fixtures.time, fixtures.home)
+    .limit(MAX_FIXTURES);
+  const predictions: Prediction[] = [];
+  for (const league of new Set(matches.map((match) => match.league))) {
+    const ofLeague = matches.filter((match) => match.league === league);
+    predictions.push(...(await predictLeague(db, league, day, ofLeague)));
+  }
+  return { day, fixtures: predictions };
+}
