@@ -56,8 +56,8 @@ test("a line-up and a live score each lead to their graphic", async ({ page }) =
   expect(await exported(page, "Post line-up")).toEqual([1080, 1350]);
   await row(page, "Live score").click();
   await button(page, "Kick-off").click();
-  await button(page, "Goal for SV Grünwald 09").click();
-  await radio(page, /^10 /).click();
+  await button(page, "Goal SV Grünwald 09").click();
+  await button(page, /^10 /).click();
   await expect(page.getByRole("dialog")).toBeHidden();
   await expect(text(page, /First half ·/)).toBeVisible();
   await button(page, "Full time").click();

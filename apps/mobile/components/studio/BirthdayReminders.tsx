@@ -1,4 +1,4 @@
-import { addYears, type Day, type Team, type TeamRecords } from "@coach/domain";
+import { addDays, addYears, type Day, type Team, type TeamRecords } from "@coach/domain";
 import { birthdaysBetween } from "@coach/domain/calendar";
 import { fullName } from "@coach/domain/squad";
 import { useEffect } from "react";
@@ -11,7 +11,8 @@ import { useAppSelector } from "@/store/hooks";
 import { selectRecords, selectRemindedTeams } from "@/store/selectors";
 
 function remindersFor(team: Team, player: TeamRecords["player"], today: Day, hour: number): Reminder[] {
-  return birthdaysBetween({ player }, { start: today, end: addYears(today, 1) }).map((birthday) => ({
+  // From yesterday, since today is the team's, and this device may be hours behind it.
+  return birthdaysBetween({ player }, { start: addDays(today, -1), end: addYears(today, 1) }).map((birthday) => ({
     id: `${team.id}:${birthday.player.id}:${birthday.day}`,
     // The hour is the coach's own, so it goes by this device's clock.
     date: new Date(`${birthday.day}T${String(hour).padStart(2, "0")}:00:00`),

@@ -1,5 +1,5 @@
 import type { CalendarEvent } from "@coach/domain/calendar";
-import { fittingGraphic } from "@coach/domain/match";
+import { fittingGraphic, scoreMoment } from "@coach/domain/match";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
@@ -19,7 +19,7 @@ interface MatchGraphicButtonProps {
 }
 
 /** One tap shares the graphic that fits the moment. Where a fact is missing, the editor opens and asks for it. */
-export function MatchGraphicButton({ event, editable, variant }: MatchGraphicButtonProps): ReactElement {
+export function MatchGraphicButton({ event, editable, variant }: MatchGraphicButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const source = useSource(useTeam());
   const [busy, setBusy] = useState(false);
@@ -34,7 +34,11 @@ export function MatchGraphicButton({ event, editable, variant }: MatchGraphicBut
     setBusy(false);
   };
 
-  const label = t(`studio.post.${event.status === "cancelled" ? "cancellation" : type}`);
+  // A tournament has no result, and its announcement is stale the day after.
+  if (event.type === "tournament" && event.day < source.today) return null;
+  const moment = type === "score" && scoreMoment(source.records, event, source.instant);
+  const news = moment === "kickOff" || moment === "goal" || moment === "halfTime" ? moment : type;
+  const label = t(`studio.post.${event.status === "cancelled" ? "cancellation" : news}`);
   return (
     <Row gap={8}>
       <Button grow icon="megaphone" variant={variant} label={label} busy={busy} onPress={share} />

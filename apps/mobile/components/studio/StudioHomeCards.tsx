@@ -1,5 +1,4 @@
-import { addDays } from "@coach/domain";
-import { fixturesBetween, publishesScores } from "@coach/domain/match";
+import { matchNews } from "@coach/domain/match";
 import { type ReactElement, useMemo } from "react";
 import { shallowEqual } from "react-redux";
 import { Card } from "@/components/ui/Card";
@@ -9,11 +8,9 @@ import { notifier } from "@/services/notifier";
 import { useAppSelector } from "@/store/hooks";
 import { selectRemindedTeams } from "@/store/selectors";
 import { BirthdayBanners } from "./BirthdayBanners";
-import { LastMatchCard } from "./LastMatchCard";
 import { LiveScoreRow } from "./live/LiveScoreRow";
+import { MatchNewsCard } from "./MatchNewsCard";
 import { ReminderOffer } from "./ReminderOffer";
-
-const RESULT_IS_NEWS_DAYS = 2;
 
 export function StudioHomeCards(): ReactElement {
   const team = useTeam();
@@ -22,32 +19,27 @@ export function StudioHomeCards(): ReactElement {
   const canEdit = useCanEdit();
   const reminded = useAppSelector(selectRemindedTeams, shallowEqual);
   const notified = useAppSelector((state) => notifier.firesWhenClosed && state.device.notifications === "granted");
-  const matches = useMemo(
-    () =>
-      fixturesBetween(records, { start: addDays(today, -RESULT_IS_NEWS_DAYS), end: today }).filter(
-        ({ type, status }) => type === "match" && status !== "cancelled",
-      ),
-    [records, today],
-  );
+  const { playing, finished, cancelled } = useMemo(() => matchNews(records, team, today), [records, team, today]);
 
   const bannerTeams = [...(notified ? [] : reminded), ...(team.demo ? [team] : [])];
-  // Today's match has its graphic on the card of the next event.
-  const finished = matches
-    .filter(({ id, day }) => day < today && (records.result[id] || !publishesScores(team)))
-    .at(-1);
-  const live = matches.find(({ id, day }) => day === today && !records.result[id]);
+  // The day's first match has its graphic on the card of the next event.
+  const news = [...cancelled, ...playing.slice(1), ...(finished ? [finished] : [])];
   return (
     <>
       {bannerTeams.map((each) => (
         <BirthdayBanners key={each.id} team={each} />
       ))}
       <ReminderOffer />
-      {canEdit && live && (
+      {canEdit && playing.length > 0 && (
         <Card list>
-          <LiveScoreRow event={live} />
+          {playing.map((event) => (
+            <LiveScoreRow key={event.id} event={event} named />
+          ))}
         </Card>
       )}
-      {finished && <LastMatchCard event={finished} />}
+      {news.map((event) => (
+        <MatchNewsCard key={event.id} event={event} />
+      ))}
     </>
   );
 }

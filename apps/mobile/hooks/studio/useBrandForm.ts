@@ -1,18 +1,23 @@
 import { changedFields, clubKitSchema, PERSONAL, setRecord, type Team } from "@coach/domain";
-import { type BrandKit, CLUB_KIT_ID } from "@coach/domain/match";
+import { type BrandKit, CLUB_KIT_ID, publicTeamName } from "@coach/domain/match";
+import type { Brand } from "@coach/graphics";
 import { useState } from "react";
 import { z } from "zod";
 import { type AppForm, useAppForm } from "@/hooks/useAppForm";
 import { optionalText, requiredText } from "@/lib/formFields";
+import { brandOf } from "@/services/studio/facts";
 import { save } from "@/store/save";
 
 /** Instagram takes no more. */
 const MOST_HASHTAGS = 30;
 
-export const shortNameField = optionalText(24).transform((text) => text || undefined);
+export const LONGEST_SHORT_NAME = 24;
+export const shortNameField = optionalText(LONGEST_SHORT_NAME).transform((text) => text || undefined);
 
+/** A social network ends a tag at the first mark that is no letter, digit or underscore, so those are left out. */
 function hashtagsIn(text: string): string[] {
-  return [...new Set(text.split(/[\s,;#]+/).filter(Boolean))].map((word) => `#${word}`);
+  const words = text.split(/[\s,;#]+/).map((word) => word.replace(/[!-/:-@[-^`{-~]/g, ""));
+  return [...new Set(words.filter(Boolean))].map((word) => `#${word}`);
 }
 
 const schema = clubKitSchema.pick({ crestUri: true, primaryColor: true, secondaryColor: true }).extend({
@@ -26,6 +31,8 @@ const schema = clubKitSchema.pick({ crestUri: true, primaryColor: true, secondar
 });
 
 type BrandForm = AppForm<z.input<typeof schema>, z.output<typeof schema>> & {
+  /** The kit as it reads so far. */
+  brand: Brand;
   saveThen(next: () => void): () => Promise<void>;
 };
 
@@ -42,8 +49,15 @@ export function useBrandForm(team: Team, clubKit: BrandKit | undefined): BrandFo
     hashtags: before.hashtags.join(" "),
     sponsorUris: before.sponsorUris,
   });
+  const { hashtags, ...typed } = form.values;
   return {
     ...form,
+    brand: brandOf({
+      ...typed,
+      name: publicTeamName(typed),
+      shortName: typed.shortName || undefined,
+      hashtags: hashtagsIn(hashtags),
+    }),
     saveThen: (next) =>
       form.submit(async (values) => {
         const { clubName: _ofTeam, ...kit } = values;

@@ -44,14 +44,17 @@ export function useDraft(team: Team, type: GraphicType, { eventId, playerId, sco
   const source = useSource(team);
   const club = useClub(team);
   const format = useFormat();
-  const [chosenIds, setChosenIds] = useState<Partial<Record<GraphicType, string>>>({});
+  // The latest choice first. A match stays chosen from its announcement to its result, and a player likewise.
+  const [chosenIds, setChosenIds] = useState<string[]>([]);
   const [allChanges, setAllChanges] = useState<Record<string, Changes>>({});
   const { subjects, ifNone } = useMemo(
     () => subjectsFor(type, { source, club, format, opened: { eventId, playerId, scope } }),
     [type, source, club, format, eventId, playerId, scope],
   );
 
-  const subject = subjects.find(({ id }) => id === (chosenIds[type] ?? eventId ?? playerId)) ?? subjects[0];
+  const subject =
+    [...chosenIds, eventId, playerId].map((wanted) => subjects.find(({ id }) => id === wanted)).find(Boolean) ??
+    subjects[0];
   const key = `${type} ${subject?.id}`;
   const changes = allChanges[key] ?? UNCHANGED;
   const change = (changed: Partial<Changes>): void =>
@@ -76,7 +79,7 @@ export function useDraft(team: Team, type: GraphicType, { eventId, playerId, sco
     content: contentOf(),
     withScore,
     unsaved: Object.values(allChanges).some(({ edits, caption, published }) => (edits || caption) && !published),
-    choose: ({ id }) => setChosenIds({ ...chosenIds, [type]: id }),
+    choose: ({ id }) => setChosenIds([id, ...chosenIds.filter((other) => other !== id)]),
     change,
     async addPhoto() {
       const squads = subject?.ofClub ? club.teams.map((each) => ({ ...each, today: source.today })) : [source];

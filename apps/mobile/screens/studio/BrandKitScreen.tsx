@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { BrandPreview } from "@/components/studio/brand/BrandPreview";
 import { CrestColors } from "@/components/studio/brand/CrestColors";
 import { OpponentList } from "@/components/studio/brand/OpponentList";
 import { SponsorsField } from "@/components/studio/brand/SponsorsField";
@@ -23,7 +24,7 @@ export function BrandKitScreen({ route }: ScreenProps<"BrandKit">): ReactElement
   const club = useClub(team);
   // Whoever only views a team has the club's kit alone to change.
   const forClub = !useCanEdit() || route.params?.scope === "club";
-  const { field, values, dirty, saving, saveThen } = useBrandForm(team, forClub ? club.kit : undefined);
+  const { field, values, brand, dirty, saving, saveThen } = useBrandForm(team, forClub ? club.kit : undefined);
   const leave = useLeaveGuard(dirty);
 
   const takeColors = ([primary, secondary]: [string, string]): void => {
@@ -37,6 +38,7 @@ export function BrandKitScreen({ route }: ScreenProps<"BrandKit">): ReactElement
       subtitle={forClub ? t("studio.brand.ofClub") : team.name}
       footer={<Button size="large" label={t("common.save")} disabled={saving} onPress={saveThen(() => leave())} />}
     >
+      <BrandPreview brand={brand} forClub={forClub} />
       <Card>
         <PictureField
           kind="logo"

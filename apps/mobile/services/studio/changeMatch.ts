@@ -6,8 +6,12 @@ import { selectRecords } from "@/store/selectors";
 let lastChange: Promise<unknown> = Promise.resolve();
 
 /** Taps come faster than writes, so each change is worked out only once the one before it is stored. */
-export function changeMatch(teamId: string, editsFor: (records: TeamRecords) => Edit[]): Promise<boolean> {
-  const change = (): Promise<boolean> => save(editsFor(selectRecords(store.getState(), teamId)));
+export function changeMatch(
+  teamId: string,
+  editsFor: (records: TeamRecords) => Edit[],
+  options?: Parameters<typeof save>[1],
+): Promise<boolean> {
+  const change = (): Promise<boolean> => save(editsFor(selectRecords(store.getState(), teamId)), options);
   const saved = lastChange.then(change, change);
   lastChange = saved;
   return saved;

@@ -1,7 +1,7 @@
 // What a graphic of each type can be about: a match, a player, a run of fixtures.
 import { addDays, addYears, type Player } from "@coach/domain";
 import { birthdaysBetween, type CalendarEvent, compareText, eventById, eventsBetween } from "@coach/domain/calendar";
-import type { MatchGraphic } from "@coach/domain/match";
+import { fittingGraphic, fixturesBetween, type MatchGraphic, publishesScores } from "@coach/domain/match";
 import { fullName, squadOn } from "@coach/domain/squad";
 import type { GraphicType } from "@coach/graphics";
 import type { Format } from "@/lib/format";
@@ -33,12 +33,15 @@ export interface Setting {
 export const GRAPHIC_TYPES: GraphicType[] = [
   "announcement",
   "lineup",
+  "score",
   "result",
   "playerCard",
   "birthday",
   "schedule",
-  "score",
 ];
+
+/** A view-only member is sent neither line-ups nor goals. */
+export const STAFF_TYPES: GraphicType[] = ["lineup", "score"];
 
 const NEXT_FIXTURES = 5;
 const EVENTS_OFFERED = 20;
@@ -56,7 +59,9 @@ function eventsFor({ records, today }: Source, type: MatchGraphic): CalendarEven
   const isPlayed = ({ id, day }: CalendarEvent): boolean => day < today || id in records.result;
   const played = events.filter(isPlayed).reverse();
   const coming = events.filter((event) => !isPlayed(event)).slice(0, EVENTS_OFFERED);
-  if (type === "announcement") return coming;
+  // A training that was called off is on offer, but is not what the coach is likeliest to post.
+  if (type === "announcement")
+    return coming.sort((a, b) => Number(a.type === "training") - Number(b.type === "training"));
   return type === "result" ? [...played, ...coming] : [...coming, ...played];
 }
 
@@ -85,7 +90,7 @@ function playerSubjects({ source, format, opened }: Setting, type: "birthday" | 
     return {
       id: player.id,
       title: fullName(player),
-      detail: birthday && format.day(birthday),
+      detail: birthday === today ? i18n.t("home.today") : birthday && format.day(birthday),
       player,
       content: () => playerContent(source, player, type),
     };
@@ -122,4 +127,19 @@ export function subjectsFor(type: GraphicType, setting: Setting): { subjects: Su
   if (type === "birthday" || type === "playerCard")
     return { subjects: playerSubjects(setting, type), ifNone: "player" };
   return { subjects: eventSubjects(setting, type), ifNone: "match" };
+}
+
+/** What the Studio opens with: the graphic that fits the match it was opened for, or today's. */
+export function openingType({ records, today, now }: Source, eventId: string | undefined): GraphicType {
+  const event = eventId ? eventById(records, eventId) : fixturesBetween(records, { start: today, end: today })[0];
+  return event ? fittingGraphic(records, event, now) : "announcement";
+}
+
+/** The first graphic that can be drawn without asking anything, to show a brand kit on. */
+export function showcase(setting: Setting): Content | undefined {
+  const types: GraphicType[] =
+    setting.opened.scope === "club" ? ["schedule"] : ["announcement", "result", "playerCard"];
+  return types
+    .map((type) => subjectsFor(type, setting).subjects[0]?.content(publishesScores(setting.source.team)))
+    .find((content) => typeof content === "object");
 }

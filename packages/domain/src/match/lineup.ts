@@ -2,8 +2,8 @@ import { markOf } from "../attendance";
 import { type CalendarEvent, pinEvent, type ScheduleRecords } from "../calendar";
 import { type Formation, findFormation, formationsFor } from "../formations";
 import { type Edit, setRecord } from "../records/edits";
-import type { TeamRecords } from "../records/registry";
-import { hasLeft } from "../squad";
+import type { Player, TeamRecords } from "../records/registry";
+import { hasLeft, squadOn } from "../squad";
 import { addYears } from "../time/days";
 import { fixturesBetween } from "./fixtures";
 
@@ -61,6 +61,24 @@ export function movePlayer(lineup: Lineup, playerId: string, to: Spot): Lineup {
   return keeping({ ...lineup, starters, bench: to === "bench" ? [...bench, playerId] : bench }, () => true);
 }
 
+/** Swaps any two starters who would each then stand nearer to where they stood, so that wingers stay on their wing. */
+function withShortWays(before: Lineup, places: Formation["places"], starters: Lineup["starters"]): Lineup["starters"] {
+  const way = (playerId: string, to: number): number => {
+    const [from, place] = [before.formation.places[before.starters.indexOf(playerId)], places[to]];
+    if (!from || !place) return 0;
+    // The goalkeeper stays in goal, and a change of line counts for more than one of side.
+    const gloves = (from.position === "GK") === (place.position === "GK") ? 0 : 1e6;
+    return gloves + (from.x - place.x) ** 2 + (2 * (from.y - place.y)) ** 2;
+  };
+  for (const [i, a] of starters.entries()) {
+    const j = starters.findIndex((b, k) => a && b && way(a, k) + way(b, i) < way(a, i) + way(b, k));
+    if (j < 0) continue;
+    const swapped = starters.map((id, k) => (k === i ? (starters[j] ?? null) : k === j ? a : id));
+    return withShortWays(before, places, swapped);
+  }
+  return starters;
+}
+
 /** Players keep their position where the new formation has room for it. Those left over go to the bench. */
 export function changeFormation(lineup: Lineup, formation: Formation): Lineup {
   const waiting = lineup.starters.flatMap((id, index) =>
@@ -71,7 +89,15 @@ export function changeFormation(lineup: Lineup, formation: Formation): Lineup {
     .map((place) => take(waiting.findIndex(({ position }) => position === place.position)))
     .map((id) => id ?? take(0));
   const bench = [...lineup.bench, ...waiting.map(({ id }) => id)];
-  return keeping({ ...lineup, formation, starters, bench }, () => true);
+  return keeping(
+    { ...lineup, formation, starters: withShortWays(lineup, formation.places, starters), bench },
+    () => true,
+  );
+}
+
+/** The same formation without those who go, or with nobody. */
+export function withoutPlayers(lineup: Lineup, goes: (playerId: string) => boolean = () => true): Lineup {
+  return keeping(lineup, (playerId) => !goes(playerId));
 }
 
 export function isUnavailable(
@@ -82,6 +108,20 @@ export function isUnavailable(
   const player = records.player[playerId];
   const mark = markOf(records, event.id, playerId);
   return !player || hasLeft(player, event.day) || mark === "absent" || mark === "excused";
+}
+
+/** The squad with the starters first, from the attack back, then the bench, and last who cannot come. */
+export function likelyScorers(
+  records: LineupRecords & Pick<TeamRecords, "attendance">,
+  event: CalendarEvent,
+): Player[] {
+  const lineup = lineupOf(records, event);
+  const unlikeliness = ({ id }: Player): number => {
+    const spot = spotOf(lineup, id);
+    if (typeof spot === "number") return -spot;
+    return spot === "bench" ? 1 : 2 + Number(isUnavailable(records, event, id));
+  };
+  return squadOn(records, event.day).sort((a, b) => unlikeliness(a) - unlikeliness(b));
 }
 
 /** The latest earlier line-up, with the places of those who cannot play this time left open. */

@@ -1,13 +1,14 @@
 import { type CalendarEvent, pinEvent } from "../calendar";
 import { ageOf } from "../records/ageGroups";
-import { type Edit, removeRecord, setRecord } from "../records/edits";
+import { type Edit, setRecord } from "../records/edits";
 import type { RecordData, TeamRecords } from "../records/registry";
-import { countGoals, type Goal, goalsOf, type Score, type Side } from "./goals";
+import { countGoals, type Goal, goalsOf, type Score } from "./goals";
 
 export type LiveRecords = Pick<TeamRecords, "team" | "event" | "goal" | "liveMatch" | "result">;
 
-const TIMED_WHISTLES = ["kickOff", "halfTime", "secondHalf", "penalties"] as const;
+export const TIMED_WHISTLES = ["kickOff", "halfTime", "secondHalf", "penalties"] as const;
 export type Whistle = (typeof TIMED_WHISTLES)[number] | "fullTime";
+export type Kick = NonNullable<RecordData<"liveMatch">["kicks"]>[number];
 
 export interface MatchState {
   /** The latest one. None before the match. */
@@ -16,11 +17,9 @@ export interface MatchState {
   score: Score;
   halfTime?: Score;
   penalties?: Score;
+  kicks: Kick[];
   halfMinutes: number;
 }
-
-/** A clock that has run this far over was forgotten, and shows no minute. */
-const LONGEST_OVERRUN_MINUTES = 40;
 
 /** From 20 minutes up to U9 to 45 from U18. A starting point only, since leagues differ. */
 function usualHalfMinutes(records: LiveRecords, teamId: string): number {
@@ -37,7 +36,7 @@ export function matchState(records: LiveRecords, { id, teamId }: CalendarEvent):
   const live: RecordData<"liveMatch"> = records.liveMatch[id] ?? {};
   const result = records.result[id];
   const goals = goalsOf(records, id);
-  const shared = { goals, halfMinutes: live.halfMinutes ?? usualHalfMinutes(records, teamId) };
+  const shared = { goals, kicks: live.kicks ?? [], halfMinutes: live.halfMinutes ?? usualHalfMinutes(records, teamId) };
   if (result) {
     return {
       ...shared,
@@ -48,79 +47,19 @@ export function matchState(records: LiveRecords, { id, teamId }: CalendarEvent):
     };
   }
   const blown = TIMED_WHISTLES.filter((whistle) => live[whistle] !== undefined);
-  // A goal entered during the break was scored before it.
+  // A goal entered during the break was scored before it, and one entered later may say so by its minute.
   const firstHalfEnd = live.secondHalf ?? live.penalties ?? Infinity;
+  const inFirstHalf = ({ enteredAt = 0, minute = Infinity }: Goal): boolean =>
+    enteredAt < firstHalfEnd || minute <= shared.halfMinutes;
   return {
     ...shared,
     whistle: blown.at(-1) ?? (goals.length > 0 ? "kickOff" : undefined),
     score: countGoals(goals),
-    halfTime: live.halfTime ? countGoals(goals.filter(({ enteredAt = 0 }) => enteredAt < firstHalfEnd)) : undefined,
+    halfTime: live.halfTime ? countGoals(goals.filter(inFirstHalf)) : undefined,
     penalties: live.penalties ? pair(live.penaltiesFor ?? 0, live.penaltiesAgainst ?? 0) : undefined,
   };
 }
 
-/** The minute being played, while a half's clock runs. */
-export function minuteAt(records: LiveRecords, event: CalendarEvent, instant: number): number | undefined {
-  const { whistle, halfMinutes } = matchState(records, event);
-  const start = whistle === "kickOff" || whistle === "secondHalf" ? records.liveMatch[event.id]?.[whistle] : undefined;
-  if (start === undefined) return undefined;
-  const played = Math.max(0, Math.floor((instant - start) / 60_000));
-  if (played > halfMinutes + LONGEST_OVERRUN_MINUTES) return undefined;
-  return played + 1 + (whistle === "secondHalf" ? halfMinutes : 0);
-}
-
 export function changeLiveMatch(records: LiveRecords, event: CalendarEvent, fields: RecordData<"liveMatch">): Edit[] {
   return [...pinEvent(records, event), setRecord(event.teamId, "liveMatch", event.id, fields)];
-}
-
-interface GoalEntry {
-  id: string;
-  side: Side;
-  enteredAt: number;
-  enteredBy: string;
-}
-
-export function addGoal(records: LiveRecords, event: CalendarEvent, { id, ...entry }: GoalEntry): Edit[] {
-  const fields = { ...entry, eventId: event.id, minute: minuteAt(records, event, entry.enteredAt) };
-  return [...pinEvent(records, event), setRecord(event.teamId, "goal", id, fields)];
-}
-
-export function blowWhistle(records: LiveRecords, event: CalendarEvent, whistle: Whistle, instant: number): Edit[] {
-  if (whistle !== "fullTime") return changeLiveMatch(records, event, { [whistle]: instant });
-  const { score, halfTime, penalties } = matchState(records, event);
-  const shootOut = score.us === score.them && penalties?.us !== penalties?.them ? penalties : undefined;
-  const result = {
-    scoreFor: score.us,
-    scoreAgainst: score.them,
-    halfTimeFor: halfTime?.us,
-    halfTimeAgainst: halfTime?.them,
-    penaltiesFor: shootOut?.us,
-    penaltiesAgainst: shootOut?.them,
-  };
-  return [...pinEvent(records, event), setRecord(event.teamId, "result", event.id, result)];
-}
-
-export interface MatchStep {
-  kind: Whistle | "goal";
-  at: number;
-  goalId?: string;
-  undo: Edit[];
-}
-
-/** What happened last, on any phone. */
-export function lastStep(records: LiveRecords, { id, teamId }: CalendarEvent): MatchStep | undefined {
-  if (records.result[id]) return { kind: "fullTime", at: Infinity, undo: [removeRecord(teamId, "result", id)] };
-  const whistles = TIMED_WHISTLES.flatMap((kind): MatchStep[] => {
-    const at = records.liveMatch[id]?.[kind];
-    return at === undefined ? [] : [{ kind, at, undo: [setRecord(teamId, "liveMatch", id, { [kind]: undefined })] }];
-  });
-  const goals = goalsOf(records, id).map(
-    ({ id: goalId, enteredAt = 0 }): MatchStep => ({
-      kind: "goal",
-      at: enteredAt,
-      goalId,
-      undo: [removeRecord(teamId, "goal", goalId)],
-    }),
-  );
-  return [...whistles, ...goals].sort((a, b) => a.at - b.at).at(-1);
 }

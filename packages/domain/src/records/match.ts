@@ -5,6 +5,7 @@ import { teamSchema } from "./team";
 const goals = z.int().min(0).max(999);
 /** Milliseconds since the epoch. */
 const instant = z.number();
+const side = z.enum(["us", "them"]);
 
 /** Its id is the event's. Goals count from our side. */
 export const resultSchema = z.object({
@@ -19,7 +20,7 @@ export const resultSchema = z.object({
 export const goalSchema = z.object({
   eventId: idSchema,
   /** The side that the goal counts for. */
-  side: z.enum(["us", "them"]),
+  side,
   minute: z.int().min(0).optional(),
   scorerId: idSchema.optional(),
   scorerName: z.string().optional(),
@@ -37,9 +38,14 @@ export const liveMatchSchema = z.object({
   kickOff: instant.optional(),
   halfTime: instant.optional(),
   secondHalf: instant.optional(),
+  /** The minutes by which the coach has put a half's clock forward. */
+  kickOffShift: z.int().optional(),
+  secondHalfShift: z.int().optional(),
   penalties: instant.optional(),
   penaltiesFor: goals.optional(),
   penaltiesAgainst: goals.optional(),
+  /** The shoot-out in order. Its score is the two totals above, which may have been entered without kicks. */
+  kicks: z.array(z.object({ side, scored: z.boolean() })).optional(),
 });
 
 /** Events name their opponent as text; this record, under `opponentId(name)`, adds what is entered once. */

@@ -5,6 +5,7 @@ import { Crest } from "@/components/team/Crest";
 import { Card } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import { SectionTitle } from "@/components/ui/SectionTitle";
+import { Text } from "@/components/ui/Text";
 import { useRecords } from "@/hooks/useTeam";
 import { OpponentSheet } from "./OpponentSheet";
 
@@ -17,6 +18,9 @@ export function OpponentList(): ReactElement | null {
   return (
     <>
       <SectionTitle title={t("studio.brand.opponents")} />
+      <Text variant="small" color="secondary">
+        {t("studio.brand.opponentsHint")}
+      </Text>
       <Card list>
         {opponents.map((opponent) => (
           <ListRow

@@ -7,7 +7,7 @@ import { Button } from "@/components/ui/Button";
 import { PictureField } from "@/components/ui/PictureField";
 import { Sheet } from "@/components/ui/Sheet";
 import { TextField } from "@/components/ui/TextField";
-import { shortNameField } from "@/hooks/studio/useBrandForm";
+import { LONGEST_SHORT_NAME, shortNameField } from "@/hooks/studio/useBrandForm";
 import { useAppForm } from "@/hooks/useAppForm";
 import { useTeam } from "@/hooks/useTeam";
 import { save } from "@/store/save";
@@ -32,7 +32,12 @@ export function OpponentSheet({ opponent, onClose }: { opponent: Opponent; onClo
         preview={<Crest club={{ name, crestUri: values.crestUri }} size={56} />}
         {...field("crestUri")}
       />
-      <TextField label={t("studio.brand.shortName")} hint={t("studio.brand.shortNameHint")} {...field("shortName")} />
+      <TextField
+        label={t("studio.brand.shortName")}
+        hint={t("studio.brand.shortNameHint")}
+        maxLength={LONGEST_SHORT_NAME}
+        {...field("shortName")}
+      />
       <Button label={t("common.save")} onPress={saveAndClose} />
     </Sheet>
   );

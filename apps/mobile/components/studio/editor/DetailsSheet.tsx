@@ -9,6 +9,11 @@ import { TextField } from "@/components/ui/TextField";
 import type { Draft } from "@/hooks/studio/useDraft";
 import type { Proof } from "@/hooks/studio/useProof";
 import { copyCaption, draw } from "@/services/studio/publish";
+import { FramedGraphic } from "../FramedGraphic";
+
+const PREVIEW_HEIGHT = 170;
+/** Instagram takes no more. */
+const LONGEST_CAPTION = 2200;
 
 interface DetailsSheetProps {
   draft: Draft;
@@ -21,14 +26,18 @@ export function DetailsSheet({ draft, proof, onClose }: DetailsSheetProps): Reac
   const { t } = useTranslation();
   const { engine, scene, caption } = proof;
   const { template, format, page } = proof.graphic;
-  // Unedited, since a text that was emptied is no longer drawn, and must keep its field.
+  // Unedited, since a text that was emptied is no longer drawn, and must keep its field. The headline comes first.
   const fields = useMemo(
-    () => draw(engine, { ...scene, template, format, page }).editable,
+    () =>
+      draw(engine, { ...scene, template, format, page }).editable.sort(
+        (a, b) => Number(b.key === "headline") - Number(a.key === "headline"),
+      ),
     [engine, scene, template, format, page],
   );
   const hasScore = draft.type === "result" && Boolean(draft.source.records.result[draft.subject?.id ?? ""]);
   return (
     <Sheet open title={t("studio.details.title")} onClose={onClose}>
+      <FramedGraphic drawing={proof.drawing} scale={proof.drawing.height / PREVIEW_HEIGHT} />
       {hasScore && (
         <SwitchRow
           label={t("studio.details.showScore")}
@@ -51,18 +60,27 @@ export function DetailsSheet({ draft, proof, onClose }: DetailsSheetProps): Reac
         multiline
         label={t("studio.details.caption")}
         hint={t("studio.details.captionHint")}
+        maxLength={LONGEST_CAPTION}
+        style={{ minHeight: 150 }}
         value={caption}
         onChange={(typed) => draft.change({ caption: typed })}
       />
       <Row>
         <Button
           grow
+          size="small"
           variant="neutral"
           label={t("studio.details.reset")}
           disabled={!draft.edits && draft.caption === undefined}
           onPress={() => draft.change({ edits: undefined, caption: undefined })}
         />
-        <Button grow variant="soft" label={t("studio.details.copy")} onPress={() => copyCaption(caption)} />
+        <Button
+          grow
+          size="small"
+          variant="soft"
+          label={t("studio.details.copy")}
+          onPress={() => copyCaption(caption)}
+        />
       </Row>
       <Button label={t("common.done")} onPress={onClose} />
     </Sheet>

@@ -1,19 +1,19 @@
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Card } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { IconButton } from "@/components/ui/IconButton";
 import type { PageProps } from "@/components/ui/Page";
 import { Row } from "@/components/ui/Row";
-import { Segmented } from "@/components/ui/Segmented";
 import { Skeleton } from "@/components/ui/Skeleton";
 import type { Draft } from "@/hooks/studio/useDraft";
 import { useEngine } from "@/hooks/studio/useEngine";
 import { useProof } from "@/hooks/studio/useProof";
 import { ConsentQuestion } from "./ConsentQuestion";
 import { DetailsSheet } from "./DetailsSheet";
+import { FormatPicker, RAIL_WIDTH } from "./FormatPicker";
 import { MissingFact } from "./MissingFact";
 import { Pager } from "./Pager";
 import { PhotoTools } from "./PhotoTools";
@@ -22,33 +22,36 @@ import { PublishBar } from "./PublishBar";
 import { SubjectPicker } from "./SubjectPicker";
 import { TemplateStrip } from "./TemplateStrip";
 
-const FORMAT_ICONS = {
-  post: "tablet-portrait-outline",
-  square: "square-outline",
-  story: "phone-portrait-outline",
-} as const;
-const FORMATS = Object.keys(FORMAT_ICONS) as (keyof typeof FORMAT_ICONS)[];
-/** What the editor's own controls take of the window's height. */
-const CONTROLS_HEIGHT = 300;
-const LEAST_PREVIEW_HEIGHT = 240;
+/** What the editor's own controls take of the window's height, and what the formats and the pager do. */
+const CONTROLS_HEIGHT = 246;
+const FORMATS_HEIGHT = 54;
+const PAGER_HEIGHT = 46;
+/** With less, the formats stand beside the preview, so that the templates stay in sight. */
+const ROOMY_PREVIEW_HEIGHT = 280;
+const LEAST_PREVIEW_HEIGHT = 160;
 
 interface EditorProps {
   draft: Draft;
   /** What the screen around it takes of the window's height. */
   surroundings: number;
+  /** A button for which the header has no room. */
+  extra?: ReactNode;
   /** Puts it in a screen, which offers `editDetails` in its header whenever there is a picture. */
   children(page: PageProps, editDetails?: () => void): ReactNode;
 }
 
-export function Editor({ draft, surroundings, children: frame }: EditorProps): ReactElement {
+export function Editor({ draft, surroundings, extra, children: frame }: EditorProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { engine, failed, retry } = useEngine();
   const proof = useProof(engine, draft);
   const [tool, setTool] = useState<"details" | "photo">();
   const room = useWindowDimensions().height - insets.top - insets.bottom - surroundings - CONTROLS_HEIGHT;
-  const height = Math.max(LEAST_PREVIEW_HEIGHT, room);
+  const short = room - FORMATS_HEIGHT < ROOMY_PREVIEW_HEIGHT;
+  const paged = proof !== undefined && proof.pages > 1;
+  const height = Math.max(LEAST_PREVIEW_HEIGHT, room - (short ? 0 : FORMATS_HEIGHT) - (paged ? PAGER_HEIGHT : 0));
   const cropping = tool === "photo" && proof?.graphic.photo !== undefined;
+  const rail = short && !cropping;
   const closeTool = (): void => setTool(undefined);
 
   const editPhoto = async (): Promise<void> => {
@@ -58,7 +61,16 @@ export function Editor({ draft, surroundings, children: frame }: EditorProps): R
   const picture = (): ReactElement => {
     if (draft.content === "consent") return <ConsentQuestion draft={draft} />;
     if (typeof draft.content === "string") return <MissingFact missing={draft.content} draft={draft} />;
-    if (proof) return <Preview proof={proof} draft={draft} height={height} cropping={cropping} />;
+    if (proof) {
+      return (
+        <Row gap={0}>
+          {rail && <FormatPicker rail proof={proof} />}
+          <View style={{ flex: 1, paddingRight: rail ? RAIL_WIDTH : 0 }}>
+            <Preview {...{ proof, draft, height, cropping }} beside={rail ? 2 * RAIL_WIDTH : 0} />
+          </View>
+        </Row>
+      );
+    }
     if (!failed) return <Skeleton height={height} />;
     const action = { label: t("common.tryAgain"), onPress: retry };
     return <EmptyState icon="cloud-offline-outline" title={t("studio.loadFailed")} action={action} />;
@@ -67,8 +79,9 @@ export function Editor({ draft, surroundings, children: frame }: EditorProps): R
   const body = (
     <>
       <Card style={{ padding: 6, paddingBottom: 10, gap: 2 }}>
-        <Row gap={0}>
+        <Row gap={0} style={{ justifyContent: "flex-end" }}>
           <SubjectPicker draft={draft} />
+          {extra}
           {proof && !cropping && (
             <IconButton
               icon={proof.graphic.photo ? "crop-outline" : "image-outline"}
@@ -79,29 +92,20 @@ export function Editor({ draft, surroundings, children: frame }: EditorProps): R
           )}
         </Row>
         {picture()}
-        {proof && proof.pages > 1 && (
+        {paged && (
           <Pager page={proof.graphic.page ?? 0} pages={proof.pages} onChange={(page) => draft.change({ page })} />
         )}
       </Card>
-      {cropping && <PhotoTools draft={draft} onDone={closeTool} />}
+      {cropping && <PhotoTools draft={draft} travel={proof.drawing.photoTravel} hint={!short} onDone={closeTool} />}
       {proof && !cropping && (
         <>
-          <Segmented
-            label={t("studio.format")}
-            options={FORMATS.map((value) => ({
-              value,
-              label: t(`studio.formats.${value}`),
-              icon: FORMAT_ICONS[value],
-            }))}
-            value={proof.graphic.format}
-            onChange={proof.chooseFormat}
-          />
+          {!short && <FormatPicker proof={proof} />}
           <TemplateStrip proof={proof} />
         </>
       )}
     </>
   );
-  const footer = proof && <PublishBar proof={proof} onPublished={() => draft.change({ published: true })} />;
+  const footer = proof && <PublishBar proof={proof} onPublished={(page) => draft.change({ published: true, page })} />;
   return (
     <>
       {frame({ children: body, footer }, proof && (() => setTool("details")))}

@@ -1,3 +1,4 @@
+import type { Drawing } from "@coach/graphics";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
@@ -18,15 +19,27 @@ const NUDGES = [
   { name: "zoomIn", icon: "add", field: "zoom", by: STEP },
 ] as const;
 
+interface PhotoToolsProps {
+  draft: Draft;
+  travel: Drawing["photoTravel"];
+  /** There is room to explain the gestures. */
+  hint: boolean;
+  onDone(): void;
+}
+
 /** Does by taps what dragging and pinching the preview do. */
-export function PhotoTools({ draft, onDone }: { draft: Draft; onDone(): void }): ReactElement {
+export function PhotoTools({ draft, travel, hint, onDone }: PhotoToolsProps): ReactElement {
   const { t } = useTranslation();
   const { crop, change, addPhoto } = draft;
+  // A photo that just covers its frame in one direction moves that way only once it is zoomed.
+  const free = { offsetX: (travel?.x ?? 0) >= 1, offsetY: (travel?.y ?? 0) >= 1, zoom: true };
   return (
     <Stack>
-      <Text variant="small" color="secondary" center>
-        {t("studio.photo.hint")}
-      </Text>
+      {hint && (
+        <Text variant="small" color="secondary" center>
+          {t("studio.photo.hint")}
+        </Text>
+      )}
       <Row spread gap={0}>
         {NUDGES.map(({ name, icon, field, by }) => {
           const nudged = withinBounds({ ...crop, [field]: crop[field] + by });
@@ -35,7 +48,7 @@ export function PhotoTools({ draft, onDone }: { draft: Draft; onDone(): void }):
               key={name}
               icon={icon}
               label={t(`studio.photo.${name}`)}
-              disabled={nudged[field] === crop[field]}
+              disabled={!free[field] || nudged[field] === crop[field]}
               onPress={() => change({ crop: nudged })}
             />
           );

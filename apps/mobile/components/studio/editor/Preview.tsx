@@ -1,28 +1,38 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Sheet } from "@/components/ui/Sheet";
+import { Touchable } from "@/components/ui/Touchable";
 import { layout } from "@/constants/theme";
 import type { Draft } from "@/hooks/studio/useDraft";
 import { usePhotoGesture } from "@/hooks/studio/usePhotoGesture";
 import type { Proof } from "@/hooks/studio/useProof";
-import { GraphicView } from "../GraphicView";
+import { FramedGraphic, scaleToFit } from "../FramedGraphic";
 
-/** The page's gutter and the card's edge, on both sides. */
-const SIDES = 2 * (layout.gutter + 10);
+const CARD_EDGE = 10;
+/** A sheet's title and margins. */
+const SHEET_SURROUNDINGS = 140;
 
 interface PreviewProps {
   proof: Proof;
   draft: Draft;
   height: number;
+  /** What controls beside it take of the card's width. */
+  beside: number;
   /** Dragging moves the photo, and not the page. */
   cropping: boolean;
 }
 
-export function Preview({ proof: { drawing }, draft, height, cropping }: PreviewProps): ReactElement {
+/** A tap shows it as large as the screen allows. */
+export function Preview({ proof: { drawing }, draft, height, beside, cropping }: PreviewProps): ReactElement {
   const { t } = useTranslation();
-  const widest = Math.min(useWindowDimensions().width, layout.column) - SIDES;
-  const scale = Math.max(drawing.width / widest, drawing.height / height);
+  const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const [enlarged, setEnlarged] = useState(false);
+  const column = Math.min(window.width, layout.column) - 2 * layout.gutter;
+  const scale = scaleToFit(drawing, column - 2 * CARD_EDGE - beside, height);
   const gesture = usePhotoGesture(cropping, {
     crop: draft.crop,
     travel: drawing.photoTravel,
@@ -30,21 +40,24 @@ export function Preview({ proof: { drawing }, draft, height, cropping }: Preview
     onChange: (crop) => draft.change({ crop }),
   });
   const words = [...new Set(drawing.texts.map(({ text }) => text))].join(", ");
+  const tallest = window.height - insets.top - insets.bottom - SHEET_SURROUNDINGS;
   return (
     <View style={{ height, alignItems: "center", justifyContent: "center" }}>
       <GestureDetector gesture={gesture} touchAction={cropping ? "none" : "auto"}>
-        <View
-          role="img"
-          accessible
-          aria-label={t("studio.preview", { words })}
-          collapsable={false}
-          style={{ width: drawing.width / scale, height: drawing.height / scale, borderRadius: 8, overflow: "hidden" }}
-        >
-          <View style={{ flex: 1, pointerEvents: "none" }}>
-            <GraphicView svg={drawing.svg} />
-          </View>
+        <View collapsable={false}>
+          <FramedGraphic drawing={drawing} scale={scale} label={t("studio.preview", { words })} />
+          {!cropping && (
+            <Touchable
+              aria-label={t("studio.enlarge")}
+              style={StyleSheet.absoluteFill}
+              onPress={() => setEnlarged(true)}
+            />
+          )}
         </View>
       </GestureDetector>
+      <Sheet title={t(`graphics.types.${draft.type}`)} open={enlarged} onClose={() => setEnlarged(false)}>
+        <FramedGraphic drawing={drawing} scale={scaleToFit(drawing, column, tallest)} />
+      </Sheet>
     </View>
   );
 }

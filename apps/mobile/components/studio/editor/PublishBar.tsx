@@ -7,7 +7,13 @@ import type { Proof } from "@/hooks/studio/useProof";
 import { navigationRef } from "@/navigation/actions";
 import { saveGraphic, shareGraphic } from "@/services/studio/publish";
 
-export function PublishBar({ proof, onPublished }: { proof: Proof; onPublished(): void }): ReactElement {
+interface PublishBarProps {
+  proof: Proof;
+  /** With the page to show next: a share sheet takes one picture, so the following one is put ready. */
+  onPublished(page: number): void;
+}
+
+export function PublishBar({ proof, onPublished }: PublishBarProps): ReactElement {
   const { t } = useTranslation();
   const [busy, setBusy] = useState(false);
   const { engine, graphic, caption, pages, locked } = proof;
@@ -16,9 +22,10 @@ export function PublishBar({ proof, onPublished }: { proof: Proof; onPublished()
     return <Button size="large" icon="sparkles" label={t("studio.unlock")} onPress={unlock} />;
   }
 
-  const publish = async (work: () => Promise<boolean>): Promise<void> => {
+  const { page = 0 } = graphic;
+  const publish = async (work: () => Promise<boolean>, nextPage = page): Promise<void> => {
     setBusy(true);
-    if (await work()) onPublished();
+    if (await work()) onPublished(nextPage);
     setBusy(false);
   };
   return (
@@ -34,9 +41,9 @@ export function PublishBar({ proof, onPublished }: { proof: Proof; onPublished()
         grow
         size="large"
         icon="share-outline"
-        label={pages > 1 ? t("studio.pages.share", { page: (graphic.page ?? 0) + 1 }) : t("studio.share")}
+        label={pages > 1 ? t("studio.pages.share", { page: page + 1 }) : t("studio.share")}
         busy={busy}
-        onPress={() => publish(() => shareGraphic(engine, graphic, caption))}
+        onPress={() => publish(() => shareGraphic(engine, graphic, caption), Math.min(page + 1, pages - 1))}
       />
     </Row>
   );

@@ -25,18 +25,13 @@ export function SingleGraphic({ team, type, opened }: SingleGraphicProps): React
   const draft = useDraft(team, type, opened);
   useLeaveGuard(draft.unsaved);
   return (
-    <Editor draft={draft} surroundings={SURROUNDINGS}>
+    <Editor draft={draft} surroundings={SURROUNDINGS} extra={<BrandKitButton draft={draft} fill="none" />}>
       {(page, editDetails) => (
         <Screen
           {...page}
           title={t(`graphics.types.${type}`)}
           actions={
-            <>
-              <BrandKitButton draft={draft} />
-              {editDetails && (
-                <IconButton icon="create-outline" label={t("studio.details.title")} onPress={editDetails} />
-              )}
-            </>
+            editDetails && <IconButton icon="create-outline" label={t("studio.details.title")} onPress={editDetails} />
           }
         />
       )}

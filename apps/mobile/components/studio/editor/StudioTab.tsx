@@ -5,6 +5,8 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { TabScreen } from "@/components/ui/TabScreen";
 import { useDraft } from "@/hooks/studio/useDraft";
+import { useSource } from "@/hooks/studio/useSource";
+import { openingType } from "@/services/studio/subjects";
 import { BrandKitButton } from "./BrandKitButton";
 import { Editor } from "./Editor";
 import { TypeChips } from "./TypeChips";
@@ -14,7 +16,8 @@ const SURROUNDINGS = 206;
 
 export function StudioTab({ team, eventId }: { team: Team; eventId?: string }): ReactElement {
   const { t } = useTranslation();
-  const [type, setType] = useState<GraphicType>("announcement");
+  const source = useSource(team);
+  const [type, setType] = useState<GraphicType>(() => openingType(source, eventId));
   const draft = useDraft(team, type, { eventId });
   return (
     <Editor draft={draft} surroundings={SURROUNDINGS}>

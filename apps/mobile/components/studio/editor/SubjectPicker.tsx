@@ -7,7 +7,6 @@ import { Stack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import type { Draft } from "@/hooks/studio/useDraft";
-import { joinFacts } from "@/services/calendar/eventTexts";
 
 /** Says what the graphic is about, and offers the other matches, players or weekends. */
 export function SubjectPicker({ draft: { subject, subjects, choose } }: { draft: Draft }): ReactElement | null {
@@ -18,18 +17,20 @@ export function SubjectPicker({ draft: { subject, subjects, choose } }: { draft:
   return (
     <>
       <Touchable
-        aria-label={`${title}: ${joinFacts([subject.title, subject.detail])}`}
+        aria-label={`${title}: ${subject.title} ${subject.detail ?? ""}`.trim()}
         onPress={() => setOpen(true)}
         style={{ flex: 1, flexDirection: "row", alignItems: "center", gap: 6, paddingLeft: 12 }}
       >
-        <Text variant="label" numberOfLines={1}>
-          {subject.title}
-        </Text>
-        {subject.detail ? (
-          <Text variant="small" color="secondary" numberOfLines={1} style={{ flexShrink: 0, maxWidth: "60%" }}>
-            {subject.detail}
+        <Stack gap={0} style={{ flexShrink: 1 }}>
+          <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            {subject.title}
           </Text>
-        ) : null}
+          {subject.detail ? (
+            <Text variant="small" color="secondary" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              {subject.detail}
+            </Text>
+          ) : null}
+        </Stack>
         <Icon name="chevron-down" size={16} color="secondary" />
       </Touchable>
       <Sheet title={title} open={open} onClose={() => setOpen(false)}>

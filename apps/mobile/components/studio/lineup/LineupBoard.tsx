@@ -1,16 +1,14 @@
 import type { CalendarEvent } from "@coach/domain/calendar";
-import { formationsFor } from "@coach/domain/formations";
-import { changeFormation, isUnavailable, previousLineup, startersIn, usualFormation } from "@coach/domain/match";
-import { squadOn } from "@coach/domain/squad";
-import type { ReactElement } from "react";
+import { isUnavailable, previousLineup, spotOf, startersIn, withoutPlayers } from "@coach/domain/match";
+import { fullName, squadOn } from "@coach/domain/squad";
+import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { ScrollView } from "react-native";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
-import { ChipGroup } from "@/components/ui/ChipGroup";
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
-import { Stepper } from "@/components/ui/Stepper";
+import { layout } from "@/constants/theme";
 import { useLineup } from "@/hooks/studio/useLineup";
 import { useLineupDrag } from "@/hooks/studio/useLineupDrag";
 import { useRecords } from "@/hooks/useTeam";
@@ -19,6 +17,8 @@ import { eventName } from "@/services/calendar/eventTexts";
 import { Bench } from "./Bench";
 import type { Board } from "./board";
 import { DraggedShirt } from "./DraggedShirt";
+import { FormationRow } from "./FormationRow";
+import { LineupOptions } from "./LineupOptions";
 import { LineupPitch } from "./LineupPitch";
 import { PlayerActions } from "./PlayerActions";
 import { SquadTray } from "./SquadTray";
@@ -29,11 +29,13 @@ export function LineupBoard({ event }: { event: CalendarEvent }): ReactElement {
   const editor = useLineup(event);
   const { lineup, selectedId, change } = editor;
   const drag = useLineupDrag(lineup, editor.move);
-  const board: Board = { editor, drag, players: records.player, isOut: ({ id }) => isUnavailable(records, event, id) };
+  const [showsOptions, setShowsOptions] = useState(false);
+  const isOut = (playerId: string): boolean => isUnavailable(records, event, playerId);
+  const board: Board = { editor, drag, players: records.player, isOut: ({ id }) => isOut(id) };
   const squad = squadOn(records, event.day);
-  const formations = formationsFor(lineup.formation.playersASide);
+  const previous = useMemo(() => previousLineup(records, event), [records, event]);
   const isEmpty = startersIn(lineup) === 0;
-  const previous = isEmpty && lineup.bench.length === 0 ? previousLineup(records, event) : undefined;
+  const missing = Object.values(records.player).filter(({ id }) => spotOf(lineup, id) !== "out" && isOut(id));
 
   const footer =
     squad.length === 0 ? (
@@ -44,13 +46,17 @@ export function LineupBoard({ event }: { event: CalendarEvent }): ReactElement {
       />
     ) : (
       <>
-        {selectedId && <PlayerActions editor={editor} playerId={selectedId} />}
+        {selectedId ? (
+          <PlayerActions editor={editor} playerId={selectedId} />
+        ) : (
+          <FormationRow editor={editor} onMore={() => setShowsOptions(true)} />
+        )}
         <SquadTray {...board} squad={squad} />
       </>
     );
   const graphic = (
     <IconButton
-      icon="share-outline"
+      icon="megaphone"
       fill="accent"
       label={t("lineup.graphic")}
       disabled={isEmpty}
@@ -60,42 +66,29 @@ export function LineupBoard({ event }: { event: CalendarEvent }): ReactElement {
 
   return (
     <>
-      <Screen
-        title={t("lineup.title")}
-        subtitle={eventName(event)}
-        actions={graphic}
-        footer={footer}
-        scrollEnabled={!drag.dragged}
-      >
-        {previous && (
-          <Banner
-            tone="accent"
-            icon="time-outline"
-            text={t("lineup.previous")}
-            action={{ label: t("lineup.usePrevious"), onPress: () => change(() => previous) }}
-          />
-        )}
-        <ChipGroup
-          scroll
-          hideLabel
-          label={t("lineup.formation")}
-          options={formations.map((formation) => ({ value: formation, label: formation.name }))}
-          value={formations.find(({ name }) => name === lineup.formation.name)}
-          onChange={(formation) => change((current) => changeFormation(current, formation))}
-        />
-        <LineupPitch {...board} />
-        <Bench {...board} />
-        <Card>
-          <Stepper
-            label={t("lineup.playersASide")}
-            hint={t("lineup.hint")}
-            min={3}
-            max={11}
-            value={lineup.formation.playersASide}
-            onChange={(size) => change((current) => changeFormation(current, usualFormation(size)))}
-          />
-        </Card>
+      <Screen title={t("lineup.title")} subtitle={eventName(event)} actions={graphic} footer={footer} scroll={false}>
+        <ScrollView scrollEnabled={!drag.dragged} contentContainerStyle={{ flexGrow: 1, gap: layout.gap }}>
+          {previous && isEmpty && lineup.bench.length === 0 && (
+            <Banner
+              tone="accent"
+              icon="time-outline"
+              text={t("lineup.previous")}
+              action={{ label: t("lineup.usePrevious"), onPress: () => change(() => previous) }}
+            />
+          )}
+          {missing.length > 0 && (
+            <Banner
+              tone="warning"
+              icon="alert-circle-outline"
+              text={t("lineup.cannotPlay", { count: missing.length, names: missing.map(fullName).join(", ") })}
+              action={{ label: t("lineup.remove"), onPress: () => change((all) => withoutPlayers(all, isOut)) }}
+            />
+          )}
+          <LineupPitch {...board} />
+          <Bench {...board} />
+        </ScrollView>
       </Screen>
+      {showsOptions && <LineupOptions editor={editor} previous={previous} onClose={() => setShowsOptions(false)} />}
       <DraggedShirt drag={drag} />
     </>
   );

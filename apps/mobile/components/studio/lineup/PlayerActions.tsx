@@ -10,9 +10,9 @@ export function PlayerActions({ editor, playerId }: { editor: LineupEditor; play
   const isCaptain = editor.lineup.captainId === playerId;
   const passArmband = (): void =>
     editor.change((lineup) => ({ ...lineup, captainId: isCaptain ? undefined : playerId }));
-  const look = { grow: true, size: "small", variant: "neutral" } as const;
+  const look = { size: "small", variant: "soft" } as const;
   return (
-    <Row gap={6}>
+    <Row gap={6} wrap style={{ justifyContent: "center" }}>
       {spotOf(editor.lineup, playerId) !== "bench" && (
         <>
           <Button {...look} label={t(isCaptain ? "lineup.noCaptain" : "lineup.captain")} onPress={passArmband} />

@@ -1,37 +1,20 @@
-import type { Player } from "@coach/domain";
-import { fullName } from "@coach/domain/squad";
 import { type ReactElement, useMemo, useRef } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import type { LineupDrag } from "@/hooks/studio/useLineupDrag";
 import { shieldDrag } from "@/services/calendar/dragShield";
-import { Shirt } from "./Shirt";
-import { Token, type TokenProps } from "./Token";
+import { ShirtButton, type ShirtButtonProps } from "./ShirtButton";
 
 const DRAG_FROM = 8;
 
-interface PlayerTokenProps extends Pick<TokenProps, "selected" | "onGrass" | "onPress"> {
-  player: Player;
-  /** Where they stand, for screen readers. */
-  place?: string;
-  captain?: boolean;
-  unavailable: boolean;
+interface PlayerTokenProps extends ShirtButtonProps {
   drag: LineupDrag;
   /** In a row that scrolls sideways, only a pull up or down lifts the player. */
   inRow?: boolean;
 }
 
-export function PlayerToken({
-  player,
-  place,
-  captain,
-  unavailable,
-  drag,
-  inRow,
-  ...token
-}: PlayerTokenProps): ReactElement {
-  const { t } = useTranslation();
+/** A shirt that can be dragged. */
+export function PlayerToken({ player, drag, inRow, ...shirt }: PlayerTokenProps): ReactElement {
   const latest = useRef({ drag, player });
   latest.current = { drag, player };
   const gesture = useMemo(() => {
@@ -50,13 +33,10 @@ export function PlayerToken({
       });
   }, [inRow]);
 
-  const label = [fullName(player), place, captain && t("lineup.captain"), unavailable && t("lineup.unavailable")];
   return (
     <GestureDetector gesture={gesture} touchAction={inRow ? "pan-x" : "none"}>
       <View collapsable={false} style={drag.dragged?.id === player.id && { opacity: 0.35 }}>
-        <Token {...token} label={label.filter(Boolean).join(", ")} caption={player.lastName || player.firstName}>
-          <Shirt {...{ player, captain, unavailable }} />
-        </Token>
+        <ShirtButton player={player} {...shirt} />
       </View>
     </GestureDetector>
   );

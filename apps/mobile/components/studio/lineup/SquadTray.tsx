@@ -11,6 +11,9 @@ import { Stack } from "@/components/ui/Stack";
 import type { Board } from "./board";
 import { PlayerToken } from "./PlayerToken";
 
+/** The same when it is empty, so that the pitch does not move under the thumb. */
+const TRAY_HEIGHT = 97;
+
 /** Those not yet on the team sheet: first who plays the place to be filled, and apart who cannot come. */
 export function SquadTray({ editor, drag, isOut, squad }: Board & { squad: Player[] }): ReactElement {
   const { t } = useTranslation();
@@ -29,11 +32,21 @@ export function SquadTray({ editor, drag, isOut, squad }: Board & { squad: Playe
   return (
     <View ref={drag.squad} collapsable={false}>
       <Card style={{ padding: 0, overflow: "hidden" }}>
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={{ padding: 12, gap: 20 }}>
-          {groups.length === 0 && <Eyebrow label={t("lineup.allPicked")} />}
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={{ padding: 8, gap: 20, minHeight: TRAY_HEIGHT, alignItems: "center" }}
+        >
+          {groups.length === 0 && (
+            <View style={{ paddingLeft: 10 }}>
+              <Eyebrow icon="checkmark-circle" label={t("lineup.allPicked")} />
+            </View>
+          )}
           {groups.map((group) => (
-            <Stack key={group.heading} gap={4}>
-              <Eyebrow label={group.heading} />
+            <Stack key={group.heading} gap={0}>
+              <View style={{ paddingLeft: 10 }}>
+                <Eyebrow label={group.heading} />
+              </View>
               <Row gap={0}>
                 {group.players.map((player) => (
                   <PlayerToken

@@ -1,25 +1,31 @@
-import { removeRecord } from "@coach/domain";
-import { type DoubledGoal, keepBothGoals } from "@coach/domain/match";
+import { type DoubledGoal, keepBothGoals, removeGoal } from "@coach/domain/match";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Row";
+import { changeMatch } from "@/services/studio/changeMatch";
 import { save } from "@/store/save";
 import type { MatchSides } from "./sides";
 
 export function DoubledGoalCard({ doubled, sides }: { doubled: DoubledGoal; sides: MatchSides }): ReactElement {
   const { t } = useTranslation();
-  const { teamId, id, side } = doubled.extra;
+  const { teamId, side } = doubled.extra;
   const countOnce = (): Promise<boolean> =>
-    save([removeRecord(teamId, "goal", id)], { undoable: t("lineup.live.goalRemoved") });
+    changeMatch(teamId, (records) => removeGoal(records, doubled.extra), { undoable: t("lineup.live.goalRemoved") });
   return (
     <Card style={{ padding: 10 }}>
       <Banner tone="warning" icon="copy-outline" text={t("lineup.live.doubled", { name: sides.names[side] })} />
       <Row>
-        <Button grow variant="neutral" label={t("lineup.live.keepBoth")} onPress={() => save(keepBothGoals(doubled))} />
-        <Button grow variant="soft" label={t("lineup.live.countOnce")} onPress={countOnce} />
+        <Button
+          grow
+          size="small"
+          variant="neutral"
+          label={t("lineup.live.keepBoth")}
+          onPress={() => save(keepBothGoals(doubled))}
+        />
+        <Button grow size="small" variant="soft" label={t("lineup.live.countOnce")} onPress={countOnce} />
       </Row>
     </Card>
   );

@@ -1,4 +1,4 @@
-import type { MatchState, Score, Side } from "@coach/domain/match";
+import type { MatchState, Side } from "@coach/domain/match";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Crest } from "@/components/team/Crest";
@@ -8,49 +8,47 @@ import { Row } from "@/components/ui/Row";
 import { Stack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { joinFacts } from "@/services/calendar/eventTexts";
-import type { MatchSides } from "./sides";
+import { KickMarks } from "./KickMarks";
+import { type MatchSides, scoreText } from "./sides";
 
 interface ScoreboardProps {
   state: MatchState;
   sides: MatchSides;
-  minute?: number;
+  /** "First half · 12’". */
+  phase: string;
 }
 
-export function Scoreboard({ state, sides, minute }: ScoreboardProps): ReactElement {
+export function Scoreboard({ state, sides, phase }: ScoreboardProps): ReactElement {
   const { t } = useTranslation();
-  const { whistle, score, halfTime, penalties } = state;
+  const { whistle, score, halfTime, penalties, kicks } = state;
   const [home, away] = sides.homeFirst;
-  const written = (goals: Score): string => `${goals[home]}${t("graphics.scoreSeparator")}${goals[away]}`;
-  const phase = joinFacts([t(`lineup.live.phases.${whistle ?? "before"}`), minute !== undefined && `${minute}’`]);
   const notes = joinFacts([
-    halfTime && whistle !== "halfTime" && t("graphics.halfTime", { score: written(halfTime) }),
-    penalties && t("graphics.penalties", { score: written(penalties) }),
+    halfTime && whistle !== "halfTime" && t("graphics.halfTime", { score: scoreText(sides, halfTime) }),
+    penalties && t("graphics.penalties", { score: scoreText(sides, penalties) }),
   ]);
   const club = (side: Side): ReactElement => (
-    <Stack grow center gap={6}>
-      <Crest club={sides.clubs[side]} size={56} />
-      <Text variant="label" center numberOfLines={3}>
+    <Stack key={side} grow center gap={4}>
+      <Text variant="label" center>
         {sides.names[side]}
       </Text>
+      {penalties && <KickMarks kicks={kicks.filter((kick) => kick.side === side)} />}
     </Stack>
   );
   return (
-    <Card style={{ alignItems: "center", paddingHorizontal: 8 }}>
+    <Card style={{ alignItems: "center", padding: 12, gap: 4 }}>
       <Pill tone={whistle && whistle !== "fullTime" ? "accent" : "neutral"} label={phase} />
-      <Row align="flex-start" gap={4} style={{ alignSelf: "stretch" }}>
-        {club(home)}
-        <Text
-          testID="live-score"
-          aria-live="polite"
-          variant="hero"
-          style={{ fontSize: 52, lineHeight: 60, flexShrink: 0 }}
-        >
-          {written(score)}
+      <Row gap={0} style={{ alignSelf: "stretch", justifyContent: "space-around" }}>
+        <Crest club={sides.clubs[home]} size={56} />
+        <Text testID="live-score" aria-live="polite" variant="hero" style={{ fontSize: 56, lineHeight: 64 }}>
+          {scoreText(sides, score)}
         </Text>
-        {club(away)}
+        <Crest club={sides.clubs[away]} size={56} />
+      </Row>
+      <Row align="flex-start" gap={44} style={{ alignSelf: "stretch" }}>
+        {sides.homeFirst.map(club)}
       </Row>
       {notes ? (
-        <Text variant="small" color="secondary">
+        <Text variant="label" color="secondary" center>
           {notes}
         </Text>
       ) : null}

@@ -1,6 +1,6 @@
 import type { Team, TeamRecords } from "@coach/domain";
 import type { CalendarEvent } from "@coach/domain/calendar";
-import { type Opponent, opponentNamed, type Side } from "@coach/domain/match";
+import { type Opponent, opponentNamed, type Score, type Side } from "@coach/domain/match";
 import { i18n } from "@/lib/i18n";
 
 export interface MatchSides {
@@ -16,4 +16,9 @@ export function sidesOf(team: Team, records: TeamRecords, event: CalendarEvent):
     names: { us: team.shortName || team.name, them: them.shortName || them.name },
     homeFirst: event.homeAway === "away" ? ["them", "us"] : ["us", "them"],
   };
+}
+
+/** "2–1", with the home side first. */
+export function scoreText({ homeFirst }: MatchSides, score: Score): string {
+  return homeFirst.map((side) => score[side]).join(i18n.t("graphics.scoreSeparator"));
 }

@@ -1,0 +1,35 @@
+import type { Player } from "@coach/domain";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Shirt, shirtMark } from "./Shirt";
+import { ShirtBadges } from "./ShirtBadges";
+import { Token, type TokenProps } from "./Token";
+
+export interface ShirtButtonProps extends Pick<TokenProps, "selected" | "onGrass" | "onPress"> {
+  player: Player;
+  /** Where they stand, for screen readers. */
+  place?: string;
+  captain?: boolean;
+  unavailable?: boolean;
+}
+
+export function ShirtButton({ player, place, captain, unavailable, ...token }: ShirtButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const caption = player.lastName || player.firstName;
+  const label = [
+    `${shirtMark(player)} ${caption}`,
+    player.lastName && player.firstName,
+    place,
+    captain && t("lineup.captain"),
+    unavailable && t("lineup.unavailable"),
+  ];
+  return (
+    <View>
+      <Token {...token} label={label.filter(Boolean).join(", ")} caption={caption}>
+        <Shirt player={player} />
+      </Token>
+      <ShirtBadges captain={captain} unavailable={unavailable} />
+    </View>
+  );
+}
