@@ -4,6 +4,7 @@ import { checkHealth } from "../controllers/health.controller";
 import { assistantRoutes } from "./assistant.routes";
 import { authRoutes } from "./auth.routes";
 import { calendarRoutes } from "./calendar.routes";
+import { drillRoutes } from "./drills.routes";
 import { mediaRoutes } from "./media.routes";
 import { newsRoutes } from "./news.routes";
 import { predictionRoutes } from "./predictions.routes";
@@ -17,6 +18,7 @@ const ROUTERS: ((context: Context) => Router)[] = [
   authRoutes,
   mediaRoutes,
   calendarRoutes,
+  drillRoutes,
   assistantRoutes,
   newsRoutes,
   predictionRoutes,

@@ -1,4 +1,5 @@
 import { ageOf, type Diagram, DRILL_ROLES, FOCUS_AREAS, PERSONAL, setRecord } from "@coach/domain";
+import { COMMUNITY_LIMITS } from "@coach/domain/api";
 import { type Drill, type DrillShape, quickDiagram, shapeDiagram } from "@coach/domain/training";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,8 +14,12 @@ type Builder = (typeof BUILDERS)[number];
 
 const count = z.number();
 const schema = z.object({
-  title: z.string().trim().min(1, "common.errors.required").max(60, "drills.creator.titleTooLong"),
-  description: z.string().trim().max(4000, "drills.creator.descriptionTooLong"),
+  title: z
+    .string()
+    .trim()
+    .min(1, "common.errors.required")
+    .max(COMMUNITY_LIMITS.titleLength, "drills.creator.titleTooLong"),
+  description: z.string().trim().max(COMMUNITY_LIMITS.descriptionLength, "drills.creator.descriptionTooLong"),
   focus: z.enum(FOCUS_AREAS),
   role: z.enum(DRILL_ROLES),
   minPlayers: count,

@@ -1,3 +1,4 @@
+import { CommunityBackground } from "@/components/community/CommunityBackground";
 import type { Feature } from "@/navigation/feature";
 
 export type TrainingParams = {
@@ -10,6 +11,8 @@ export type TrainingParams = {
   Drill: { drillId: string };
   /** With a drill that is not the coach's own, it edits a copy. */
   DrillCreator: { drillId?: string } | undefined;
+  CommunityDrill: { communityId: string };
+  PublishDrill: { drillId: string };
   TacticBoard: undefined;
   Whiteboard: { playId?: string } | undefined;
 };
@@ -24,6 +27,14 @@ export const trainingFeature: Feature<TrainingParams> = {
     DrillLibrary: { path: "drills", load: () => require("./drills/DrillLibraryScreen").DrillLibraryScreen },
     Drill: { path: "drill/:drillId", load: () => require("./drills/DrillScreen").DrillScreen },
     DrillCreator: { path: "drill-creator", load: () => require("./drills/DrillCreatorScreen").DrillCreatorScreen },
+    CommunityDrill: {
+      path: "community/:communityId",
+      load: () => require("../community/CommunityDrillScreen").CommunityDrillScreen,
+    },
+    PublishDrill: {
+      path: "publish/:drillId",
+      load: () => require("../community/PublishDrillScreen").PublishDrillScreen,
+    },
     TacticBoard: { path: "tactic-board", load: () => require("./pitch/TacticBoardScreen").TacticBoardScreen },
     Whiteboard: { path: "whiteboard", load: () => require("./pitch/WhiteboardScreen").WhiteboardScreen },
   },
@@ -34,4 +45,5 @@ export const trainingFeature: Feature<TrainingParams> = {
     { group: "training", screen: "TacticBoard", label: "pitch.board", icon: "easel-outline" },
     { group: "training", screen: "Pillars", label: "sessions.pillars.title", icon: "school-outline" },
   ],
+  Background: CommunityBackground,
 };

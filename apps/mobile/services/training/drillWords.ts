@@ -16,8 +16,13 @@ export function playersText(
   return t("drills.players", { range: minPlayers === maxPlayers ? minPlayers : `${minPlayers}–${maxPlayers}` });
 }
 
+/** Warm-up · First touch */
+export function kindText(t: TFunction, { role, focus }: Pick<Drill, "role" | "focus">): string {
+  return `${t(`drills.role.${role}`)} · ${t(`common.focus.${focus}`)}`;
+}
+
 /** 15 min · 8–14 players */
-export function factsText(t: TFunction, drill: Drill): string {
+export function factsText(t: TFunction, drill: Pick<Drill, "durationMin" | "minPlayers" | "maxPlayers">): string {
   return `${t("common.minutes", { count: drill.durationMin })} · ${playersText(t, drill)}`;
 }
 

@@ -18,6 +18,9 @@ export const ERROR_STATUS = {
   team_taken: 409,
   too_many_teams: 409,
   owner_must_hand_over: 409,
+  /** An author cannot like or report their own drill, or hide themselves. */
+  own_drill: 409,
+  already_liked: 409,
   /** `since` or `mark` is not in the server's log, or `since` was issued under another role. */
   reset: 409,
   too_large: 413,

@@ -1,5 +1,6 @@
 export * from "./assistant";
 export * from "./auth";
+export * from "./community";
 export * from "./errors";
 export * from "./limits";
 export * from "./media";

@@ -51,7 +51,9 @@ export function fromRecord({ teamId: _teamId, updatedAt: _updatedAt, ...drill }:
   };
 }
 
-export function suits(drill: Drill, { age, players }: DrillFilter): boolean {
+type Ranges = Pick<Drill, "minAge" | "maxAge" | "minPlayers" | "maxPlayers">;
+
+export function suits(drill: Ranges, { age, players }: DrillFilter): boolean {
   return (
     (age === undefined || (drill.minAge <= age && age <= drill.maxAge)) &&
     (players === undefined || (drill.minPlayers <= players && players <= drill.maxPlayers))
@@ -59,7 +61,10 @@ export function suits(drill: Drill, { age, players }: DrillFilter): boolean {
 }
 
 /** Every word of the search must stand in the title or the description. */
-export function filterDrills(drills: Drill[], filter: DrillFilter): Drill[] {
+export function filterDrills<Each extends Ranges & Pick<Drill, "focus" | "title" | "description">>(
+  drills: Each[],
+  filter: DrillFilter,
+): Each[] {
   const words = filter.search?.normalize("NFC").toLowerCase().match(/\S+/g) ?? [];
   return drills.filter((drill) => {
     if ((filter.focus && drill.focus !== filter.focus) || !suits(drill, filter)) return false;

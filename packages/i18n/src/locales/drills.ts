@@ -3,7 +3,7 @@ import { defineMessages } from "../defineMessages";
 export const drills = defineMessages({
   en: {
     library: "Drill library",
-    tabs: { builtin: "Built-in", mine: "Mine" },
+    tabs: { builtin: "Built-in", mine: "Mine", community: "Community" },
     search: "Search drills",
     filters: "Filters",
     focus: "Focus",
@@ -75,7 +75,7 @@ export const drills = defineMessages({
   },
   de: {
     library: "Übungen",
-    tabs: { builtin: "Sammlung", mine: "Meine" },
+    tabs: { builtin: "Sammlung", mine: "Meine", community: "Community" },
     search: "Übungen suchen",
     filters: "Filter",
     focus: "Schwerpunkt",

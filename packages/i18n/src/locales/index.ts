@@ -3,6 +3,7 @@ export { assistant } from "./assistant";
 export { calendar } from "./calendar";
 export { club } from "./club";
 export { common } from "./common";
+export { community } from "./community";
 export { drills } from "./drills";
 export { exchange } from "./exchange";
 export { game } from "./game";

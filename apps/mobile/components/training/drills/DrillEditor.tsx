@@ -7,6 +7,7 @@ import { PitchEditor } from "@/components/training/pitch/PitchEditor";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { ChipGroup } from "@/components/ui/ChipGroup";
+import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
 import { Segmented } from "@/components/ui/Segmented";
 import { Stepper } from "@/components/ui/Stepper";
@@ -22,7 +23,7 @@ import { RangeSteppers } from "./RangeSteppers";
 interface DrillEditorProps {
   /** The drill to change, or to copy if it is not the coach's own. */
   original?: Drill;
-  onSaved(drillId: string): void;
+  onSaved(drillId: string, publish: boolean): void;
 }
 
 export function DrillEditor({ original, onSaved }: DrillEditorProps): ReactElement {
@@ -32,15 +33,36 @@ export function DrillEditor({ original, onSaved }: DrillEditorProps): ReactEleme
   const { field, builder, diagram } = form;
   const leave = useLeaveGuard(form.dirty);
 
-  const onSave = form.saveThen((drillId) => {
-    showToast(t("drills.creator.saved"));
-    leave(() => onSaved(drillId));
-  });
+  const saveAnd = ({ publish }: { publish: boolean }): (() => Promise<void>) =>
+    form.saveThen((drillId) => {
+      if (!publish) showToast(t("drills.creator.saved"));
+      leave(() => onSaved(drillId, publish));
+    });
+  const downloaded = own && original?.source === "community";
 
   return (
     <Screen
       title={t(own ? "drills.creator.editTitle" : "drills.creator.title")}
-      footer={<Button size="large" label={t("common.save")} disabled={form.saving} onPress={onSave} />}
+      footer={
+        <Row>
+          {!downloaded && (
+            <Button
+              size="large"
+              variant="soft"
+              label={t("community.publish.action")}
+              disabled={form.saving}
+              onPress={saveAnd({ publish: true })}
+            />
+          )}
+          <Button
+            grow
+            size="large"
+            label={t("common.save")}
+            disabled={form.saving}
+            onPress={saveAnd({ publish: false })}
+          />
+        </Row>
+      }
     >
       <Segmented
         label={t("drills.creator.builder")}

@@ -6,16 +6,15 @@ import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Text } from "@/components/ui/Text";
-import { ageText, factsText } from "@/services/training/drillWords";
+import { ageText, factsText, kindText } from "@/services/training/drillWords";
 import { DrillRow } from "./DrillRow";
 
-interface DrillListProps {
-  drills: Drill[];
+export interface FilteredListProps {
   filter: DrillFilter;
   onClearFilter(): void;
 }
 
-export function DrillList({ drills, filter, onClearFilter }: DrillListProps): ReactElement {
+export function DrillList({ drills, filter, onClearFilter }: FilteredListProps & { drills: Drill[] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const matches = useMemo(() => filterDrills(drills, filter), [drills, filter]);
@@ -59,7 +58,7 @@ export function DrillList({ drills, filter, onClearFilter }: DrillListProps): Re
       renderItem={({ item: { lead, progressions } }) => (
         <DrillRow
           drill={lead}
-          eyebrow={`${t(`drills.role.${lead.role}`)} · ${t(`common.focus.${lead.focus}`)}`}
+          eyebrow={kindText(t, lead)}
           details={[
             factsText(t, lead),
             progressions.length > 0 && t("drills.progressionCount", { count: progressions.length }),

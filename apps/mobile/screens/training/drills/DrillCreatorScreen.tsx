@@ -11,7 +11,10 @@ export function DrillCreatorScreen({ route, navigation }: ScreenProps<"DrillCrea
       {(library) => (
         <DrillEditor
           original={library.find(route.params?.drillId ?? "")}
-          onSaved={(drillId) => navigation.popTo("Drill", { drillId })}
+          onSaved={(drillId, publish) => {
+            navigation.popTo("Drill", { drillId });
+            if (publish) navigation.navigate("PublishDrill", { drillId });
+          }}
         />
       )}
     </WithDrills>
