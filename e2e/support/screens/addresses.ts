@@ -6,6 +6,7 @@ import { readdirSync, readFileSync } from "node:fs";
  */
 const SAMPLES: Record<string, string[]> = {
   "books/:bookId": ["match-day"],
+  "community/:communityId": ["any-drill-while-signed-out"],
   "drill/:drillId": ["passing-gates"],
   "event/:eventId": ["match-20"],
   "focus/:periodId": ["focus-20"],
@@ -14,6 +15,8 @@ const SAMPLES: Record<string, string[]> = {
   "live/:eventId": ["match-21"],
   "match/:eventId": ["match-21"],
   "player/:playerId": ["player-10"],
+  // It needs a drill of the coach's own, so community.spec.ts inspects it.
+  "publish/:drillId": [],
   "session/:eventId": ["trainings~2027-01-11~0"],
 };
 
