@@ -1,3 +1,4 @@
+import "./lib/zodWithoutEval";
 import { registerRootComponent } from "expo";
 import { App } from "./App";
 

@@ -1,6 +1,7 @@
 import { ATTENDANCE_STATES, type AttendanceState, type Player } from "@coach/domain";
 import { fullName } from "@coach/domain/squad";
 import { memo, type ReactElement } from "react";
+import { disc } from "@/components/ui/disc";
 import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
@@ -50,12 +51,7 @@ export const AttendanceRow = memo(function AttendanceRow({
             aria-checked={chosen}
             disabled={disabled}
             onPress={() => onMark(player.id, chosen ? undefined : option)}
-            style={{
-              alignItems: "center",
-              justifyContent: "center",
-              borderRadius: layout.pill,
-              backgroundColor: colors[chosen ? color : "inset"],
-            }}
+            style={disc(layout.target, colors[chosen ? color : "inset"])}
           >
             <Icon name={icon} color={chosen ? "page" : "secondary"} />
           </Touchable>

@@ -2,6 +2,7 @@ import type { Player } from "@coach/domain";
 import { Image } from "expo-image";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { disc } from "@/components/ui/disc";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { useMediaSource } from "@/hooks/useMediaSource";
@@ -17,13 +18,12 @@ export function PlayerAvatar({
 }): ReactElement {
   const { colors } = useTheme();
   const source = useMediaSource(player.photoUri);
-  const circle = { width: size, height: size, borderRadius: size / 2 };
-  if (source) return <Image source={source} alt="" contentFit="cover" style={circle} />;
+  if (source)
+    return (
+      <Image source={source} alt="" contentFit="cover" style={{ width: size, height: size, borderRadius: size / 2 }} />
+    );
   return (
-    <View
-      aria-hidden
-      style={[circle, { alignItems: "center", justifyContent: "center", backgroundColor: colors.inset }]}
-    >
+    <View aria-hidden style={disc(size, colors.inset)}>
       {player.number === undefined ? (
         <Icon name="person" size={size * 0.45} color="secondary" />
       ) : (

@@ -3,8 +3,18 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Row } from "@/components/ui/Row";
 import { useTheme } from "@/hooks/useTheme";
+import { sharedStyle } from "@/lib/sharedStyle";
 
 export const RATINGS = [1, 2, 3, 4, 5];
+
+const dot = sharedStyle((size: number, borderColor: string, backgroundColor?: string) => ({
+  width: size,
+  height: size,
+  borderRadius: size,
+  borderWidth: 1,
+  borderColor,
+  backgroundColor,
+}));
 
 export function RatingDots({ value, size = 8 }: { value: number; size?: number }): ReactElement {
   const { t } = useTranslation();
@@ -14,14 +24,7 @@ export function RatingDots({ value, size = 8 }: { value: number; size?: number }
       {RATINGS.map((step) => (
         <View
           key={step}
-          style={{
-            width: size,
-            height: size,
-            borderRadius: size,
-            borderWidth: 1,
-            borderColor: step <= value ? colors.accent : colors.secondary,
-            backgroundColor: step <= value ? colors.accent : undefined,
-          }}
+          style={step <= value ? dot(size, colors.accent, colors.accent) : dot(size, colors.secondary)}
         />
       ))}
     </Row>

@@ -1,7 +1,9 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import type { ReactElement } from "react";
+import { Text } from "react-native";
 import type { ColorName } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
+import { sharedStyle } from "@/lib/sharedStyle";
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -13,8 +15,18 @@ interface IconProps {
   tint?: string;
 }
 
+const look = sharedStyle((fontSize: number, color: string) => ({
+  fontFamily: Ionicons.getFontFamily(),
+  fontSize,
+  color,
+}));
+
 /** Decoration only: the control around it carries the label. */
 export function Icon({ name, size = 20, color = "text", tint }: IconProps): ReactElement {
   const { colors } = useTheme();
-  return <Ionicons aria-hidden name={name} size={size} color={tint ?? colors[color]} />;
+  return (
+    <Text aria-hidden selectable={false} allowFontScaling={false} style={look(size, tint ?? colors[color])}>
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
 }

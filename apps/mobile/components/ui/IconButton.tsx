@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { type ColorName, layout } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
+import { disc } from "./disc";
 import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
 
@@ -30,14 +31,7 @@ export function IconButton({
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
-      style={{
-        width: size,
-        height: size,
-        borderRadius: layout.pill,
-        alignItems: "center",
-        justifyContent: "center",
-        backgroundColor: fill === "none" ? undefined : colors[fill],
-      }}
+      style={disc(size, fill === "none" ? undefined : colors[fill])}
     >
       <Icon name={icon} size={22} color={color ?? (fill === "accent" ? "onAccent" : "text")} />
     </Touchable>

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { layout } from "@/constants/theme";
 import { makeStyles } from "@/hooks/useTheme";
+import { PageBody } from "./PageBody";
 
 const useStyles = makeStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.page },
@@ -44,18 +45,20 @@ export function Page({
   return (
     <Frame behavior="padding" style={[styles.page, { paddingTop: insets.top }]}>
       {header && <View style={[styles.column, { paddingTop: 12, paddingBottom: layout.gap }]}>{header}</View>}
-      {scroll ? (
-        <ScrollView
-          tabIndex={0}
-          scrollEnabled={scrollEnabled}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.column, footer ? { paddingBottom: 12 } : bottom]}
-        >
-          {children}
-        </ScrollView>
-      ) : (
-        <View style={[styles.column, styles.fill, !footer && bottom]}>{children}</View>
-      )}
+      <PageBody>
+        {scroll ? (
+          <ScrollView
+            tabIndex={0}
+            scrollEnabled={scrollEnabled}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.column, footer ? { paddingBottom: 12 } : bottom]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.column, styles.fill, !footer && bottom]}>{children}</View>
+        )}
+      </PageBody>
       {footer && <View style={[styles.column, { paddingTop: 8 }, bottom]}>{footer}</View>}
     </Frame>
   );

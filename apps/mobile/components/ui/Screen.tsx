@@ -24,7 +24,7 @@ export function Screen({ title, subtitle, actions, ...page }: ScreenProps): Reac
         <Text
           role="heading"
           aria-level={1}
-          variant={title.length > (actions ? 12 : 18) ? "heading" : "stat"}
+          variant={title.length > (actions ? 9 : 16) ? "heading" : "stat"}
           numberOfLines={2}
         >
           {title}

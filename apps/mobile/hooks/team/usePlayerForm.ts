@@ -4,27 +4,34 @@ import { useState } from "react";
 import { z } from "zod";
 import { type AppForm, useAppForm } from "@/hooks/useAppForm";
 import { useRecords, useTeam } from "@/hooks/useTeam";
-import { optionalDay, optionalText, requiredText } from "@/lib/formFields";
+import { optionalDay, optionalText } from "@/lib/formFields";
 import { newId } from "@/services/ids";
 import { store } from "@/store";
 import { save } from "@/store/save";
 import { selectToday } from "@/store/selectors";
 
 const rating = z.number();
-const schema = playerSchema.pick({ position: true, photoUri: true }).extend({
-  firstName: requiredText(60),
-  lastName: optionalText(60),
-  number: z
-    .string()
-    .trim()
-    .regex(/^\d{0,3}$/, "squad.errors.number")
-    .transform((text) => (text ? Number(text) : undefined)),
-  birthdate: optionalDay.refine((day) => !day || day <= selectToday(store.getState()), "squad.errors.future"),
-  leftOn: optionalDay,
-  skill: rating,
-  skills: z.object({ pace: rating, technique: rating, passing: rating, fitness: rating, mentality: rating }),
-  consent: z.boolean(),
-});
+const schema = playerSchema
+  .pick({ position: true, photoUri: true })
+  .extend({
+    firstName: optionalText(60),
+    lastName: optionalText(60),
+    number: z
+      .string()
+      .trim()
+      .regex(/^\d{0,3}$/, "squad.errors.number")
+      .transform((text) => (text ? Number(text) : undefined)),
+    birthdate: optionalDay.refine((day) => !day || day <= selectToday(store.getState()), "squad.errors.future"),
+    leftOn: optionalDay,
+    skill: rating,
+    skills: z.object({ pace: rating, technique: rating, passing: rating, fitness: rating, mentality: rating }),
+    consent: z.boolean(),
+  })
+  .refine(({ firstName, lastName }) => firstName || lastName, {
+    path: ["firstName"],
+    error: "common.errors.required",
+    when: () => true,
+  });
 
 type Typed = z.input<typeof schema>;
 type Checked = z.output<typeof schema>;

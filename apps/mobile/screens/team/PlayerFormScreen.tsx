@@ -109,7 +109,7 @@ export function PlayerFormScreen({ route }: ScreenProps<"PlayerForm">): ReactEle
           <Stack style={{ width: 104 }}>
             <TextField
               label={t("squad.number")}
-              hint={sameNumber && t("squad.numberTaken", { name: sameNumber.firstName })}
+              hint={sameNumber && t("squad.numberTaken", { name: fullName(sameNumber) })}
               inputMode="numeric"
               blurOnSubmit={false}
               onSubmitEditing={onEnter}
