@@ -32,12 +32,19 @@ export interface Format {
 
 export function createFormat(language: Language, hour12: boolean, firstWeekday: number): Format {
   const locale = language === "de" ? de : enGB;
+  // A calendar names the same days again and again.
+  const dayTexts = new Map<string, string>();
   return {
     language,
     hour12,
     firstWeekday,
-    // Noon on the device's own clock is that day in every zone.
-    day: (day, style = "short") => format(new Date(`${day}T12:00:00`), DAY_PATTERNS[style][language], { locale }),
+    day(day, style = "short") {
+      // Noon on the device's own clock is that day in every zone.
+      const text =
+        dayTexts.get(style + day) ?? format(new Date(`${day}T12:00:00`), DAY_PATTERNS[style][language], { locale });
+      dayTexts.set(style + day, text);
+      return text;
+    },
     time: (time) => (hour12 ? format(new Date(`2000-01-01T${time}:00`), "h:mm aaa") : time),
     number: (value) => value.toLocaleString(language),
     percent: (share) => (share === undefined ? "–" : `${Math.round(share * 100)}%`),

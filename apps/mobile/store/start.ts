@@ -25,7 +25,8 @@ export async function startSettings(): Promise<void> {
   let stored = store.getState().settings;
   const applyLanguage = (): void => {
     const tag = languageTag(stored.language, stored.tone);
-    if (i18n.language !== tag) void i18n.changeLanguage(tag);
+    if (i18n.language === tag) return;
+    void i18n.changeLanguage(tag);
     setPageLanguage(stored.language);
   };
   applyLanguage();

@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect, useRef } from "react";
-import { AccessibilityInfo, useWindowDimensions } from "react-native";
+import { AccessibilityInfo, Platform, useWindowDimensions } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-notifications";
 import { Row } from "@/components/ui/Row";
@@ -13,6 +14,8 @@ export function ToastHost(): ReactElement {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  // The library rises above the keyboard on iOS alone.
+  const keyboard = useKeyboardState(({ height }) => (Platform.OS === "android" ? height : 0));
   const container = useRef<Toast>(null);
 
   useEffect(
@@ -60,7 +63,7 @@ export function ToastHost(): ReactElement {
   return (
     <Toast
       ref={container}
-      offsetBottom={bottom + layout.tabBarHeight + 24}
+      offsetBottom={keyboard + bottom + layout.tabBarHeight + 24}
       animationDuration={150}
       renderToast={({ data, onHide }) => draw(data, onHide)}
     />

@@ -20,7 +20,7 @@ export function RatingDots({ value, size = 8 }: { value: number; size?: number }
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <Row role="img" aria-label={`${t("squad.skill")} ${t("squad.rating", { value })}`} gap={size / 2.5}>
+    <Row role="img" accessible aria-label={`${t("squad.skill")} ${t("squad.rating", { value })}`} gap={size / 2.5}>
       {RATINGS.map((step) => (
         <View
           key={step}

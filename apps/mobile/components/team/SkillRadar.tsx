@@ -25,6 +25,7 @@ export function SkillRadar({ skills }: Pick<Player, "skills">): ReactElement {
   return (
     <View
       role="img"
+      accessible
       aria-label={labels.join(", ")}
       style={{ width: "100%", maxWidth: 360, aspectRatio: 320 / 220, alignSelf: "center" }}
     >

@@ -24,7 +24,7 @@ export function ChipGroup<Value>({ options, value, onChange, scroll, ...frame }:
     <Row role="radiogroup" aria-label={frame.label} gap={6} wrap={!scroll}>
       {options.map((option) => (
         <Chip
-          key={String(option.value)}
+          key={JSON.stringify(option.value) ?? ""}
           role="radio"
           label={option.label}
           icon={option.icon}

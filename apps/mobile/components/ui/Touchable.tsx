@@ -5,6 +5,7 @@ import { layout } from "@/constants/theme";
 
 export interface TouchableProps extends Omit<PressableProps, "style"> {
   style?: StyleProp<ViewStyle>;
+  "aria-pressed"?: boolean;
 }
 
 const styles = StyleSheet.create({
@@ -18,6 +19,8 @@ export function Touchable({ style, onPress, role = "button", ...props }: Touchab
   return (
     <Pressable
       role={role}
+      // Phones know no `aria-pressed`.
+      accessibilityState={Platform.OS === "web" ? undefined : { selected: props["aria-pressed"] }}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, props.disabled && styles.disabled]}
       onPress={(event) => {
         if (Platform.OS !== "web") void selectionAsync();
