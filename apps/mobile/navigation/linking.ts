@@ -1,4 +1,4 @@
-import type { LinkingOptions } from "@react-navigation/native";
+import { getStateFromPath, type LinkingOptions } from "@react-navigation/native";
 import { addEventListener, createURL, getInitialURL } from "expo-linking";
 import { notifier } from "@/services/notifier";
 import { shortcuts } from "@/services/shortcuts";
@@ -20,8 +20,18 @@ export const linking: LinkingOptions<RootParams> = {
       ...Object.fromEntries(featureScreens.map(({ name, path }) => [name, path])),
     },
   },
+  getStateFromPath(path, config) {
+    const unknown = { routes: [{ name: "UnknownLink" }] };
+    try {
+      // The scheme alone only starts the app.
+      return getStateFromPath(path, config) ?? (/^\/*(\?|$)/.test(path) ? undefined : unknown);
+    } catch {
+      // Such as a link that was cut off inside a percent escape.
+      return unknown;
+    }
+  },
   async getInitialURL() {
-    const link = shortcuts.launchLink ?? notifier.takeLaunchLink();
+    const link = shortcuts.takeLaunchLink() ?? notifier.takeLaunchLink();
     return link ? SCHEME + link : getInitialURL();
   },
   subscribe(open) {

@@ -1,4 +1,4 @@
 import type { Shortcuts } from "./shortcuts";
 
 /** An installed web app takes its shortcuts from public/manifest.json, and they open as ordinary addresses. */
-export const shortcuts: Shortcuts = { offer: () => {}, launchLink: undefined, onOpen: () => () => {} };
+export const shortcuts: Shortcuts = { offer: () => {}, takeLaunchLink: () => undefined, onOpen: () => () => {} };

@@ -14,6 +14,7 @@ const SAMPLES: Record<string, string[]> = {
   "lineup/:eventId": ["match-21"],
   "live/:eventId": ["match-21"],
   "match/:eventId": ["match-21"],
+  "news/:articleId": ["after-a-mistake"],
   "player/:playerId": ["player-10"],
   // It needs a drill of the coach's own, so community.spec.ts inspects it.
   "publish/:drillId": [],

@@ -1,6 +1,6 @@
 import { emptyTeamRecords } from "../src";
 import { labFigures, recommendations } from "../src/lab";
-import { closeSeason, seasonStats } from "../src/seasons";
+import { canClose, closeSeason, currentSeason, seasonStats } from "../src/seasons";
 
 const TODAY = "2027-01-13";
 const team = { id: "t", ageGroup: "U12", seasonStart: "2026-07-01", seasonEnd: "2027-06-30" };
@@ -29,7 +29,7 @@ function smallSquad() {
   return records;
 }
 
-test("the Lab's figures and reasons equal those worked out by hand", () => {
+test("the Lab's figures and reasons equal those worked out separately", () => {
   const { positions } = labFigures(smallSquad(), TODAY);
   expect(positions[1]).toEqual({
     position: "DEF",
@@ -61,4 +61,36 @@ test("closing archives the season under its label, and the next starts from noth
   expect(rest.map(({ set }) => set)).toEqual([{ ageGroup: "U13" }, { leftOn: TODAY }]);
   records.seasonArchive[archive.id] = archive.set;
   expect(seasonStats(records, TODAY)).toMatchObject({ wins: 0, trainings: 0, topScorers: [], attendance: [] });
+});
+
+test("leavers and players with no position stay out of the figures, and unmarked players out of the rates", () => {
+  const records = smallSquad();
+  records.player.c = { ...records.player.b, id: "c", position: undefined };
+  records.player.d = { ...records.player.a, id: "d", leftOn: "2027-01-12" };
+  records.player.f = { ...records.player.b, id: "f" };
+  records.attendance["e:d"] = { state: "absent" };
+  const { positions, unplaced } = labFigures(records, TODAY);
+  expect(unplaced).toBe(1);
+  expect(positions[1]).toMatchObject({ players: 3, rating: 3, attendance: 0.5 });
+  expect(positions[0]).toMatchObject({ players: 0, rating: undefined, attendance: undefined });
+});
+
+test("a figure that is shown as the threshold is not called weak", () => {
+  const figures = { position: "MID", players: 9, skills: [], latest: [] };
+  expect(recommendations([{ ...figures, rating: 2.96, attendance: 0.597 }], 11)).toEqual([]);
+  expect(recommendations([{ ...figures, rating: 2.94 }], 11)).toMatchObject([{ reason: "rating", value: 2.9 }]);
+});
+
+test("a cup final between two seasons counts for the one that is being closed, and the next cannot close early", () => {
+  const records = smallSquad();
+  records.team.t = { ...team, seasonStart: "2026-08-01", seasonEnd: "2027-05-31" };
+  records.event.m.day = "2027-06-12";
+  const today = "2027-06-15";
+  expect(canClose(currentSeason(records), today)).toBe(true);
+  const [archive] = closeSeason(records, team, { today, closedAt: today, ageGroup: "U12", leaverIds: [] });
+  expect(archive.set.stats.wins).toBe(1);
+
+  records.seasonArchive[archive.id] = archive.set;
+  expect(seasonStats(records, "2027-08-01").wins).toBe(0);
+  expect(["2027-07-31", "2027-08-01"].map((day) => canClose(currentSeason(records), day))).toEqual([false, true]);
 });

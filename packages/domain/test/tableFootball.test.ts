@@ -1,4 +1,4 @@
-import { advance, newGame, TABLE, winnerOf } from "../src/tableFootball";
+import { advance, isBetter, newGame, TABLE, winnerOf } from "../src/tableFootball";
 
 function seeded(seed) {
   let state = seed;
@@ -8,16 +8,49 @@ function seeded(seed) {
   };
 }
 
-test.each([1, 2, 3, 4, 5, 6, 7, 8])("game %i ends at five, and the ball never sticks or leaves the table", (seed) => {
+const THUMBS = {
+  idle: () => 0,
+  frantic: (_game, frame) => Math.sin(frame / 20),
+  cornered: () => 5,
+  watchful: ({ ball }) => (ball.x - TABLE.width / 2) / 20,
+};
+
+/** Every fiftieth frame comes five seconds late. */
+function play(thumb, seed) {
   const random = seeded(seed * 7919);
+  const faults = [];
   let game = newGame(random);
-  let faults = 0;
-  for (let frame = 0; frame < 20_000 && !winnerOf(game); frame++) {
-    const before = game.ball;
-    game = advance(game, seed % 2 ? 0 : Math.sin(frame / 20), frame % 50 ? 0.03 : 5, random);
+  for (let frame = 0; frame < 40_000 && !winnerOf(game); frame++) {
+    const before = game;
+    game = advance(game, thumb(game, frame), frame % 50 ? 0.03 : 5, random);
     const { x, y } = game.ball;
-    if (x < 0 || x > TABLE.width || y < 0 || y > TABLE.height || (x === before.x && y === before.y)) faults++;
+    if (x < 0 || x > TABLE.width || y < 0 || y > TABLE.height) faults.push(`left the table in frame ${frame}`);
+    if (before.ball.rests <= 0 && x === before.ball.x && y === before.ball.y) faults.push(`stuck in frame ${frame}`);
   }
-  expect(faults).toBe(0);
-  expect(Math.max(game.score.coach, game.score.computer)).toBe(5);
+  return { faults, game };
+}
+
+const SEEDS = [1, 2, 3, 4, 5, 6];
+
+test.each(Object.keys(THUMBS))(
+  "with a thumb that is %s, games end at five and the ball never sticks or escapes",
+  (name) => {
+    for (const seed of SEEDS) {
+      const { faults, game } = play(THUMBS[name], seed);
+      expect(faults).toEqual([]);
+      expect(Math.max(game.score.coach, game.score.computer)).toBe(5);
+    }
+  },
+);
+
+test("watching the ball beats the computer, and hiding in a corner does not", () => {
+  const winners = (thumb) => new Set(SEEDS.map((seed) => winnerOf(play(thumb, seed).game)));
+  expect(winners(THUMBS.watchful)).toEqual(new Set(["coach"]));
+  expect(winners(THUMBS.cornered)).toContain("computer");
+});
+
+test("the best result is the one with the best margin", () => {
+  expect(isBetter({ coach: 0, computer: 5 }, undefined)).toBe(true);
+  expect(isBetter({ coach: 5, computer: 4 }, { coach: 4, computer: 5 })).toBe(true);
+  expect(isBetter({ coach: 5, computer: 3 }, { coach: 5, computer: 1 })).toBe(false);
 });

@@ -4,21 +4,19 @@ import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Stepper } from "@/components/ui/Stepper";
-import { SwitchRow } from "@/components/ui/SwitchRow";
 import { useFormat } from "@/hooks/useFormat";
 import { notifier } from "@/services/notifier";
 import { askForReminders } from "@/services/reminders";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
-import { selectCanEdit, selectTeams } from "@/store/selectors";
 import { settingsChanged } from "@/store/slices/settings";
+import { ViewedRemindersSwitch } from "./ViewedRemindersSwitch";
 
 export function ReminderSettings(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const dispatch = useAppDispatch();
-  const { reminderHour, remindForViewedTeams } = useAppSelector((state) => state.settings);
+  const reminderHour = useAppSelector((state) => state.settings.reminderHour);
   const permission = useAppSelector((state) => state.device.notifications);
-  const viewsTeams = useAppSelector((state) => selectTeams(state).some(({ id }) => !selectCanEdit(state, id)));
   return (
     <Card>
       <Stepper
@@ -30,13 +28,7 @@ export function ReminderSettings(): ReactElement {
         describe={(hour) => format.time(`${String(hour).padStart(2, "0")}:00`)}
         onChange={(value) => dispatch(settingsChanged({ reminderHour: value }))}
       />
-      {viewsTeams && (
-        <SwitchRow
-          label={t("settings.remindForViewed")}
-          value={remindForViewedTeams}
-          onChange={(value) => dispatch(settingsChanged({ remindForViewedTeams: value }))}
-        />
-      )}
+      <ViewedRemindersSwitch />
       {permission === "undetermined" && (
         <Button
           variant="soft"

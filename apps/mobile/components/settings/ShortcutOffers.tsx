@@ -7,8 +7,8 @@ export function ShortcutOffers(): null {
   const { t } = useTranslation();
   useEffect(() => {
     shortcuts.offer([
-      { title: t("settings.shortcuts.session"), link: "/app/ready-session" },
-      { title: t("settings.shortcuts.assistant"), link: "/app/assistant" },
+      { title: t("settings.shortcuts.session"), link: "/app/ready-session", icon: "play" },
+      { title: t("settings.shortcuts.assistant"), link: "/app/assistant", icon: "message" },
     ]);
   }, [t]);
   return null;

@@ -1,37 +1,61 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { TeamCard } from "@/components/club/TeamCard";
+import { Note } from "@/components/club/Note";
+import { ScheduleButton } from "@/components/club/overview/ScheduleButton";
+import { TeamCard } from "@/components/club/overview/TeamCard";
+import { ViewedRemindersSwitch } from "@/components/settings/ViewedRemindersSwitch";
 import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { PremiumGate } from "@/components/ui/PremiumGate";
 import { Screen } from "@/components/ui/Screen";
-import { useAppSelector } from "@/store/hooks";
-import { selectTeams } from "@/store/selectors";
+import { SwitchRow } from "@/components/ui/SwitchRow";
+import { useClubTeams } from "@/hooks/club/useClubTeams";
+import { usePreference } from "@/hooks/usePreference";
+import { usePremium } from "@/hooks/usePremium";
+import type { ScreenProps } from "@/navigation/types";
 
-export function ClubOverviewScreen(): ReactElement {
+export function ClubOverviewScreen({ navigation }: ScreenProps<"ClubOverview">): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const teams = useAppSelector(selectTeams);
+  const premium = usePremium();
+  const imported = useClubTeams("imported");
+  const own = useClubTeams("own");
+  const [showsOwn, setShowsOwn] = usePreference("club.showsOwnTeams", false);
+  const teams = showsOwn ? [...own, ...imported] : imported;
+  const importing = {
+    icon: "add",
+    label: t("club.import"),
+    onPress: () => navigation.navigate("Join", { role: "viewer" }),
+  } as const;
   return (
-    <Screen title={t("club.title")}>
+    <Screen
+      title={t("club.title")}
+      footer={premium && (teams.length > 0 ? <ScheduleButton /> : <Button size="large" {...importing} />)}
+    >
       <PremiumGate pitch={t("club.pitch")}>
-        {teams.length === 0 && (
-          <EmptyState icon="shield-outline" title={t("club.empty")} message={t("club.emptyHint")} />
-        )}
         {teams.map((team) => (
           <TeamCard key={team.id} team={team} />
         ))}
-        <Button icon="add" label={t("club.import")} onPress={() => navigation.navigate("Join", { role: "viewer" })} />
-        {teams.length > 0 && (
-          <Button
-            variant="soft"
-            icon="image-outline"
-            label={t("club.schedule")}
-            onPress={() => navigation.navigate("Graphic", { type: "schedule", scope: "club" })}
-          />
+        {teams.length > 0 ? (
+          <Button variant="soft" {...importing} />
+        ) : (
+          <EmptyState icon="shield-outline" title={t("club.empty")} message={t("club.emptyHint")} />
+        )}
+        {own.length + imported.length > 0 && (
+          <Card>
+            {own.length > 0 && (
+              <SwitchRow
+                label={t("club.showOwn")}
+                hint={own.map(({ name }) => name).join(", ")}
+                value={showsOwn}
+                onChange={setShowsOwn}
+              />
+            )}
+            <ViewedRemindersSwitch />
+          </Card>
         )}
       </PremiumGate>
+      {!premium && imported.length > 0 && <Note text={t("club.kept")} />}
     </Screen>
   );
 }

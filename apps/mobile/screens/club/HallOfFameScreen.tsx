@@ -1,48 +1,50 @@
-import { currentSeason, seasonStats } from "@coach/domain/seasons";
-import { type ReactElement, useState } from "react";
+import { canClose, seasonStats } from "@coach/domain/seasons";
+import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { CloseSeasonForm } from "@/components/club/CloseSeasonForm";
 import { Note } from "@/components/club/Note";
-import { SeasonCard } from "@/components/club/SeasonCard";
+import { SeasonCard } from "@/components/club/seasons/SeasonCard";
+import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
 import { SectionTitle } from "@/components/ui/SectionTitle";
-import { Sheet } from "@/components/ui/Sheet";
+import { useSeason } from "@/hooks/club/useSeason";
 import { useToday } from "@/hooks/useClock";
-import { useHistory } from "@/hooks/useHistory";
+import { useFormat } from "@/hooks/useFormat";
 import { useCanEdit, useRecords, useTeam } from "@/hooks/useTeam";
+import type { ScreenProps } from "@/navigation/types";
 
-export function HallOfFameScreen(): ReactElement {
+export function HallOfFameScreen({ navigation }: ScreenProps<"HallOfFame">): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const team = useTeam();
   const records = useRecords();
   const today = useToday();
   const canEdit = useCanEdit();
-  const { label, countsFrom, end } = currentSeason(records);
-  const loaded = useHistory(team.id, { start: countsFrom, end });
-  // Holds the label, so that the sheet goes when a colleague closes the season first.
-  const [closing, setClosing] = useState<string>();
+  const season = useSeason();
+  const { label } = season;
+  const running = useMemo(() => seasonStats(records, today), [records, today]);
   const archives = Object.values(records.seasonArchive).sort((a, b) => b.season.localeCompare(a.season));
-  const dismiss = (): void => setClosing(undefined);
-  const footer = canEdit && (
+  const begun = canClose(season, today);
+  const hasFigures = running.trainings + running.wins + running.draws + running.losses > 0;
+  const footer = canEdit && begun && (
     <Button
       size="large"
+      icon="trophy-outline"
       label={t("seasons.close")}
-      disabled={!loaded || countsFrom > today}
-      onPress={() => setClosing(label)}
+      onPress={() => navigation.navigate("CloseSeason")}
     />
   );
   return (
-    <Screen title={t("seasons.title")} footer={footer}>
-      <SeasonCard title={t("seasons.running", { label })} stats={seasonStats(records, today)} />
+    <Screen title={t("seasons.title")} subtitle={team.name} footer={footer}>
+      {!begun && (
+        <Banner icon="calendar-outline" text={t("seasons.begins", { label, day: format.day(season.start, "date") })} />
+      )}
+      {(begun || hasFigures) && <SeasonCard title={t("seasons.running", { label })} stats={running} />}
       <SectionTitle title={t("seasons.past")} />
-      {archives.length === 0 && <Note text={t("seasons.empty")} />}
-      {archives.map(({ id, season, stats }) => (
-        <SeasonCard key={id} title={t("seasons.season", { label: season })} stats={stats} />
+      {archives.length === 0 && <Note text={t(canEdit ? "seasons.empty" : "seasons.noneClosed")} />}
+      {archives.map(({ id, season: archived, stats }) => (
+        <SeasonCard key={id} title={t("seasons.season", { label: archived })} stats={stats} />
       ))}
-      <Sheet title={t("seasons.close")} open={closing === label} onClose={dismiss}>
-        <CloseSeasonForm onDone={dismiss} />
-      </Sheet>
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { CurrentFocusTile } from "@/components/calendar/CurrentFocusTile";
 import { OpenTasks } from "@/components/calendar/OpenTasks";
+import { ClubHomeCard } from "@/components/club/ClubHomeCard";
 import { AttendanceTile } from "@/components/home/AttendanceTile";
 import { HomeHeader } from "@/components/home/HomeHeader";
 import { UpcomingEvents } from "@/components/home/UpcomingEvents";
@@ -29,6 +30,7 @@ export function HomeScreen(): ReactElement {
   return (
     <Page clearance={layout.tabBarHeight + 8}>
       <HomeHeader />
+      <ClubHomeCard />
       {team.demo && (
         <Banner
           tone="warning"

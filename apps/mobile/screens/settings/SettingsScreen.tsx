@@ -10,6 +10,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Screen } from "@/components/ui/Screen";
 import { SectionTitle } from "@/components/ui/SectionTitle";
 import { Segmented } from "@/components/ui/Segmented";
+import { useBilling } from "@/hooks/settings/useBilling";
 import { usePremium } from "@/hooks/usePremium";
 import { useCanEdit } from "@/hooks/useTeam";
 import type { ScreenProps } from "@/navigation/types";
@@ -23,6 +24,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactEl
   const dispatch = useAppDispatch();
   const theme = useAppSelector((state) => state.settings.theme);
   const premium = usePremium();
+  const { ask } = useBilling();
   const canEdit = useCanEdit();
   return (
     <Screen title={t("settings.title")}>
@@ -37,26 +39,36 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactEl
           />
         </Field>
       </Card>
-      <Card list>
-        {canEdit && (
+      {canEdit && (
+        <Card list>
           <ListRow
             icon="shield-outline"
             title={t("settings.header")}
             subtitle={t("settings.headerHint")}
             onPress={() => navigation.navigate("TeamForm")}
           />
-        )}
+        </Card>
+      )}
+      <SyncSettings />
+      <CalendarSettings />
+      <SectionTitle title={t("common.reminders")} />
+      <ReminderSettings />
+      <SectionTitle title={t("common.appName")} />
+      <Card list>
         <ListRow
           icon="sparkles-outline"
           title={t("settings.subscription.title")}
           subtitle={t(premium ? "settings.subscription.premium" : "settings.subscription.free")}
           onPress={() => navigation.navigate("Subscription")}
         />
+        <ListRow icon="refresh-outline" title={t("settings.subscription.restore")} onPress={() => ask("restore")} />
+        <ListRow
+          icon="information-circle-outline"
+          title={t("settings.about.title")}
+          subtitle={t("settings.about.hint")}
+          onPress={() => navigation.navigate("About")}
+        />
       </Card>
-      <SyncSettings />
-      <CalendarSettings />
-      <SectionTitle title={t("common.reminders")} />
-      <ReminderSettings />
     </Screen>
   );
 }

@@ -6,44 +6,41 @@ import { Card } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
+import { useBilling } from "@/hooks/settings/useBilling";
 import { usePremium } from "@/hooks/usePremium";
 import { goBack } from "@/navigation/actions";
-import { billing } from "@/services/billing";
-import { showToast } from "@/services/toast";
-import { useAppDispatch } from "@/store/hooks";
-import { deviceChanged } from "@/store/slices/device";
 
 const BENEFITS = [
   ["assistant", "chatbubbles-outline"],
-  ["club", "business-outline"],
+  ["club", "shield-outline"],
   ["templates", "color-palette-outline"],
 ] as const;
 
 export function SubscriptionScreen(): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const { pending, ask } = useBilling();
   const premium = usePremium();
 
-  const purchase = async (): Promise<void> => {
-    dispatch(deviceChanged(await billing.purchase()));
-    showToast(t("settings.subscription.active"));
-    goBack();
-  };
-  const restore = async (): Promise<void> => {
-    const status = await billing.restore();
-    dispatch(deviceChanged(status));
-    showToast(t(status.premium ? "settings.subscription.active" : "settings.subscription.nothingToRestore"));
-  };
+  async function purchase(): Promise<void> {
+    if (await ask("purchase")) goBack();
+  }
 
   const footer = premium ? (
     <Button
       size="large"
       variant="neutral"
       label={t("settings.subscription.cancel")}
-      onPress={async () => dispatch(deviceChanged(await billing.cancel()))}
+      busy={pending === "cancel"}
+      onPress={() => ask("cancel")}
     />
   ) : (
-    <Button size="large" icon="sparkles" label={t("common.premium.unlock")} onPress={purchase} />
+    <Button
+      size="large"
+      icon="sparkles"
+      label={t("common.premium.unlock")}
+      busy={pending === "purchase"}
+      onPress={purchase}
+    />
   );
   return (
     <Screen
@@ -65,7 +62,12 @@ export function SubscriptionScreen(): ReactElement {
       <Text variant="small" color="secondary" center>
         {t("settings.subscription.keepsData")}
       </Text>
-      <Button variant="soft" label={t("settings.subscription.restore")} onPress={restore} />
+      <Button
+        variant="soft"
+        label={t("settings.subscription.restore")}
+        busy={pending === "restore"}
+        onPress={() => ask("restore")}
+      />
     </Screen>
   );
 }

@@ -5,12 +5,16 @@ export type SettingsParams = {
   Settings: undefined;
   Subscription: undefined;
   About: undefined;
+  Privacy: undefined;
+  Licences: undefined;
   Game: undefined;
 };
 
 export const settingsFeature: Feature<SettingsParams> = {
   screens: {
     About: { path: "about", load: () => require("./AboutScreen").AboutScreen },
+    Privacy: { path: "privacy", teamless: true, load: () => require("./PrivacyScreen").PrivacyScreen },
+    Licences: { path: "licences", load: () => require("./LicencesScreen").LicencesScreen },
     Game: { path: "game", load: () => require("./GameScreen").GameScreen },
     Settings: { path: "settings", load: () => require("./SettingsScreen").SettingsScreen },
     Subscription: {

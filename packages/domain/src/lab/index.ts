@@ -4,7 +4,7 @@ import { SKILLS } from "../records/team";
 import { attendanceOf, seasonTrainings } from "../seasons";
 import { squadOn } from "../squad";
 
-type Position = (typeof POSITIONS)[number];
+export type Position = (typeof POSITIONS)[number];
 
 const SHOWN_TRAININGS = 4;
 const WEAK_RATING = 3;
@@ -25,8 +25,16 @@ function average(players: Player[], read: (player: Player) => number): number | 
   return players.length > 0 ? players.reduce((sum, player) => sum + read(player), 0) / players.length : undefined;
 }
 
-/** Today's squad in the current season, with the days of its latest trainings. */
-export function labFigures(records: TeamRecords, today: Day): { days: Day[]; positions: PositionFigures[] } {
+export interface LabFigures {
+  /** Of the latest trainings. */
+  days: Day[];
+  positions: PositionFigures[];
+  /** How many players have no position, and so count nowhere. */
+  unplaced: number;
+}
+
+/** Today's squad in the current season. */
+export function labFigures(records: TeamRecords, today: Day): LabFigures {
   const trainings = seasonTrainings(records, today);
   const latest = trainings.slice(-SHOWN_TRAININGS);
   const squad = squadOn(records, today);
@@ -41,7 +49,7 @@ export function labFigures(records: TeamRecords, today: Day): { days: Day[]; pos
       latest: latest.map((training) => attendanceOf(records, players, [training])),
     };
   });
-  return { days: latest.map(({ day }) => day), positions };
+  return { days: latest.map(({ day }) => day), positions, unplaced: squad.filter(({ position }) => !position).length };
 }
 
 export interface Recommendation {
@@ -57,12 +65,15 @@ function wantedPlayers(position: Position, playersASide: number): number {
   return Math.round((playersASide - 1) * (position === "FWD" ? 0.2 : 0.4)) + 1;
 }
 
+/** Figures are compared as they are shown, so that no reason reads "3, below 3". */
+const rounded = (value: number, steps: number): number => Math.round(value * steps) / steps;
+
 export function recommendations(positions: PositionFigures[], playersASide: number): Recommendation[] {
   return positions.flatMap(({ position, players, rating, attendance }) => {
     const checks: Recommendation[] = [
       { position, reason: "thin", value: players, wanted: wantedPlayers(position, playersASide) },
-      { position, reason: "rating", value: rating ?? WEAK_RATING, wanted: WEAK_RATING },
-      { position, reason: "attendance", value: attendance ?? WEAK_ATTENDANCE, wanted: WEAK_ATTENDANCE },
+      { position, reason: "rating", value: rounded(rating ?? WEAK_RATING, 10), wanted: WEAK_RATING },
+      { position, reason: "attendance", value: rounded(attendance ?? WEAK_ATTENDANCE, 100), wanted: WEAK_ATTENDANCE },
     ];
     return checks.filter(({ value, wanted }) => value < wanted);
   });

@@ -1,3 +1,4 @@
+import { later } from "../calendar";
 import type { Day } from "../records/fields";
 import type { TeamRecords } from "../records/registry";
 import { addDays, addYears, type DayRange } from "../time/days";
@@ -6,6 +7,8 @@ export interface Season extends DayRange {
   label: string;
   /** Where its figures begin: the day after the previous season was closed, if that was early. */
   countsFrom: Day;
+  /** Where they end at the latest: the eve of the next season, so that a cup final in the summer gap counts. */
+  countsUntil: Day;
 }
 
 export function seasonLabel({ start, end }: DayRange): string {
@@ -31,5 +34,6 @@ export function currentSeason(records: Pick<TeamRecords, "team" | "seasonArchive
 
   const previous = records.seasonArchive[seasonLabel(shiftSeason(range, -1))];
   const countsFrom = previous && previous.closedOn < range.start ? addDays(previous.closedOn, 1) : range.start;
-  return { ...range, label: seasonLabel(range), countsFrom };
+  const eve = addDays(addYears(range.start, 1), -1);
+  return { ...range, label: seasonLabel(range), countsFrom, countsUntil: later(eve, range.end) };
 }

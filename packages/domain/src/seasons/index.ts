@@ -1,2 +1,3 @@
 export * from "./closing";
 export * from "./currentSeason";
+export * from "./stats";

@@ -2,7 +2,10 @@
 
 export const TABLE = { width: 100, height: 160, goalWidth: 40, ballRadius: 2.5, figureRadius: 4 };
 const WINNING_SCORE = 5;
-const BALL_SPEED = 75;
+/** Each kick is a little harder than the last, so that no rally goes on for ever. */
+const BALL_SPEED = { first: 62, gain: 3, top: 130 };
+/** Time to see the score and find the rods again. */
+const KICK_OFF_SECONDS = 0.8;
 const COMPUTER_SPEED = 24;
 /** The ball moves less than its radius in one step, so it cannot pass through anything. */
 const STEP_SECONDS = 1 / 120;
@@ -20,7 +23,8 @@ const RODS: { side: Side; y: number; offsets: number[]; reach: number }[] = [
 ];
 
 export interface Game {
-  ball: { x: number; y: number; angle: number };
+  /** `rests` is the time until it is kicked off. */
+  ball: { x: number; y: number; angle: number; speed: number; rests: number };
   /** How far each side's rods are pushed, from -1 (left) to 1. */
   push: Record<Side, number>;
   score: Record<Side, number>;
@@ -31,6 +35,8 @@ function kickOff(towards: Side, random: () => number): Game["ball"] {
     x: TABLE.width / 2,
     y: TABLE.height / 2,
     angle: (towards === "coach" ? Math.PI : 0) + (random() - 0.5) * 1.6,
+    speed: BALL_SPEED.first,
+    rests: KICK_OFF_SECONDS,
   };
 }
 
@@ -42,6 +48,11 @@ export function winnerOf({ score }: Game): Side | undefined {
   return (["coach", "computer"] as const).find((side) => score[side] >= WINNING_SCORE);
 }
 
+/** The best result is the one with the coach's biggest lead, or smallest defeat. */
+export function isBetter(score: Game["score"], best: Game["score"] | undefined): boolean {
+  return !best || score.coach - score.computer > best.coach - best.computer;
+}
+
 export function figuresOf({ push }: Game): { side: Side; x: number; y: number }[] {
   return RODS.flatMap(({ side, y, offsets, reach }) =>
     offsets.map((offset) => ({ side, y, x: TABLE.width / 2 + offset + push[side] * reach })),
@@ -51,11 +62,12 @@ export function figuresOf({ push }: Game): { side: Side; x: number; y: number }[
 const clamp = (value: number, limit: number): number => Math.max(-limit, Math.min(limit, value));
 
 function step(game: Game, seconds: number, random: () => number): Game {
+  if (game.ball.rests > 0) return { ...game, ball: { ...game.ball, rests: game.ball.rests - seconds } };
   const { width, height, goalWidth, ballRadius, figureRadius } = TABLE;
   // Angle 0 is straight up.
-  let { angle } = game.ball;
-  let x = game.ball.x + Math.sin(angle) * BALL_SPEED * seconds;
-  let y = game.ball.y - Math.cos(angle) * BALL_SPEED * seconds;
+  let { angle, speed } = game.ball;
+  let x = game.ball.x + Math.sin(angle) * speed * seconds;
+  let y = game.ball.y - Math.cos(angle) * speed * seconds;
 
   if (x < ballRadius || x > width - ballRadius) [x, angle] = [game.ball.x, -angle];
   if (y < ballRadius || y > height - ballRadius) {
@@ -74,11 +86,12 @@ function step(game: Game, seconds: number, random: () => number): Game {
   if (kicker) {
     const slant = clamp((x - kicker.x) / 7 + (random() - 0.5) * 0.6, WIDEST_KICK);
     angle = defender === "coach" ? slant : Math.PI - slant;
+    speed = Math.min(speed + BALL_SPEED.gain, BALL_SPEED.top);
   }
 
   const wanted = clamp((x - width / 2) / 20, 1);
   const computer = game.push.computer + clamp(wanted - game.push.computer, (COMPUTER_SPEED / 20) * seconds);
-  return { ...game, ball: { x, y, angle }, push: { ...game.push, computer } };
+  return { ...game, ball: { x, y, angle, speed, rests: 0 }, push: { ...game.push, computer } };
 }
 
 export function advance(game: Game, coachPush: number, seconds: number, random: () => number): Game {

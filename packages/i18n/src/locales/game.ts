@@ -3,9 +3,11 @@ import { defineMessages } from "../defineMessages";
 export const game = defineMessages({
   en: {
     title: "Table football",
-    table: "The table. Touch left or right to move your rods.",
+    table: "The table",
+    hint: "You are yellow. Slide your thumb left and right.",
     play: "Play",
     pause: "Pause",
+    resume: "Resume",
     again: "Play again",
     score: "You {{coach}} – {{computer}} Computer",
     best: "Best result: {{coach}}–{{computer}}",
@@ -15,9 +17,11 @@ export const game = defineMessages({
   },
   de: {
     title: "Tischfußball",
-    table: "Der Tisch. Tippe links oder rechts, um deine Stangen zu bewegen.",
+    table: "Der Tisch",
+    hint: "Du bist Gelb. Wisch mit dem Daumen nach links und rechts.",
     play: "Spielen",
     pause: "Pause",
+    resume: "Weiter",
     again: "Noch einmal",
     score: "Du {{coach}} : {{computer}} Computer",
     best: "Bestes Ergebnis: {{coach}}:{{computer}}",
@@ -25,5 +29,8 @@ export const game = defineMessages({
     coach: "Du gewinnst!",
     computer: "Der Computer gewinnt.",
   },
-  punk: { en: { computer: "Beaten by a phone. Laps." }, de: { computer: "Gegen ein Handy verloren. Strafrunde." } },
+  punk: {
+    en: { coach: "You beat a phone. Frame it.", computer: "Beaten by a phone. Laps." },
+    de: { coach: "Ein Handy besiegt. Rahm es dir ein.", computer: "Gegen ein Handy verloren. Strafrunde." },
+  },
 });

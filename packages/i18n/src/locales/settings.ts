@@ -1,4 +1,5 @@
 import { defineMessages } from "../defineMessages";
+import { privacy } from "./privacy";
 
 export const settings = defineMessages({
   en: {
@@ -13,6 +14,8 @@ export const settings = defineMessages({
     headerHint: "Name, slogan and crest",
     reminderHour: "Birthday reminder at",
     remindForViewed: "Reminders for teams I only view",
+    remindForViewedHint: "Their birthdays and events, as for your own",
+    remindersOff: "Notifications are off in your device's settings.",
     allowReminders: "Allow notifications",
     remindersDenied: "Notifications are off in your device's settings, so birthdays show on Home.",
     remindersInBrowser: "A browser reminds you only while the app is open.",
@@ -21,10 +24,12 @@ export const settings = defineMessages({
       free: "Free",
       premium: "Premium",
       active: "Premium is active",
+      unlocked: "Premium is unlocked",
+      failed: "That did not go through. Try again.",
       notice: "Nothing is charged. This version has no store billing, so Premium is a switch on this device.",
       assistant: "AI assistant",
       assistantHint: "Tactics and team talks for your next opponent",
-      club: "Club overview",
+      club: "Club Overview",
       clubHint: "Follow all your club's teams, live",
       templates: "All graphic templates",
       templatesHint: "Ten of them are free for everyone",
@@ -37,33 +42,13 @@ export const settings = defineMessages({
       title: "About",
       version: "Version {{version}}",
       legend: "The legend. Double-tap for a game of table football.",
-      text: "Made for amateur coaches on cold pitches. The drills, tips, articles and books in this app are model-written: judge them as you would any colleague's idea.",
+      hint: "Privacy and licences",
+      motto: "Made for amateur coaches on cold pitches",
+      text: "The drills, tips, articles and books in this app are model-written: judge them as you would any colleague's idea.",
       licences: "Licences",
-      licencesLead: "This app is built on open-source libraries and fonts, chiefly these.",
+      licencesHint: "The libraries and fonts in this app",
     },
-    privacy: {
-      title: "Privacy",
-      device: {
-        title: "On your device",
-        text: "Your squad, calendar, photos and notes are stored on this device. There is no tracking, no advertising and no analytics. Photos lose their location data before they are stored.",
-      },
-      sharing: {
-        title: "When you share a team",
-        text: "Its data and photos go to the server named in Settings, and only the team's members can read them there. Whoever runs that server can read its database too. View-only members see the squad, calendar, results and attendance, but no staff notes. Stopping sharing erases the team from the server.",
-      },
-      account: {
-        title: "Your account",
-        text: "The server keeps your e-mail address, name and a hash of your password. You can delete your account in the app.",
-      },
-      online: {
-        title: "The assistant",
-        text: "The assistant sends what you type about an opponent to that same server.",
-      },
-      children: {
-        title: "Children",
-        text: "Without recorded consent, graphics show a player under 18 as a silhouette with first name and initial. No graphic shows a child's date of birth.",
-      },
-    },
+    privacy: privacy.en,
     shortcuts: { session: "Start a ready session", assistant: "AI assistant" },
   },
   de: {
@@ -78,6 +63,8 @@ export const settings = defineMessages({
     headerHint: "Name, Motto und Wappen",
     reminderHour: "Geburtstagserinnerung um",
     remindForViewed: "Erinnerungen für Teams, die ich nur ansehe",
+    remindForViewedHint: "Ihre Geburtstage und Termine, wie bei eigenen Teams",
+    remindersOff: "Mitteilungen sind in den Geräteeinstellungen aus.",
     allowReminders: "Mitteilungen erlauben",
     remindersDenied:
       "Mitteilungen sind in den Geräteeinstellungen aus, daher erscheinen Geburtstage auf der Startseite.",
@@ -87,6 +74,8 @@ export const settings = defineMessages({
       free: "Kostenlos",
       premium: "Premium",
       active: "Premium ist aktiv",
+      unlocked: "Premium ist freigeschaltet",
+      failed: "Das hat nicht geklappt. Versuch es noch einmal.",
       notice:
         "Es wird nichts berechnet. Diese Version hat keine Store-Abrechnung, Premium ist also ein Schalter auf diesem Gerät.",
       assistant: "KI-Assistent",
@@ -104,33 +93,29 @@ export const settings = defineMessages({
       title: "Über die App",
       version: "Version {{version}}",
       legend: "Die Legende. Doppelt tippen für eine Runde Tischfußball.",
-      text: "Gemacht für Amateurtrainer auf kalten Plätzen. Übungen, Tipps, Artikel und Bücher in dieser App hat ein Sprachmodell geschrieben: Prüfe sie wie jede Idee aus dem Trainerteam.",
+      hint: "Datenschutz und Lizenzen",
+      motto: "Gemacht für Amateurtrainer auf kalten Plätzen",
+      text: "Übungen, Tipps, Artikel und Bücher in dieser App hat ein Sprachmodell geschrieben: Prüfe sie wie jede Idee aus dem Trainerteam.",
       licences: "Lizenzen",
-      licencesLead: "Diese App baut auf quelloffenen Bibliotheken und Schriften auf, vor allem auf diesen.",
+      licencesHint: "Bibliotheken und Schriften in dieser App",
     },
-    privacy: {
-      title: "Datenschutz",
-      device: {
-        title: "Auf deinem Gerät",
-        text: "Kader, Kalender, Fotos und Notizen liegen auf diesem Gerät. Es gibt kein Tracking, keine Werbung und keine Nutzungsanalyse. Fotos verlieren ihre Ortsdaten, bevor sie gespeichert werden.",
-      },
-      sharing: {
-        title: "Wenn du ein Team teilst",
-        text: "Seine Daten und Fotos gehen an den Server aus den Einstellungen, und dort können nur Teammitglieder sie abrufen. Wer den Server betreibt, kann auch seine Datenbank lesen. Mitglieder mit Leserecht sehen Kader, Kalender, Ergebnisse und Anwesenheit, aber keine Trainernotizen. Beendest du das Teilen, wird das Team vom Server gelöscht.",
-      },
-      account: {
-        title: "Dein Konto",
-        text: "Der Server speichert deine E-Mail-Adresse, deinen Namen und einen Hash deines Passworts. Du kannst dein Konto in der App löschen.",
-      },
-      online: {
-        title: "Der Assistent",
-        text: "Der Assistent schickt deine Angaben zum Gegner an denselben Server.",
-      },
-      children: {
-        title: "Kinder",
-        text: "Ohne erfasste Einwilligung zeigen Grafiken Spieler unter 18 als Silhouette mit Vorname und Initiale. Keine Grafik zeigt das Geburtsdatum eines Kindes.",
-      },
-    },
+    privacy: privacy.de,
     shortcuts: { session: "Fertige Einheit starten", assistant: "KI-Assistent" },
+  },
+  punk: {
+    en: {
+      subscription: {
+        unlocked: "Premium. Prawn sandwiches all round.",
+        nothingToRestore: "Nothing to restore. You never bought a round.",
+      },
+      about: { motto: "No pay, no thanks, no feeling in your toes" },
+    },
+    de: {
+      subscription: {
+        unlocked: "Premium. Ab jetzt Häppchen statt Bratwurst.",
+        nothingToRestore: "Nichts wiederherzustellen. Du hast noch nie einen ausgegeben.",
+      },
+      about: { motto: "Kein Geld, kein Dank, kein Gefühl in den Zehen" },
+    },
   },
 });

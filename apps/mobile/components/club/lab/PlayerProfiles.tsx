@@ -16,7 +16,7 @@ export function PlayerProfiles({ players }: { players: Player[] }): ReactElement
   return (
     <>
       <SectionTitle title={t("lab.radar")} />
-      <ChipGroup scroll label={t("lab.player")} options={options} value={chosen.id} onChange={setChosenId} />
+      <ChipGroup scroll hideLabel label={t("lab.player")} options={options} value={chosen.id} onChange={setChosenId} />
       <Card>
         <SkillRadar skills={chosen.skills} />
       </Card>

@@ -7,6 +7,7 @@ import {
   TRANSFER_STATUSES,
   transferSchema,
 } from "@coach/domain";
+import type { Position } from "@coach/domain/lab";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
@@ -21,10 +22,16 @@ import { save } from "@/store/save";
 
 const schema = transferSchema.extend({ name: requiredText(80) });
 
-export function TransferForm({ target, onDone }: { target?: Entity<"transfer">; onDone(): void }): ReactElement {
+export interface TransferDraft {
+  target?: Entity<"transfer">;
+  /** Of a new target. */
+  position?: Position;
+}
+
+export function TransferForm({ target, position = "MID", onDone }: TransferDraft & { onDone(): void }): ReactElement {
   const { t } = useTranslation();
   const team = useTeam();
-  const { field, submit, saving } = useAppForm(schema, target ?? { name: "", position: "MID", status: "watch" });
+  const { field, submit, saving } = useAppForm(schema, target ?? { name: "", position, status: "watch" });
   const store = submit(async (values) => {
     if (await save([setRecord(team.id, "transfer", target?.id ?? newId(), changedFields(target ?? {}, values))]))
       onDone();
@@ -34,7 +41,7 @@ export function TransferForm({ target, onDone }: { target?: Entity<"transfer">; 
   }
   return (
     <Stack>
-      <TextField label={t("lab.transfers.name")} {...field("name")} />
+      <TextField label={t("lab.transfers.name")} autoCapitalize="words" {...field("name")} />
       <ChipGroup
         label={t("lab.transfers.position")}
         options={POSITIONS.map((value) => ({ value, label: t(`common.position.${value}`) }))}
