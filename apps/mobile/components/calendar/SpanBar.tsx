@@ -1,7 +1,6 @@
 import type { Day } from "@coach/domain";
 import { type Break, type FocusPeriod, focusWeek } from "@coach/domain/calendar";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
@@ -9,6 +8,7 @@ import { layout } from "@/constants/theme";
 import { useFormat } from "@/hooks/useFormat";
 import { useCanEdit } from "@/hooks/useTeam";
 import { makeStyles, useTheme } from "@/hooks/useTheme";
+import { i18n } from "@/lib/i18n";
 import { navigationRef } from "@/navigation/actions";
 import { joinFacts, spanText } from "@/services/calendar/eventTexts";
 
@@ -29,7 +29,6 @@ interface SpanBarProps {
 
 /** A focus period or a break as a bar that opens it. */
 export function SpanBar({ span, day, flush }: SpanBarProps): ReactElement {
-  const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
   const theme = useTheme();
@@ -38,10 +37,10 @@ export function SpanBar({ span, day, flush }: SpanBarProps): ReactElement {
   const ink = isFocus ? "onFocus" : "text";
   const name = isFocus
     ? joinFacts([
-        t(`common.focus.${span.focus}`),
-        day && t("calendar.focus.week", focusWeek(span, day)).replaceAll(" ", "\u00a0"),
+        i18n.t(`common.focus.${span.focus}`),
+        day && i18n.t("calendar.focus.week", focusWeek(span, day)).replaceAll(" ", "\u00a0"),
       ])
-    : span.name || t("calendar.break.title");
+    : span.name || i18n.t("calendar.break.title");
   const open = (): void => {
     if (isFocus) navigationRef.navigate("FocusPeriod", { periodId: span.id });
     else if (canEdit) navigationRef.navigate("BreakForm", { breakId: span.id });
@@ -60,7 +59,7 @@ export function SpanBar({ span, day, flush }: SpanBarProps): ReactElement {
         {name}
       </Text>
       <Text variant="badge" color={ink} style={{ flexShrink: 0 }}>
-        {day ? t("calendar.event.until", { day: format.day(span.end, "dayMonth") }) : spanText(span, format)}
+        {day ? i18n.t("calendar.event.until", { day: format.day(span.end, "dayMonth") }) : spanText(span, format)}
       </Text>
     </Touchable>
   );

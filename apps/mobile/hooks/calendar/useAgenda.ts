@@ -9,9 +9,7 @@ import {
   lastDayOf,
 } from "@coach/domain/calendar";
 import { lruMemoize } from "@reduxjs/toolkit";
-import { useEffect } from "react";
-import { useTeam } from "@/hooks/useTeam";
-import { loadAttendance } from "@/store/history";
+import { useLateAttendance } from "./useLateAttendance";
 
 export interface DayAgenda {
   events: CalendarEvent[];
@@ -44,8 +42,6 @@ export const agendaOf = lruMemoize(buildAgenda, { maxSize: 4 });
 
 /** An agenda, with its attendance loaded however old it is. */
 export function useAgenda(records: TeamRecords, { start, end }: DayRange, type: EventType | undefined): Agenda {
-  const { id: teamId } = useTeam();
-  // Not `useHistory`, whose answer would draw every page a second time.
-  useEffect(() => void loadAttendance(teamId, { start, end }), [teamId, start, end]);
+  useLateAttendance({ start, end });
   return agendaOf(records, start, end, type);
 }

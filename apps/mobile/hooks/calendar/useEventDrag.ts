@@ -1,6 +1,6 @@
 import type { Day, TeamRecords } from "@coach/domain";
 import { type CalendarEvent, moveEvent } from "@coach/domain/calendar";
-import { type RefObject, useRef, useState } from "react";
+import { type RefObject, useMemo, useRef, useState } from "react";
 import { Animated, type LayoutRectangle, type View } from "react-native";
 import { useFormat } from "@/hooks/useFormat";
 import { i18n } from "@/lib/i18n";
@@ -32,49 +32,52 @@ export function useEventDrag(records: TeamRecords): EventDrag {
   const frame = useRef<View>(null);
   const origin = useRef({ x: 0, y: 0 });
 
-  const follow = ({ absoluteX, absoluteY }: DragPoint): void =>
-    finger.setValue({ x: absoluteX - origin.current.x, y: absoluteY - origin.current.y });
+  return useMemo((): EventDrag => {
+    const follow = ({ absoluteX, absoluteY }: DragPoint): void =>
+      finger.setValue({ x: absoluteX - origin.current.x, y: absoluteY - origin.current.y });
 
-  const measure = (point: DragPoint): void => {
-    areas.current = { strip: [], list: [] };
-    for (const kind of ["strip", "list"] as const) {
-      for (const [day, view] of views[kind]) {
-        view.measureInWindow((x, y, width, height) => areas.current[kind].push({ day, x, y, width, height }));
+    const measure = (point: DragPoint): void => {
+      areas.current = { strip: [], list: [] };
+      for (const kind of ["strip", "list"] as const) {
+        for (const [day, view] of views[kind]) {
+          view.measureInWindow((x, y, width, height) => areas.current[kind].push({ day, x, y, width, height }));
+        }
       }
-    }
-    frame.current?.measureInWindow((x, y) => {
-      origin.current = { x, y };
-      follow(point);
-    });
-  };
-
-  const dayUnder = ({ absoluteX, absoluteY }: DragPoint): Day | undefined =>
-    [...areas.current.strip, ...areas.current.list].find(
-      ({ x, y, width, height }) => absoluteX >= x && absoluteX < x + width && absoluteY >= y && absoluteY < y + height,
-    )?.day;
-
-  return {
-    carried,
-    finger,
-    frame,
-    dropArea: (kind, day) => (view) => void (view ? views[kind].set(day, view) : views[kind].delete(day)),
-    handlersFor: (event) => ({
-      onLift(point) {
-        measure(point);
-        setCarried({ event });
-      },
-      onMove(point) {
+      frame.current?.measureInWindow((x, y) => {
+        origin.current = { x, y };
         follow(point);
-        const over = dayUnder(point);
-        setCarried((before) => (before?.over === over ? before : { event, over }));
-      },
-      onDrop(point) {
-        setCarried(undefined);
-        const day = point && dayUnder(point);
-        if (!day || day === event.day) return;
-        const undoable = i18n.t("calendar.actions.moved", { day: format.day(day) });
-        void save(moveEvent(records, event, { day, time: event.time }), { undoable });
-      },
-    }),
-  };
+      });
+    };
+
+    const dayUnder = ({ absoluteX, absoluteY }: DragPoint): Day | undefined =>
+      [...areas.current.strip, ...areas.current.list].find(
+        ({ x, y, width, height }) =>
+          absoluteX >= x && absoluteX < x + width && absoluteY >= y && absoluteY < y + height,
+      )?.day;
+
+    return {
+      carried,
+      finger,
+      frame,
+      dropArea: (kind, day) => (view) => void (view ? views[kind].set(day, view) : views[kind].delete(day)),
+      handlersFor: (event) => ({
+        onLift(point) {
+          measure(point);
+          setCarried({ event });
+        },
+        onMove(point) {
+          follow(point);
+          const over = dayUnder(point);
+          setCarried((before) => (before?.over === over ? before : { event, over }));
+        },
+        onDrop(point) {
+          setCarried(undefined);
+          const day = point && dayUnder(point);
+          if (!day || day === event.day) return;
+          const undoable = i18n.t("calendar.actions.moved", { day: format.day(day) });
+          void save(moveEvent(records, event, { day, time: event.time }), { undoable });
+        },
+      }),
+    };
+  }, [carried, finger, views, records, format]);
 }

@@ -1,18 +1,19 @@
-import { changedFields, type Day, type Edit, type EventType, weekdayOf } from "@coach/domain";
+import { addYears, changedFields, type Day, type Edit, type EventType, weekdayOf } from "@coach/domain";
 import {
-  ALL_TIME,
   addMonths,
   type CalendarEvent,
   createEvent,
   createSeries,
   type EventDraft,
   type EventFacts,
+  earlier,
   eventDraftSchema,
   eventsBetween,
   factsOfDraft,
   firstDayOn,
   isPlannable,
   isRepeating,
+  later,
   meetTimeAfterMove,
   prefill,
   type SeriesRule,
@@ -33,7 +34,7 @@ import { newId } from "@/services/ids";
 import { save } from "@/store/save";
 
 export type EventForm = AppForm<EventDraft, EventDraft> & {
-  /** Every event of the team, for suggestions. */
+  /** The events of the last two years and the next, for suggestions. */
   history: CalendarEvent[];
   saveThen(next: () => void): () => Promise<void>;
 };
@@ -71,7 +72,9 @@ export function useEventForm({ event, scope, type, day }: EventFormStart): Event
   const team = useTeam();
   const records = useRecords();
   const today = useToday();
-  const [history] = useState(() => eventsBetween(records, ALL_TIME));
+  const [history] = useState(() =>
+    eventsBetween(records, { start: addYears(earlier(day, today), -2), end: addYears(later(day, today), 1) }),
+  );
   const seasonEnd = currentSeason(records).end;
   const [before] = useState(() =>
     draftOf((event && scope && seriesOf(records, event)) || event || prefill(history, type, day), seasonEnd),

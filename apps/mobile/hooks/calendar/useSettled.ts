@@ -1,6 +1,6 @@
 import { startTransition, useEffect, useState } from "react";
 
-const SETTLE_MS = 60;
+export const SETTLE_MS = 60;
 
 /** A value once it has stood still for a moment, and nothing before that. For work that must not delay a tap. */
 export function useSettled<Value>(value: Value): Value | undefined {

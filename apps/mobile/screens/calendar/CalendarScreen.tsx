@@ -73,11 +73,10 @@ export function CalendarScreen({ route }: TabProps<"Calendar">): ReactElement {
         />
       )}
       {view === "month" && (
-        <>
-          <MonthView {...shared} />
+        <MonthView {...shared}>
           {isUnplanned && <PlanInvitation />}
           <DragHint view="month" />
-        </>
+        </MonthView>
       )}
       {view === "week" && <WeekView {...shared} />}
       {view === "season" && <SeasonView {...shared} onChoose={openMonth} />}

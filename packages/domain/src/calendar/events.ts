@@ -5,7 +5,7 @@ import type { Entity } from "../records/registry";
 import { type DayRange, dayNumber, isWithin } from "../time/days";
 import { parseOccurrenceId, plannedBetween, plannedInWeek, seriesParts } from "./occurrences";
 import type { Break, CalendarEvent, ScheduleRecords, Series } from "./types";
-import { compareText } from "./weeks";
+import { compareText, weekStartOf } from "./weeks";
 
 type StoredEvent = Entity<"event">;
 
@@ -82,12 +82,12 @@ function fromSeries(id: string, facts: OccurrenceFacts, { teamId, rootId }: Seri
 }
 
 /** Whether a stored event can fall in the range, told without resolving it. */
-function mayFallIn(stored: StoredEvent, range: DayRange, firstWeek: number): boolean {
+function mayFallIn(stored: StoredEvent, range: DayRange, firstWeek: Day): boolean {
   const day = ownDay(stored);
   if (day) return isWithin(day, range);
   const weekEnd = stored.id.lastIndexOf("~");
   const week = stored.id.slice(weekEnd - 10, weekEnd);
-  return week <= range.end && dayNumber(week) >= firstWeek;
+  return week >= firstWeek && week <= range.end;
 }
 
 /** By day and time; an event with no time comes last on its day. */
@@ -99,7 +99,7 @@ function compareEvents(a: CalendarEvent, b: CalendarEvent): number {
 export function eventsBetween(records: ScheduleRecords, range: DayRange): CalendarEvent[] {
   const schedule = readSchedule(records);
   const events: CalendarEvent[] = [];
-  const firstWeek = (dayNumber(range.start) || -Infinity) - 6;
+  const firstWeek = dayNumber(range.start) ? weekStartOf(range.start) : "";
   // An occurrence that has outlived its slot keeps its day to itself, so that the day never has the training twice.
   const takenDays = new Set<string>();
   for (const stored of Object.values(records.event)) {

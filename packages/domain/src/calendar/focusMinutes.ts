@@ -1,6 +1,7 @@
 import { FOCUS_AREAS, type Focus } from "../records/fields";
 import type { TeamRecords } from "../records/registry";
-import { activeFocusPeriod } from "./activeFocus";
+import { isWithin } from "../time/days";
+import { byPrecedence } from "./activeFocus";
 import type { CalendarEvent } from "./types";
 
 export type FocusMinutes = Record<Focus, { planned: number; trained: number }>;
@@ -15,9 +16,10 @@ export function focusMinutes(
   isDone: (training: CalendarEvent) => boolean,
 ): FocusMinutes {
   const minutes = Object.fromEntries(FOCUS_AREAS.map((focus) => [focus, { planned: 0, trained: 0 }])) as FocusMinutes;
+  const periods = Object.values(records.focusPeriod).sort(byPrecedence);
   for (const event of events) {
     if (event.type !== "training" || event.status === "cancelled") continue;
-    const focus = activeFocusPeriod(records, event.day)?.focus;
+    const focus = periods.find((period) => isWithin(event.day, period))?.focus;
     if (focus) minutes[focus].planned += event.durationMin;
     if (!isDone(event)) continue;
     const drills = records.session[event.id]?.drills ?? [];

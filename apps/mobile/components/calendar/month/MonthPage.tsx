@@ -1,4 +1,4 @@
-import type { Day, DayRange, EventType, TeamRecords } from "@coach/domain";
+import { type Day, type DayRange, type EventType, isWithin, type TeamRecords } from "@coach/domain";
 import { monthGridOf, weeksOf } from "@coach/domain/calendar";
 import { memo, type ReactElement } from "react";
 import { useAgenda } from "@/hooks/calendar/useAgenda";
@@ -28,12 +28,12 @@ export const MonthPage = memo(function MonthPage({
   const today = useToday();
   const days = monthGridOf(day, format.firstWeekday);
   const agenda = useAgenda(records, days, type);
-  const shared = { records, agenda, format, today, marked, inTabOrder, onChoose };
+  const shared = { records, agenda, format, today, marked, inTabOrder, onChoose, month: day.slice(0, 7) };
   return (
     <>
       {weeksOf(days, format.firstWeekday).map((week, row) => (
         // Keyed by place, so that another month reuses these views.
-        <WeekRow key={row} week={week} chosen={day} {...shared} />
+        <WeekRow key={row} start={week.start} chosen={isWithin(day, week) ? day : undefined} {...shared} />
       ))}
     </>
   );

@@ -1,6 +1,6 @@
 import { type Day, daysBetween } from "@coach/domain";
 import { addMonths, monthGridOf } from "@coach/domain/calendar";
-import { type ReactElement, useMemo, useState } from "react";
+import { type PropsWithChildren, type ReactElement, useMemo, useState } from "react";
 import { Platform, StyleSheet, View, type ViewStyle } from "react-native";
 import { Swipeable } from "@/components/calendar/Swipeable";
 import type { CalendarViewProps } from "@/components/calendar/viewProps";
@@ -33,13 +33,20 @@ const PAGES = [0, 1, 2];
 const pageOf = (day: Day): number => Number(day.slice(5, 7)) % PAGES.length;
 
 /** A pager: the months before and after are drawn ahead, on either side, so that turning only has to slide one in. */
-export function MonthView({ records, day, type, onChoose, onTurn }: CalendarViewProps): ReactElement {
+export function MonthView({
+  records,
+  day,
+  type,
+  onChoose,
+  onTurn,
+  children,
+}: PropsWithChildren<CalendarViewProps>): ReactElement {
   const days = monthGridOf(day, useFormat().firstWeekday);
   const shown = useMemo(() => ({ records, day, type }), [records, day, type]);
   const settled = useSettled(shown);
   const waiting = settled ? [-1, 0, 1].map((step) => ({ ...settled, day: addMonths(settled.day, step) })) : [];
-  // After a turn the grid is painted first, and the day's list follows with the neighbours.
-  const listed = settled && settled.day.slice(0, 7) !== day.slice(0, 7) ? settled : shown;
+  // The grid is painted first, and the day's list follows with the neighbours.
+  const listed = settled?.day.slice(0, 7) === day.slice(0, 7) ? shown : settled;
   const [width, setWidth] = useState(0);
   const { gesture, marked } = useFocusDrag(records, {
     days,
@@ -58,7 +65,7 @@ export function MonthView({ records, day, type, onChoose, onTurn }: CalendarView
         {content && (
           <MonthPage
             {...content}
-            inTabOrder={page === pageOf(listed.day)}
+            inTabOrder={page === pageOf((listed ?? shown).day)}
             marked={isShown ? marked : undefined}
             onChoose={onChoose}
           />
@@ -78,7 +85,8 @@ export function MonthView({ records, day, type, onChoose, onTurn }: CalendarView
         </Swipeable>
         <MonthLegend />
       </Card>
-      <ChosenDay {...listed} />
+      {listed && <ChosenDay {...listed} />}
+      {listed && children}
     </>
   );
 }

@@ -1,10 +1,10 @@
 import { type Band, type Break, type FocusPeriod, focusWeek, rangesOverlap } from "@coach/domain/calendar";
 import type { ReactElement } from "react";
 import { Text, View } from "react-native";
-import { bandStyle } from "@/components/calendar/bandStyle";
+import { bandStyle, useFocusFills, useSoftFocusFills } from "@/components/calendar/bandStyle";
 import { Hatch } from "@/components/calendar/Hatch";
 import { fonts } from "@/constants/theme";
-import { makeStyles, useTheme } from "@/hooks/useTheme";
+import { makeStyles } from "@/hooks/useTheme";
 import { i18n } from "@/lib/i18n";
 import { joinFacts } from "@/services/calendar/eventTexts";
 import { STRIP_HEIGHT } from "./shape";
@@ -16,7 +16,6 @@ const useStyles = makeStyles(({ colors }) => ({
   underFocus: { top: STRIP_HEIGHT, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
 }));
 
-const RADIUS = 8;
 /** A band of fewer days has room for its name alone. */
 const DAYS_FOR_WEEK_COUNT = 4;
 
@@ -28,15 +27,15 @@ interface WeekBandsProps {
 /** The labelled bands behind one row of days. */
 export function WeekBands({ periods, breaks }: WeekBandsProps): ReactElement {
   const styles = useStyles();
-  const theme = useTheme();
+  const [fills, softFills] = [useFocusFills(), useSoftFocusFills()];
   const stripProps = { "aria-hidden": true, allowFontScaling: false, numberOfLines: 1 };
   const periodViews = periods.map((band, index) => {
     const { focus } = band.span;
     const count = band.length >= DAYS_FOR_WEEK_COUNT && i18n.t("calendar.focus.week", focusWeek(band.span, band.end));
     return (
       // Keyed by place, so that the next month reuses these views.
-      <View key={index} style={[styles.band, bandStyle(band, 7, RADIUS), { backgroundColor: theme.focusSoft[focus] }]}>
-        <Text {...stripProps} testID="band" style={[styles.strip, { backgroundColor: theme.focus[focus] }]}>
+      <View key={index} style={[styles.band, bandStyle(band, 7), softFills[focus]]}>
+        <Text {...stripProps} testID="band" style={[styles.strip, fills[focus]]}>
           {joinFacts([i18n.t(`common.focus.${focus}`), count])}
         </Text>
       </View>
@@ -46,7 +45,7 @@ export function WeekBands({ periods, breaks }: WeekBandsProps): ReactElement {
     // A focus period keeps its strip through a break, which then shows as stripes alone.
     const isUnderFocus = periods.some((period) => rangesOverlap(period, band));
     return (
-      <View key={band.offset} style={[styles.band, bandStyle(band, 7, RADIUS), isUnderFocus && styles.underFocus]}>
+      <View key={band.offset} style={[styles.band, bandStyle(band, 7), isUnderFocus && styles.underFocus]}>
         <Hatch />
         {!isUnderFocus && (
           <Text {...stripProps} testID="band" style={[styles.strip, styles.pauseStrip]}>

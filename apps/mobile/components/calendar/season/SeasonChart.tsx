@@ -1,6 +1,6 @@
 import type { Day, DayRange } from "@coach/domain";
 import { monthsOf } from "@coach/domain/calendar";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Hatch } from "@/components/calendar/Hatch";
@@ -19,7 +19,7 @@ interface SeasonChartProps extends SeasonSpans {
   onOpen?(day: Day): void;
 }
 
-export function SeasonChart({ season, ...shared }: SeasonChartProps): ReactElement {
+export const SeasonChart = memo(function SeasonChart({ season, ...shared }: SeasonChartProps): ReactElement {
   const { t } = useTranslation();
   const styles = useSeasonStyles();
   const today = useToday();
@@ -55,4 +55,4 @@ export function SeasonChart({ season, ...shared }: SeasonChartProps): ReactEleme
       </Row>
     </Card>
   );
-}
+});

@@ -2,7 +2,6 @@ import type { TeamRecords } from "@coach/domain";
 import { isDone } from "@coach/domain/attendance";
 import { type CalendarEvent, overlapsWith } from "@coach/domain/calendar";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { EventFrame } from "@/components/calendar/EventFrame";
@@ -13,6 +12,7 @@ import type { EventDrag } from "@/hooks/calendar/useEventDrag";
 import { useHoldAndDrag } from "@/hooks/calendar/useHoldAndDrag";
 import { useToday } from "@/hooks/useClock";
 import { useCanEdit } from "@/hooks/useTeam";
+import { i18n } from "@/lib/i18n";
 import { navigationRef } from "@/navigation/actions";
 import { MatchSummary } from "./MatchSummary";
 import { SessionBar } from "./SessionBar";
@@ -26,7 +26,6 @@ interface EventCardProps {
 
 /** An event in the week. Holding it lifts it, to be dropped on another day. */
 export function EventCard({ event, records, neighbours, drag }: EventCardProps): ReactElement {
-  const { t } = useTranslation();
   const canEdit = useCanEdit();
   const today = useToday();
   const gesture = useHoldAndDrag(canEdit, drag.handlersFor(event));
@@ -44,7 +43,7 @@ export function EventCard({ event, records, neighbours, drag }: EventCardProps):
       size="small"
       variant="soft"
       icon="flash"
-      label={t("calendar.event.generate")}
+      label={i18n.t("calendar.event.generate")}
       onPress={() => navigationRef.navigate("Generator", { eventId: event.id })}
     />
   );

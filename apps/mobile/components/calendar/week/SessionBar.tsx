@@ -1,15 +1,14 @@
 import type { DrillRole, RecordData } from "@coach/domain";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Row } from "@/components/ui/Row";
 import { Stack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { useTheme } from "@/hooks/useTheme";
+import { i18n } from "@/lib/i18n";
 
 /** A session at a glance: one segment a drill, as long as its minutes. */
 export function SessionBar({ drills }: Pick<RecordData<"session">, "drills">): ReactElement {
-  const { t } = useTranslation();
   const { colors, focus } = useTheme();
   const tints: Partial<Record<DrillRole, string>> = {
     warmUp: colors.secondary,
@@ -33,10 +32,10 @@ export function SessionBar({ drills }: Pick<RecordData<"session">, "drills">): R
       </Row>
       <Row spread>
         <Text variant="small" color="secondary">
-          {t("calendar.event.drills", { count: drills.length })}
+          {i18n.t("calendar.event.drills", { count: drills.length })}
         </Text>
         <Text variant="small" color="secondary">
-          {t("common.minutes", { count: drills.reduce((sum, { minutes }) => sum + minutes, 0) })}
+          {i18n.t("common.minutes", { count: drills.reduce((sum, { minutes }) => sum + minutes, 0) })}
         </Text>
       </Row>
     </Stack>

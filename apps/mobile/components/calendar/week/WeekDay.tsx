@@ -1,6 +1,6 @@
 import type { Day, TeamRecords } from "@coach/domain";
 import type { CalendarEvent } from "@coach/domain/calendar";
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { View } from "react-native";
 import { DayExtras } from "@/components/calendar/DayExtras";
 import { Stack } from "@/components/ui/Stack";
@@ -17,18 +17,19 @@ interface WeekDayProps {
   records: TeamRecords;
   drag: EventDrag;
   isLit: boolean;
-  onPlaced(top: number): void;
+  tops: Map<Day, number>;
 }
 
 /** One day of the week's list: its date beside its cards. */
-export function WeekDay({ day, agenda, paused, records, drag, isLit, onPlaced }: WeekDayProps): ReactElement {
+export function WeekDay({ day, agenda, paused, records, drag, isLit, tops }: WeekDayProps): ReactElement {
   const format = useFormat();
   const { events, birthdays } = agenda;
+  useEffect(() => () => void tops.delete(day), [tops, day]);
   return (
     <View
       ref={drag.dropArea("list", day)}
       collapsable={false}
-      onLayout={({ nativeEvent }) => onPlaced(nativeEvent.layout.y)}
+      onLayout={({ nativeEvent }) => tops.set(day, nativeEvent.layout.y)}
       style={{ flexDirection: "row", gap: 6 }}
     >
       <Stack gap={0} center style={{ minWidth: 38, paddingTop: 10 }}>

@@ -1,7 +1,7 @@
 import { type DayRange, isWithin, weekdayOf } from "@coach/domain";
 import { bandsIn, daysOf } from "@coach/domain/calendar";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 import { DayMarks } from "@/components/calendar/DayMarks";
 import { WeekdayNames } from "@/components/calendar/month/WeekdayNames";
 import { SpanBar } from "@/components/calendar/SpanBar";
@@ -9,8 +9,8 @@ import { Swipeable } from "@/components/calendar/Swipeable";
 import type { CalendarViewProps } from "@/components/calendar/viewProps";
 import { Card } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Row";
-import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import { fonts } from "@/constants/theme";
 import type { Agenda } from "@/hooks/calendar/useAgenda";
 import type { EventDrag } from "@/hooks/calendar/useEventDrag";
 import { useToday } from "@/hooks/useClock";
@@ -20,19 +20,22 @@ import { agendaLabels } from "@/services/calendar/eventTexts";
 
 const useStyles = makeStyles(({ colors }) => ({
   card: { padding: 0, gap: 0, overflow: "hidden" },
-  day: { flex: 1 },
-  cell: { minWidth: 0, height: 62, alignItems: "center", gap: 2 },
+  day: { flex: 1, height: 62, alignItems: "center", gap: 2 },
+  button: { ...StyleSheet.absoluteFill, minWidth: 0 },
   number: {
     width: 38,
-    height: 38,
-    alignItems: "center",
-    justifyContent: "center",
     borderRadius: 19,
     borderWidth: 1.5,
     borderColor: "transparent",
+    overflow: "hidden",
+    fontFamily: fonts.bold,
+    fontSize: 16,
+    lineHeight: 35,
+    textAlign: "center",
+    color: colors.text,
   },
   today: { borderColor: colors.accent },
-  chosen: { backgroundColor: colors.accent },
+  chosen: { backgroundColor: colors.accent, color: colors.onAccent },
   open: { borderColor: colors.secondary, borderStyle: "dashed" },
 }));
 
@@ -65,26 +68,25 @@ export function WeekStrip({
         <Row gap={0}>
           {daysOf(week).map((day) => (
             <View key={weekdayOf(day)} ref={drag.dropArea("strip", day)} collapsable={false} style={styles.day}>
+              <Text
+                aria-hidden
+                allowFontScaling={false}
+                style={[
+                  styles.number,
+                  drag.carried && styles.open,
+                  day === today && styles.today,
+                  day === lit && styles.chosen,
+                ]}
+              >
+                {Number(day.slice(8))}
+              </Text>
+              <DayMarks agenda={agenda(day)} />
               <Touchable
                 aria-label={[format.day(day, "long"), ...agendaLabels(agenda(day))].join(", ")}
                 aria-pressed={day === chosen}
                 onPress={() => onChoose(day)}
-                style={styles.cell}
-              >
-                <View
-                  style={[
-                    styles.number,
-                    drag.carried && styles.open,
-                    day === today && styles.today,
-                    day === lit && styles.chosen,
-                  ]}
-                >
-                  <Text variant="cardTitle" color={day === lit ? "onAccent" : "text"} maxFontSizeMultiplier={1.2}>
-                    {Number(day.slice(8))}
-                  </Text>
-                </View>
-                <DayMarks agenda={agenda(day)} />
-              </Touchable>
+                style={styles.button}
+              />
             </View>
           ))}
         </Row>

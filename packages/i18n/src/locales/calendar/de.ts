@@ -103,7 +103,7 @@ export const de = {
     attendedStay: "Trainings mit Anwesenheit bleiben.",
   },
   actions: {
-    title: "Weitere Aktionen",
+    title: "Mehr Aktionen",
     more: "Mehr",
     move: "Verschieben",
     moved: "Auf {{day}} verschoben",
