@@ -1,6 +1,6 @@
 import { FOCUS_AREAS, type Focus } from "@coach/domain";
 import type { Band } from "@coach/domain/calendar";
-import { type StyleProp, StyleSheet, type TextStyle } from "react-native";
+import { type StyleProp, StyleSheet, type TextStyle, type ViewStyle } from "react-native";
 import { makeStyles } from "@/hooks/useTheme";
 
 const RADIUS = 8;
@@ -12,7 +12,10 @@ const styles = StyleSheet.create({
 });
 
 /** Places a band in a row of `days` days. It is rounded only where its period or break begins or ends. */
-export function bandStyle({ offset, length, opens, closes }: Band<unknown>, days: number): StyleProp<TextStyle> {
+export function bandStyle(
+  { offset, length, opens, closes }: Band<unknown>,
+  days: number,
+): StyleProp<TextStyle & ViewStyle> {
   return [
     styles.band,
     opens && styles.opens,
