@@ -1,6 +1,6 @@
 // Builds one tarball of the server, the operator command and the web app, which npm installs anywhere.
-// Usage: node scripts/package.mjs [OUT_DIR]. It packs the web build in WEB_DIR, or else in apps/mobile/dist.
-import { execSync } from "node:child_process";
+// Usage: node scripts/package.mjs [OUT_DIR]. It builds the web app, unless WEB_DIR names one. Stdout is the tarball's path.
+import { execFileSync, execSync } from "node:child_process";
 import { cpSync, existsSync, mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join, resolve } from "node:path";
@@ -31,8 +31,13 @@ function packageManifest() {
   };
 }
 
+if (!process.env.WEB_DIR) {
+  // In a process of its own, whose progress goes to stderr.
+  const script = 'import { buildWebApp } from "./scripts/run.mjs"; buildWebApp();';
+  execFileSync(process.execPath, ["--input-type=module", "--eval", script], { cwd: root, stdio: ["ignore", 2, 2] });
+}
 if (!existsSync(join(webDir, "index.html"))) {
-  console.error(`There is no web build in ${webDir}. \`npm start\` makes one.`);
+  console.error(`There is no web build in ${webDir}.`);
   process.exit(1);
 }
 
@@ -55,6 +60,7 @@ try {
     },
   });
   cpSync(join(api, "drizzle"), join(stage, "drizzle"), { recursive: true });
+  cpSync(join(root, "packages/content/articles"), join(stage, "articles"), { recursive: true });
   cpSync(webDir, join(stage, "web"), { recursive: true });
   cpSync(join(root, "docs/self-hosting.md"), join(stage, "README.md"));
   writeFileSync(join(stage, "package.json"), JSON.stringify(packageManifest(), null, 2));

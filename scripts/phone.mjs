@@ -17,9 +17,12 @@ const start = (args, folder, env) =>
     env: { ...process.env, ...env },
   });
 
+const metroOptions = ["--port", process.env.METRO_PORT ?? "8081", ...(address === "127.0.0.1" ? ["--localhost"] : [])];
 const children = [
   start(["--import", "tsx", "apps/api/src/server.ts"], "..", { HOST: address, PORT: port }),
-  start(["../../node_modules/expo/bin/cli", "start", "--port", "8081"], "../apps/mobile", {
+  start(["../../node_modules/expo/bin/cli", "start", ...metroOptions], "../apps/mobile", {
+    // On a computer with several networks, Expo might otherwise name another than the API's.
+    REACT_NATIVE_PACKAGER_HOSTNAME: address,
     EXPO_PUBLIC_SERVER_URL: serverUrl,
     EXPO_NO_TELEMETRY: "1",
   }),

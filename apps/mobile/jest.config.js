@@ -6,6 +6,9 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ["<rootDir>/test"],
   testMatch: ["**/*.test.ts?(x)"],
+  // `name.android.test.ts` and `name.ios.test.ts` run on their own platform only.
+  testPathIgnorePatterns: [`\\.(?!${platform})(ios|android)\\.test\\.`],
+  transform: { "\\.ttf$": "<rootDir>/test/support/fontPath.js" },
   resolver: "react-native-worklets/jest/resolver.js",
   moduleNameMapper: {
     "^@/(.*)$": "<rootDir>/$1",

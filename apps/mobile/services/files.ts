@@ -24,6 +24,15 @@ export async function pickFile(): Promise<PickedFile | undefined> {
   return { name: picked.name, size: file.size, read: () => file.bytes() };
 }
 
+/** Erases a copy that a picker or an image tool left in the cache. */
+export function discardCopy(uri: string): void {
+  try {
+    new File(uri).delete();
+  } catch {
+    // The system clears its cache in the end.
+  }
+}
+
 /** Opens the share sheet. A browser that has none downloads the file. */
 export async function shareFile({ name, mimeType, content }: OutgoingFile): Promise<void> {
   const file = new File(Paths.cache, safeFileName(name));

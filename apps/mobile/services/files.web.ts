@@ -10,6 +10,10 @@ export async function pickFile(): Promise<PickedFile | undefined> {
   return file && { name: file.name, size: file.size, read: async () => new Uint8Array(await file.arrayBuffer()) };
 }
 
+export function discardCopy(uri: string): void {
+  URL.revokeObjectURL(uri);
+}
+
 /** False where the browser has no share sheet for this. Closing the sheet counts as handled. */
 async function offerToShare(data: ShareData): Promise<boolean> {
   if (!navigator.canShare?.(data)) return false;

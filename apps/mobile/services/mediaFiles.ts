@@ -16,7 +16,13 @@ const fileOf = (mediaUri: string): File => new File(folder(), mediaUri.slice("/m
 export const mediaFiles: MediaFiles = {
   async write(mediaUri, bytes) {
     folder().create({ idempotent: true });
-    fileOf(mediaUri).write(bytes);
+    try {
+      fileOf(mediaUri).write(bytes);
+    } catch (error) {
+      // What a full disk left of it would pass for the picture, and never be fetched again.
+      await mediaFiles.remove(mediaUri);
+      throw error;
+    }
   },
   read: async (mediaUri) => (fileOf(mediaUri).exists ? fileOf(mediaUri).bytes() : undefined),
   source: async (mediaUri) => (fileOf(mediaUri).exists ? fileOf(mediaUri).uri : undefined),

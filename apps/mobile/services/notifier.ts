@@ -1,7 +1,7 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import { i18n } from "@/lib/i18n";
-import type { Notifier } from "./notifierTypes";
+import type { Notifier, NotifierPermission } from "./notifierTypes";
 
 const CHANNEL = "reminders";
 
@@ -9,7 +9,8 @@ Notifications.setNotificationHandler({
   handleNotification: async () => ({
     shouldShowBanner: true,
     shouldShowList: true,
-    shouldPlaySound: false,
+    // Without a sound, Android shows no banner while the app is open.
+    shouldPlaySound: true,
     shouldSetBadge: false,
   }),
 });
@@ -17,6 +18,12 @@ Notifications.setNotificationHandler({
 function linkOf(response: Notifications.NotificationResponse | null): string | undefined {
   const link = response?.notification.request.content.data?.link;
   return typeof link === "string" ? link : undefined;
+}
+
+/** Android says "denied" before it has ever asked, and sets `granted` even while the app's notifications are off. */
+function permissionOf({ status, canAskAgain }: Notifications.NotificationPermissionsStatus): NotifierPermission {
+  if (status === "granted") return "granted";
+  return canAskAgain ? "undetermined" : "denied";
 }
 
 async function ensureChannel(): Promise<void> {
@@ -29,22 +36,18 @@ async function ensureChannel(): Promise<void> {
 
 export const notifier: Notifier = {
   firesWhenClosed: true,
-  async permission() {
-    // Android reports "denied" before it has ever asked.
-    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-    if (granted) return "granted";
-    return canAskAgain ? "undetermined" : "denied";
-  },
+  permission: async () => permissionOf(await Notifications.getPermissionsAsync()),
   async requestPermission() {
     // Android 13 shows its question only once a channel exists.
     await ensureChannel();
-    return (await Notifications.requestPermissionsAsync()).granted ? "granted" : "denied";
+    const answer = await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+    return permissionOf(answer) === "granted" ? "granted" : "denied";
   },
   async schedule(id, date, { title, body, link }) {
     await ensureChannel();
     await Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, data: { link } },
+      content: { title, body, sound: true, data: { link } },
       trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL },
     });
   },

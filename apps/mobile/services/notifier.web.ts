@@ -5,6 +5,11 @@ const LONGEST_TIMER_MS = 2 ** 31 - 1;
 const timers = new Map<string, ReturnType<typeof setTimeout>>();
 const opened = createSignal<string>();
 
+navigator.serviceWorker?.addEventListener(
+  "message",
+  ({ data }) => data?.reminderLink && opened.emit(data.reminderLink),
+);
+
 async function permission(): Promise<NotifierPermission> {
   if (!("Notification" in window)) return "denied";
   return Notification.permission === "default" ? "undetermined" : Notification.permission;
@@ -12,10 +17,17 @@ async function permission(): Promise<NotifierPermission> {
 
 function show(id: string, { title, body, link }: NotificationPayload): void {
   timers.delete(id);
-  new Notification(title, { body, tag: id }).onclick = () => {
-    window.focus();
-    opened.emit(link);
-  };
+  try {
+    new Notification(title, { body, tag: id }).onclick = () => {
+      window.focus();
+      opened.emit(link);
+    };
+  } catch {
+    // A phone's browser lets only the service worker notify. public/reminderTaps.js reports the tap.
+    void navigator.serviceWorker.ready.then((worker) =>
+      worker.showNotification(title, { body, tag: id, data: { link } }),
+    );
+  }
 }
 
 async function cancel(id: string): Promise<void> {

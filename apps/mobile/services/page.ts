@@ -5,7 +5,7 @@ export type PageObstacle = "otherTab" | "insecure";
 /** Resolves once this page may open the database, and reports what stands in the way meanwhile. */
 export async function claimDatabase(_onObstacle: (obstacle: PageObstacle) => void): Promise<void> {}
 
-/** Makes the browser ask before it closes or reloads the page, until the returned function is called. */
+/** Makes the browser ask before it closes or reloads the page, and holds updates back, until the returned function is called. */
 export function holdUnload(): () => void {
   return () => {};
 }

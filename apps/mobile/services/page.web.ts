@@ -1,8 +1,11 @@
 import { Workbox } from "workbox-window";
+import { createSignal } from "@/lib/signal";
 import type { PageObstacle } from "./page";
 
 /** A reloading page frees its lock a moment after its successor asks for it. */
 const LOCK_PATIENCE_MS = 1500;
+/** Time to read what a save has to say, before the offer of an update takes its place. */
+const AFTER_SAVE_MS = 3000;
 
 export function claimDatabase(onObstacle: (obstacle: PageObstacle) => void): Promise<void> {
   return new Promise((resolve) => {
@@ -18,10 +21,18 @@ export function claimDatabase(onObstacle: (obstacle: PageObstacle) => void): Pro
   });
 }
 
+let holds = 0;
+const released = createSignal<void>();
+
 export function holdUnload(): () => void {
   const ask = (event: Event): void => event.preventDefault();
   window.addEventListener("beforeunload", ask);
-  return () => window.removeEventListener("beforeunload", ask);
+  holds += 1;
+  return () => {
+    window.removeEventListener("beforeunload", ask);
+    holds -= 1;
+    released.emit();
+  };
 }
 
 export function setPageLanguage(language: string): void {
@@ -31,12 +42,33 @@ export function setPageLanguage(language: string): void {
 export function watchForUpdates(onReady: (apply: () => void) => void): void {
   if (__DEV__ || !navigator.serviceWorker) return;
   const workbox = new Workbox("/app/sw.js");
-  workbox.addEventListener("waiting", () =>
-    onReady(() => {
-      workbox.addEventListener("controlling", () => window.location.reload());
-      workbox.messageSkipWaiting();
-    }),
-  );
+  let waiting = false;
+  let timer: ReturnType<typeof setTimeout>;
+
+  // Never over unsaved work: Safari reloads without asking, and elsewhere a refused reload would leave the old
+  // page with the new version's files.
+  const apply = (): void => {
+    if (holds > 0) return;
+    workbox.addEventListener("controlling", () => window.location.reload());
+    workbox.messageSkipWaiting();
+  };
+  const offer = (): void => {
+    if (waiting && holds === 0) onReady(apply);
+  };
+  workbox.addEventListener("waiting", () => {
+    waiting = true;
+    offer();
+  });
+  released.listen(() => {
+    clearTimeout(timer);
+    timer = setTimeout(offer, AFTER_SAVE_MS);
+  });
+  // An installed app is brought back for weeks without ever being loaded again.
+  document.addEventListener("visibilitychange", () => {
+    if (document.hidden) return;
+    offer();
+    workbox.update().catch(() => {});
+  });
   // With no connection the version that is already stored keeps running.
   workbox.register().catch(() => {});
 }

@@ -2,6 +2,7 @@ import { toByteArray } from "base64-js";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import { i18n } from "@/lib/i18n";
+import { discardCopy } from "./files";
 import { newId } from "./ids";
 import { saveMedia } from "./media";
 import { showToast } from "./toast";
@@ -28,13 +29,15 @@ async function redraw(
 ): Promise<{ bytes: Uint8Array; width: number; height: number }> {
   const { longestSide, format } = KINDS[kind];
   const context = ImageManipulator.manipulate(source);
-  let image = await context.renderAsync();
-  if (Math.max(image.width, image.height) > longestSide) {
-    image = await context
-      .resize(image.width > image.height ? { width: longestSide } : { height: longestSide })
-      .renderAsync();
+  const whole = await context.renderAsync();
+  if (Math.max(whole.width, whole.height) > longestSide) {
+    context.resize(whole.width > whole.height ? { width: longestSide } : { height: longestSide });
   }
-  const { base64 = "", width, height } = await image.saveAsync({ format, compress: 0.85, base64: true });
+  const image = await context.renderAsync();
+  const { uri, base64 = "", width, height } = await image.saveAsync({ format, compress: 0.85, base64: true });
+  discardCopy(uri);
+  // A camera's photo is some 50 MB of pixels, which the garbage collector is in no hurry to free.
+  for (const held of [image, whole, context]) held.release();
   return { bytes: toByteArray(base64), width, height };
 }
 
@@ -44,7 +47,8 @@ export async function pickPicture(kind: PictureKind): Promise<Picture | undefine
   try {
     const picked = (await launchImageLibraryAsync({ mediaTypes: "images" })).assets?.[0];
     if (!picked) return undefined;
-    drawn = await redraw(picked.uri, kind);
+    // The picker's copy still says where the photo was taken.
+    drawn = await redraw(picked.uri, kind).finally(() => discardCopy(picked.uri));
   } catch {
     showToast(i18n.t("common.errors.notAPicture"), { tone: "danger" });
     return undefined;

@@ -1,4 +1,5 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import type { Day } from "date-fns";
 import { format as formatDate } from "date-fns/format";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -32,15 +33,26 @@ export function MomentField({ mode, value, onChange, optional, suggestion, ...fr
   const [draft, setDraft] = useState<Date>();
   const shown = value ? (mode === "date" ? format.day(value, "date") : format.time(value)) : t("common.choose");
 
-  const open = (): void => {
-    Keyboard.dismiss();
-    const initial = value || suggestion;
-    setDraft(initial ? new Date(mode === "date" ? `${initial}T12:00:00` : `2000-01-01T${initial}:00`) : new Date());
-  };
   const close = (): void => setDraft(undefined);
   const accept = (date: Date): void => {
     close();
     onChange(formatDate(date, mode === "date" ? "yyyy-MM-dd" : "HH:mm"));
+  };
+  const open = (): void => {
+    Keyboard.dismiss();
+    const text = value || suggestion;
+    const initial = text ? new Date(mode === "date" ? `${text}T12:00:00` : `2000-01-01T${text}:00`) : new Date();
+    if (Platform.OS !== "android") setDraft(initial);
+    else {
+      // As a component, Android's dialog would jump back to its first value whenever the form renders.
+      DateTimePickerAndroid.open({
+        mode,
+        value: initial,
+        is24Hour: !format.hour12,
+        firstDayOfWeek: (format.firstWeekday % 7) as Day,
+        onValueChange: (_event, date) => accept(date),
+      });
+    }
   };
 
   return (
@@ -62,34 +74,22 @@ export function MomentField({ mode, value, onChange, optional, suggestion, ...fr
           />
         ) : null}
       </Row>
-      {Platform.OS === "android" ? (
-        draft && (
-          <DateTimePicker
-            mode={mode}
-            value={draft}
-            is24Hour={!format.hour12}
-            onValueChange={(_event, date) => accept(date)}
-            onDismiss={close}
-          />
-        )
-      ) : (
-        <Sheet title={frame.label} open={draft !== undefined} onClose={close}>
-          {draft && (
-            <>
-              <DateTimePicker
-                mode={mode}
-                value={draft}
-                display={mode === "date" ? "inline" : "spinner"}
-                locale={format.language === "de" ? "de-DE" : format.hour12 ? "en-US" : "en-GB"}
-                themeVariant={dark ? "dark" : "light"}
-                onValueChange={(_event, date) => setDraft(date)}
-                style={{ alignSelf: "center" }}
-              />
-              <Button label={t("common.done")} onPress={() => accept(draft)} />
-            </>
-          )}
-        </Sheet>
-      )}
+      <Sheet title={frame.label} open={draft !== undefined} onClose={close}>
+        {draft && (
+          <>
+            <DateTimePicker
+              mode={mode}
+              value={draft}
+              display={mode === "date" ? "inline" : "spinner"}
+              locale={format.language === "de" ? "de-DE" : format.hour12 ? "en-US" : "en-GB"}
+              themeVariant={dark ? "dark" : "light"}
+              onValueChange={(_event, date) => setDraft(date)}
+              style={{ alignSelf: "center" }}
+            />
+            <Button label={t("common.done")} onPress={() => accept(draft)} />
+          </>
+        )}
+      </Sheet>
     </Field>
   );
 }

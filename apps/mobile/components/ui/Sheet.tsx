@@ -1,7 +1,7 @@
 import { BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { type ReactElement, type ReactNode, useCallback, useEffect, useLayoutEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, Platform, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { layout } from "@/constants/theme";
 import { makeStyles } from "@/hooks/useTheme";
@@ -33,6 +33,8 @@ function OpenSheet({ title, onClose, children }: Omit<SheetProps, "open">): Reac
   close.current = onClose;
 
   useEffect(() => {
+    // It would rise behind a keyboard that a field of the screen has left open.
+    Keyboard.dismiss();
     modal.current?.present();
     const back =
       Platform.OS === "android"
@@ -85,6 +87,7 @@ function OpenSheet({ title, onClose, children }: Omit<SheetProps, "open">): Reac
           role="dialog"
           aria-modal
           aria-label={title}
+          onAccessibilityEscape={onClose}
           style={[styles.body, { paddingBottom: insets.bottom + layout.gutter }]}
         >
           <Row spread>

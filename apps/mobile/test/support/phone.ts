@@ -1,12 +1,19 @@
 // Makes Jest as much like a phone as it can be: real SQL, stand-ins for the native modules, and nothing that Hermes lacks.
 require("react-native-reanimated").setUpTests();
 
-jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
+jest.mock("react-native-safe-area-context", () => {
+  const mock = require("react-native-safe-area-context/jest/mock").default;
+  return { ...mock, initialWindowMetrics: { ...mock.initialWindowMetrics, insets: require("./insets").INSETS } };
+});
 jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
-jest.mock("@react-native-community/datetimepicker", () => () => null);
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: "DateTimePicker",
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
 jest.mock("expo-network", () => ({
   useNetworkState: () => ({ isConnected: false }),
@@ -27,7 +34,13 @@ jest.mock("expo-sqlite", () => ({
 }));
 jest.mock("sql.js", () => jest.requireActual("sql.js/dist/sql-asm-memory-growth.js"));
 jest.mock("@/services/notifier", () => require("./recordingNotifier"));
+jest.mock("@/services/studio/assets", () => ({
+  readAsset: async (path) => Uint8Array.from(require("node:fs").readFileSync(path)).buffer,
+}));
 
-for (const name of ["toSorted", "toReversed", "toSpliced", "with"]) delete Array.prototype[name];
-for (const name of ["PluralRules", "RelativeTimeFormat", "ListFormat", "Segmenter"]) delete Intl[name];
-for (const name of ["crypto", "Buffer", "DOMParser", "Worker"]) delete globalThis[name];
+// Notices about the insides of libraries, which would bury every test's own output.
+const NOISE = /^(SafeAreaView has been|sql\.js: the asm|Couldn't find the scrollable)/;
+const warn = console.warn;
+console.warn = (...parts) => NOISE.test(parts[0]) || warn(...parts);
+
+require("./hermes");
