@@ -8,6 +8,9 @@ const MAX_PROBLEMS_SHOWN = 5;
 /** An awarded score was not played either, so it says nothing about the teams. */
 const NOT_PLAYED = /^(awarded|cancell?ed|postponed|abandoned)$/i;
 
+/** Stands for a finalist who is not known yet. */
+const UNKNOWN_TEAM = "N.N.";
+
 const nameSchema = z
   .string("must be a name")
   .transform((name) =>
@@ -38,19 +41,17 @@ const timeSchema = z
   .regex(/^(([01]?\d|2[0-3]):[0-5]\d(:00)?)?$/, "must be a time such as 15:30")
   .transform((time) => time.replace(/^\d:/, "0$&").slice(0, 5) || null);
 
-const matchSchema = z
-  .object({
-    date: z
-      .string(NO_DAY)
-      .trim()
-      .pipe(z.iso.date(NO_DAY).regex(/^(19|20)/, NO_DAY)),
-    time: timeSchema.nullish(),
-    team1: nameSchema,
-    team2: nameSchema,
-    score: scoreSchema.optional(),
-    status: z.string().trim().nullish(),
-  })
-  .refine(({ team1, team2 }) => team1 !== team2, { path: ["team2"], error: "must differ from team1" });
+const matchSchema = z.object({
+  date: z
+    .string(NO_DAY)
+    .trim()
+    .pipe(z.iso.date(NO_DAY).regex(/^(19|20)/, NO_DAY)),
+  time: timeSchema.nullish(),
+  team1: nameSchema,
+  team2: nameSchema,
+  score: scoreSchema.optional(),
+  status: z.string().trim().nullish(),
+});
 
 const fileSchema = z.object(
   {
@@ -72,7 +73,7 @@ interface Match {
 export interface Competition {
   name: string;
   matches: Match[];
-  /** Matches that were called off, awarded or listed twice. */
+  /** Matches that were called off or awarded, are not drawn yet, or are listed twice. */
   leftOut: number;
 }
 
@@ -82,12 +83,28 @@ function describe({ path, message, input }: z.core.$ZodIssue): string {
   return `${place} ${message}, but is ${JSON.stringify(input)?.slice(0, 60) ?? "missing"}`;
 }
 
+/** Gives a team's most used spelling, so that a stray capital or full stop does not make it a second team. */
+function usualSpelling(names: string[]): (name: string) => string {
+  const keyOf = (name: string): string =>
+    name
+      .normalize("NFKC")
+      .toLowerCase()
+      .replace(/[^\p{L}\p{N}]/gu, "");
+  const uses = new Map<string, number>();
+  for (const name of names) uses.set(name, (uses.get(name) ?? 0) + 1);
+  const usual = new Map([...uses].sort((a, b) => a[1] - b[1]).map(([name]) => [keyOf(name), name]));
+  return (name) => usual.get(keyOf(name)) ?? name;
+}
+
 function parseCompetition(text: string): Competition {
   const parsed = fileSchema.safeParse(JSON.parse(text), { reportInput: true });
   if (!parsed.success) throw new Error(parsed.error.issues.slice(0, MAX_PROBLEMS_SHOWN).map(describe).join("; "));
   const matches = new Map<string, Match>();
-  for (const { date: day, time, team1: home, team2: away, score, status } of parsed.data.matches) {
-    if (NOT_PLAYED.test(status ?? "")) continue;
+  const spelt = usualSpelling(parsed.data.matches.flatMap(({ team1, team2 }) => [team1, team2]));
+  for (const { date: day, time, team1, team2, score, status } of parsed.data.matches) {
+    if (NOT_PLAYED.test(status ?? "") || [team1, team2].includes(UNKNOWN_TEAM)) continue;
+    const [home, away] = [spelt(team1), spelt(team2)];
+    if (home === away) throw new Error(`${home} plays itself on ${day}`);
     const key = `${home} – ${away} on ${day}`;
     const twin = matches.get(key);
     const [homeGoals, awayGoals] = score?.ft ?? [twin?.homeGoals, twin?.awayGoals];

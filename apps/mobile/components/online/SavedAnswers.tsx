@@ -3,23 +3,24 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
+import { Eyebrow } from "@/components/ui/Eyebrow";
 import { SectionTitle } from "@/components/ui/SectionTitle";
-import { Text } from "@/components/ui/Text";
 import { useSavedAnswers } from "@/hooks/online/useSavedAnswers";
 import { useCanEdit } from "@/hooks/useTeam";
+import { AnswerText } from "./AnswerText";
 
-export function SavedAnswers({ event }: { event: CalendarEvent }): ReactElement | null {
+export function SavedAnswers({ event, aside }: { event: CalendarEvent; aside?: string }): ReactElement | null {
   const { t } = useTranslation();
   const canEdit = useCanEdit();
   const [answers, saveAnswers] = useSavedAnswers(event);
   if (!answers.length) return null;
   return (
     <>
-      <SectionTitle title={t("assistant.saved")} />
+      <SectionTitle title={t("assistant.saved")} aside={aside} />
       {answers.map((answer) => (
-        <Card key={answer.createdAt}>
-          <Text variant="cardTitle">{t(`assistant.kinds.${answer.kind}`)}</Text>
-          <Text selectable>{answer.text}</Text>
+        <Card key={answer.createdAt} testID="saved-answer">
+          <Eyebrow icon="sparkles" label={t(`assistant.kinds.${answer.kind}`)} />
+          <AnswerText text={answer.text} />
           {canEdit && (
             <Button
               variant="neutral"

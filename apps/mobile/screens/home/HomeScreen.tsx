@@ -7,6 +7,7 @@ import { ClubHomeCard } from "@/components/club/ClubHomeCard";
 import { AttendanceTile } from "@/components/home/AttendanceTile";
 import { HomeHeader } from "@/components/home/HomeHeader";
 import { UpcomingEvents } from "@/components/home/UpcomingEvents";
+import { HomeNews } from "@/components/online/HomeNews";
 import { StudioHomeCards } from "@/components/studio/StudioHomeCards";
 import { TrainingHomeCards } from "@/components/training/TrainingHomeCards";
 import { Banner } from "@/components/ui/Banner";
@@ -64,6 +65,7 @@ export function HomeScreen(): ReactElement {
       </Row>
       <OpenTasks />
       <TrainingHomeCards />
+      <HomeNews />
     </Page>
   );
 }

@@ -1,83 +1,92 @@
-import { ADVICE_KINDS, adviceRequestSchema } from "@coach/domain/api";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { SaveAnswerButton } from "@/components/online/SaveAnswerButton";
+import { AnswerCard } from "@/components/online/AnswerCard";
+import { MissingServer } from "@/components/online/MissingServer";
+import { QuestionFields } from "@/components/online/QuestionFields";
 import { SavedAnswers } from "@/components/online/SavedAnswers";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
+import { ChipGroup } from "@/components/ui/ChipGroup";
 import { PremiumGate } from "@/components/ui/PremiumGate";
 import { Screen } from "@/components/ui/Screen";
-import { Segmented } from "@/components/ui/Segmented";
-import { Text } from "@/components/ui/Text";
-import { TextField } from "@/components/ui/TextField";
 import { useAssistant } from "@/hooks/online/useAssistant";
-import { useAppForm } from "@/hooks/useAppForm";
+import { useAssistantMatches } from "@/hooks/online/useAssistantMatches";
+import { useQuestionForm } from "@/hooks/online/useQuestionForm";
 import { useEvent } from "@/hooks/useEvent";
+import { useFormat } from "@/hooks/useFormat";
 import { useOnline } from "@/hooks/useOnline";
 import { usePremium } from "@/hooks/usePremium";
+import { useRecords } from "@/hooks/useTeam";
 import type { ScreenProps } from "@/navigation/types";
-
-const questionSchema = adviceRequestSchema.omit({ language: true, tone: true });
-const DETAILS = ["formation", "strengths", "weaknesses"] as const;
+import { matchLabel } from "@/services/online/matchLabel";
 
 export function AssistantScreen({ route }: ScreenProps<"Assistant">): ReactElement {
   const { t } = useTranslation();
-  const event = useEvent(route.params?.eventId);
+  const format = useFormat();
   const online = useOnline();
   const premium = usePremium();
-  const { answer, error, ask } = useAssistant();
-  const { field, submit, saving } = useAppForm(questionSchema, {
-    kind: "tactics",
-    opponent: event?.opponent ?? "",
-    formation: "",
-    strengths: "",
-    weaknesses: "",
-  });
+  const { upcoming, answered } = useAssistantMatches();
+  const givenId = route.params?.eventId;
+  const [matchId, setMatchId] = useState(givenId ?? upcoming[0]?.id);
+  const match = useEvent(matchId);
+  const { field, submit, saving, fillFrom } = useQuestionForm(match);
+  const { last, error, ask } = useAssistant();
+  const [openedWith] = useState(last);
+  const lastMatch = useEvent(last?.eventId);
+  const fresh = last !== openedWith;
+  const kept = useRecords().matchPlan[last?.eventId ?? ""]?.aiAnswers.some(({ text }) => text === last?.answer.text);
+  const shown = fresh || (!kept && (!givenId || givenId === last?.eventId));
+
+  const answer = last && shown && <AnswerCard last={last} match={lastMatch} />;
+  const saved = (givenId && match ? [match] : answered).map((event) => (
+    <SavedAnswers key={event.id} event={event} aside={matchLabel(event, format)} />
+  ));
+  const question = (
+    <PremiumGate pitch={t("assistant.pitch")}>
+      <MissingServer />
+      <Card>
+        {!givenId && upcoming.length > 0 && (
+          <ChipGroup
+            scroll
+            label={t("assistant.match")}
+            options={[
+              ...upcoming.map((event) => ({ value: event.id, label: matchLabel(event, format) })),
+              { value: undefined, label: t("assistant.noMatch") },
+            ]}
+            value={matchId}
+            onChange={(id) => {
+              setMatchId(id);
+              fillFrom(upcoming.find((event) => event.id === id));
+            }}
+          />
+        )}
+        <QuestionFields field={field} />
+      </Card>
+    </PremiumGate>
+  );
   const footer = (
     <>
       {!online && <Banner icon="cloud-offline-outline" text={t("assistant.offline")} />}
       {online && error ? <Banner tone="danger" text={error} /> : null}
       <Button
         size="large"
-        label={t(error ? "common.tryAgain" : "assistant.ask")}
+        label={t(online && error ? "common.tryAgain" : "assistant.ask")}
         busy={saving}
-        disabled={!online || saving}
-        onPress={submit(ask)}
+        disabled={!online}
+        onPress={submit((values) => ask(values, match?.id))}
       />
     </>
   );
+  const answerFirst = fresh || !online;
   return (
     // The key scrolls back to the top, where a new answer appears.
-    <Screen key={answer?.createdAt} title={t("assistant.title")} footer={premium ? footer : undefined}>
-      <PremiumGate pitch={t("assistant.pitch")}>
-        {answer && (
-          <Card>
-            <Text selectable>{answer.text}</Text>
-            <Text variant="small" color="secondary">
-              {t("assistant.ruleBased")}
-            </Text>
-            {event && <SaveAnswerButton event={event} answer={answer} />}
-          </Card>
-        )}
-        <Card>
-          <Segmented
-            label={t("assistant.kind")}
-            options={ADVICE_KINDS.map((value) => ({ value, label: t(`assistant.kinds.${value}`) }))}
-            {...field("kind")}
-          />
-          <TextField label={t("assistant.opponent")} {...field("opponent")} />
-          {DETAILS.map((name) => (
-            <TextField
-              key={name}
-              label={t(`assistant.${name}`)}
-              placeholder={t(`assistant.examples.${name}`)}
-              {...field(name)}
-            />
-          ))}
-        </Card>
-      </PremiumGate>
-      {event && <SavedAnswers event={event} />}
+    <Screen key={last?.answer.createdAt} title={t("assistant.title")} footer={premium || !online ? footer : undefined}>
+      {answerFirst && answer}
+      {!online && saved}
+      {question}
+      {!answerFirst && answer}
+      {online && saved}
     </Screen>
   );
 }

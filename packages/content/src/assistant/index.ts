@@ -1,76 +1,73 @@
+import { ageOf } from "@coach/domain";
 import type { AdviceRequest } from "@coach/domain/api";
-import { formationAdvice, type Wording } from "./formation";
-import { TRAITS } from "./traits";
+import { type FormationAdvice, formationAdvice } from "./formations";
+import type { Point } from "./point";
+import { type Reading, readTraits } from "./traits";
+import { BASICS, FRAMES, LABELS } from "./wording";
 
-const WORDS = {
-  en: {
-    against: "Against",
-    unknown: "Not understood, so left out:",
-    tactics: {
-      normal: ["Here is the plan.", "Pick two points and tell the team only those."],
-      punk: ["No waffle. Do this.", "Two points, no lecture. Go."],
-    },
-    speech: {
-      normal: [
-        "Come in close, everyone. We have worked for this, and we know what to do.",
-        "If something goes wrong, help each other and play on. Be brave, and enjoy it together!",
-      ],
-      punk: [
-        "Right, you lot. Nobody got up today just to watch.",
-        "Mess up? Who cares. Next ball. Now make some noise!",
-      ],
-    },
-  },
-  de: {
-    against: "Gegen",
-    unknown: "Nicht verstanden und daher ausgelassen:",
-    tactics: {
-      normal: ["Das ist der Plan.", "Wähle zwei Punkte und gib dem Team nur diese mit."],
-      punk: ["Kein Gelaber. So läuft das.", "Zwei Punkte, kein Vortrag. Los."],
-    },
-    speech: {
-      normal: [
-        "Kommt zusammen. Dafür haben wir trainiert, und wir wissen, was zu tun ist.",
-        "Geht etwas schief, helft euch und spielt weiter. Seid mutig und habt Spaß zusammen!",
-      ],
-      punk: [
-        "So, Leute. Keiner ist heute zum Zuschauen aufgestanden.",
-        "Fehler? Egal. Nächster Ball. Und jetzt macht Lärm!",
-      ],
-    },
-  },
-};
+const OLDEST_CHILDREN = 11;
 
-const BASICS: Wording = {
-  en: "Start compact, talk to each other and find out where they leave space.",
-  de: "Beginnt kompakt, redet miteinander und findet heraus, wo sie Raum lassen.",
-};
-const POINTS_IN_A_SPEECH = 3;
+interface Findings {
+  shape: FormationAdvice;
+  traits: Reading;
+  children: boolean;
+  say(point: Point): string;
+}
+
+function tactics({ opponent, language, tone }: AdviceRequest, { shape, traits, say }: Findings): string[] {
+  const labels = LABELS[language];
+  const [opening = "", closing = ""] = FRAMES[language].tactics[tone];
+  const section = (title: string, points: (Point | undefined)[]): string => {
+    const lines = points.flatMap((point) => (point ? `• ${say(point)}` : []));
+    return lines.length > 0 ? [title, ...lines].join("\n") : "";
+  };
+  const { ours, theirs, numbers } = shape;
+  const pair = ours && theirs ? ([ours, theirs] as const) : undefined;
+  return [
+    [opponent && `${labels.against} ${opponent}${theirs ? ` (${theirs})` : ""}`, opening].filter(Boolean).join("\n"),
+    section(labels.weak, traits.weak),
+    section(labels.strong, traits.strong),
+    section(labels.withBall, [shape.withBall]),
+    section(labels.withoutBall, [shape.withoutBall]),
+    pair ? section(labels.numbers(...pair), numbers) || labels.unequal(...pair) : "",
+    closing,
+  ];
+}
+
+function speech({ opponent, language, tone }: AdviceRequest, { shape, traits, children, say }: Findings): string[] {
+  const labels = LABELS[language];
+  const [opening = "", closing = ""] = FRAMES[language][children ? "childrensSpeech" : "speech"][tone];
+  const [weakness, ...otherWeaknesses] = traits.weak;
+  const [strength, ...otherStrengths] = traits.strong;
+  const calls = [weakness, strength, shape.withBall, shape.withoutBall, ...otherWeaknesses, ...otherStrengths]
+    .flatMap((point) => (point ? say(point).replace(/\. .*/, ".") : []))
+    .slice(0, children ? 2 : 3);
+  return [
+    opponent ? `${opening} ${labels.today(opponent)}` : opening,
+    calls.map((call, index) => (calls.length > 1 ? `${labels.ordinals[index]} ${call}` : call)).join("\n"),
+    closing,
+  ];
+}
 
 /** Tactics or a team speech from fixed rules. It ends with whatever no rule matched. */
 export function advise(request: AdviceRequest): string {
-  const { kind, opponent, formation, language, tone } = request;
-  const shape = formationAdvice(formation);
-  const unknown = formation && !shape.length ? [formation] : [];
-  const found = new Set<Wording>();
-  for (const side of ["weaknesses", "strengths"] as const) {
-    const phrases = request[side].split(/[,;.\n]|\b(?:and|und)\b/).map((phrase) => phrase.trim());
-    for (const phrase of phrases.filter(Boolean)) {
-      const traits = TRAITS.filter(({ words }) => words.test(phrase));
-      if (!traits.length) unknown.push(phrase);
-      for (const trait of traits) found.add(trait[side]);
-    }
-  }
-  const advice = [...found, ...shape];
-  const points = (advice.length ? advice : [BASICS]).map((point) => point[language]);
-  const words = WORDS[language];
-  const [opening, closing] = words[kind][tone];
+  const { language, ageGroup } = request;
+  const labels = LABELS[language];
+  const shape = formationAdvice(request);
+  const traits = readTraits(request.strengths, request.weaknesses);
+  const children = ageGroup !== undefined && ageOf(ageGroup) <= OLDEST_CHILDREN;
+  const general = !shape.withBall && traits.weak.length + traits.strong.length === 0;
+  const unknown = [...new Set([...shape.unknown, ...traits.unknown])];
+  const findings: Findings = {
+    shape: general ? { ...shape, ...BASICS } : shape,
+    traits,
+    children,
+    say: (point) => ((children && point.forChildren) || point)[language],
+  };
   return [
-    opponent && `${words.against} ${opponent}`,
-    opening,
-    kind === "speech" ? points.slice(0, POINTS_IN_A_SPEECH).join(" ") : points.map((point) => `• ${point}`).join("\n"),
-    closing,
-    unknown.length > 0 && `${words.unknown} ${unknown.join(", ")}`,
+    ...{ tactics, speech }[request.kind](request, findings),
+    general && labels.general,
+    unknown.length > 0 && `${labels.unknown} ${unknown.join(", ")}`,
   ]
     .filter(Boolean)
     .join("\n\n");

@@ -15,8 +15,9 @@ async function filesAt(path: string): Promise<string[]> {
 
 function summarise({ name, matches, leftOut }: Competition): string {
   const results = matches.filter(({ homeGoals }) => homeGoals !== undefined).length;
-  const others = leftOut > 0 ? `, ${leftOut} left out (called off, awarded or listed twice)` : "";
-  return `${name}: ${results} with a result, ${matches.length - results} to play${others}`;
+  const teams = new Set(matches.flatMap(({ home, away }) => [home, away])).size;
+  const others = leftOut > 0 ? `, ${leftOut} left out (called off, awarded, not drawn or listed twice)` : "";
+  return `${name}: ${teams} teams, ${results} with a result, ${matches.length - results} to play${others}`;
 }
 
 export const loadFixtures: Command = {
