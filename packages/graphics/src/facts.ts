@@ -171,3 +171,12 @@ export function purposeOf(facts: Facts): Purpose {
 export function isNotice(facts: MatchFacts | NoticeFacts): facts is NoticeFacts {
   return facts.occasion === "cancellation" || facts.occasion === "tournament";
 }
+
+/** A cancellation, a goal against us or a defeat, which no flags should wave over. */
+export function isBadNews(facts: Facts): boolean {
+  if (facts.type === "announcement") return facts.occasion === "cancellation";
+  if (facts.type === "score") return facts.moment === "goal" && facts.goals?.at(-1)?.side === "them";
+  if (facts.type !== "result" || !facts.score) return false;
+  const { us, them } = facts.score.us === facts.score.them ? (facts.penalties ?? facts.score) : facts.score;
+  return us < them;
+}

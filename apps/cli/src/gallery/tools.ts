@@ -21,7 +21,17 @@ export function translator(language: Language): Translate {
   return (key, values) => i18n.t(key, { replace: values });
 }
 
-/** The system's fonts are slow to list, and only scripts that ours lack need them. */
+/** resvg leaves the system's coloured emoji blank, so the gallery brings outlined ones. */
+const EMOJI_FONT = "@expo-google-fonts/noto-emoji/700Bold/NotoEmoji_700Bold.ttf";
+/** By name, since resvg takes the first font that it is given for every generic family. */
+const SANS_SERIF = "Arial, Liberation Sans, DejaVu Sans";
+
 export async function rasterize(svg: string): Promise<Buffer> {
-  return (await renderAsync(svg, { font: { loadSystemFonts: svg.includes("<text") } })).asPng();
+  // The system's fonts are slow to list, and only scripts that ours lack need them.
+  const font = svg.includes("<text")
+    ? { fontFiles: [createRequire(import.meta.url).resolve(EMOJI_FONT)] }
+    : { loadSystemFonts: false };
+  return (
+    await renderAsync(svg.replaceAll('font-family="sans-serif"', `font-family="${SANS_SERIF}"`), { font })
+  ).asPng();
 }

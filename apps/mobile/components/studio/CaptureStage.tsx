@@ -1,14 +1,9 @@
 import { type ReactElement, useEffect, useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 import type Svg from "react-native-svg";
-import { parse, SvgAst, type XmlAST } from "react-native-svg";
+import { SvgAst } from "react-native-svg";
 import { type Staging, stagings } from "@/services/studio/stage";
-
-function reportingLoads(node: XmlAST, onLoad: (href: string) => void): XmlAST {
-  if (node.tag === "image") Object.assign(node.props, { onLoad: () => onLoad(String(node.props.href)) });
-  for (const child of node.children) if (typeof child === "object") reportingLoads(child as XmlAST, onLoad);
-  return node;
-}
+import { parseDrawing } from "./parseDrawing";
 
 /** Where a phone lays a drawing out to capture it: behind the screens, since Android draws nothing that is off them. */
 export function CaptureStage(): ReactElement | null {
@@ -19,10 +14,7 @@ export function CaptureStage(): ReactElement | null {
     let turn = 0;
     return stagings.listen((staging) => setStaged(staging && { ...staging, turn: turn++ }));
   }, []);
-  const ast = useMemo(
-    () => staged && parse(staged.svg, (root) => reportingLoads(root, staged.onPictureLoad)),
-    [staged],
-  );
+  const ast = useMemo(() => staged && parseDrawing(staged.svg, staged.onPictureLoad), [staged]);
 
   if (!staged || !ast) return null;
   return (
@@ -36,7 +28,8 @@ export function CaptureStage(): ReactElement | null {
       onLayout={() => frame.current && svg.current && staged.onLayout({ frame: frame.current, svg: svg.current })}
       style={{ position: "absolute", left: 0, top: 0, zIndex: -1, pointerEvents: "none", ...staged.size }}
     >
-      <SvgAst ast={ast} override={{ ...staged.size, ref: svg }} />
+      {/* A size in points would be cut to a whole number, and leave a clear edge on Android. */}
+      <SvgAst ast={ast} override={{ width: "100%", height: "100%", ref: svg }} />
     </View>
   );
 }

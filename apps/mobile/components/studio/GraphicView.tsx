@@ -1,7 +1,8 @@
-import type { ReactElement } from "react";
-import { SvgXml } from "react-native-svg";
+import { memo, type ReactElement } from "react";
+import { SvgAst } from "react-native-svg";
+import { parseDrawing } from "./parseDrawing";
 
 /** A drawing that fills the view around it. */
-export function GraphicView({ svg }: { svg: string }): ReactElement {
-  return <SvgXml xml={svg} width="100%" height="100%" />;
-}
+export const GraphicView = memo(function GraphicView({ svg }: { svg: string }): ReactElement {
+  return <SvgAst ast={parseDrawing(svg)} override={{ width: "100%", height: "100%" }} />;
+});

@@ -11,5 +11,5 @@ export interface Staging {
   onPictureLoad(href: string): void;
 }
 
-/** Nothing clears the stage. */
+/** `undefined` clears the stage. */
 export const stagings = createSignal<Staging | undefined>();

@@ -70,16 +70,17 @@ export function goalMouth(sheet: Sheet, box: Box, posts: string, net: string, ne
 export function crowd(sheet: Sheet, box: Box, color: string, flags: string): void {
   const unit = box.h / 10;
   const floor = bottomOf(box);
+  const cheers = !sheet.isBadNews;
   let [bodies, arms, poles, cloth] = ["", "", "", ""];
   for (const index of times(box.w / unit / 2.3 + 1, Number)) {
     const [x, y] = [box.x + (index + noise(index, 5) * 0.4) * unit * 2.3, floor - unit * (3.4 + noise(index, 6) * 1.3)];
     bodies +=
       circle([x, y], unit * 0.72) +
       rectangle(boxAt(x - unit * 1.3, y + unit * 0.8, unit * 2.6, floor - y - unit * 0.8), unit);
-    for (const side of [[-1, 1], [], [1], [-1, 1], [-1]][index % 5] ?? []) {
+    for (const side of (cheers && [[-1, 1], [], [1], [-1, 1], [-1]][index % 5]) || []) {
       arms += svgPath`M${x + side * unit} ${y + unit * 1.5}l${side * unit * 0.7} ${-unit * 1.4}l${side * unit * -0.1} ${-unit * 1.7}`;
     }
-    if (index % 5 === 2) {
+    if (cheers && index % 5 === 2) {
       poles += svgPath`M${x + unit * 1.6} ${y}L${x + unit * 2} ${box.y}`;
       cloth += svgPath`M${x + unit * 2} ${box.y}q${unit} ${-unit * 0.6} ${unit * 2} ${unit * 0.2}t${unit * 2} ${unit * 0.2}l${-unit * 0.2} ${unit * 2.4}q${-unit} ${unit * 0.6} ${-unit * 2} ${-unit * 0.2}t${-unit * 2} ${-unit * 0.2}Z`;
     }

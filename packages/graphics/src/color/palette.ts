@@ -21,6 +21,8 @@ export interface Palette {
   ink: string;
   spot: string;
   onSpot: string;
+  /** The sun and halo behind an engraving: `spot`, or sand where ink would not stand out on that. */
+  wash: string;
 }
 
 const READABLE = 4.6;
@@ -110,5 +112,6 @@ export function brandPalette(colors: readonly [string, string], overPhoto = fals
     ink,
     spot,
     onSpot: spot === light ? ink : WHITE,
+    wash: contrast(spot, ink) < 3 ? mix(paper, "#b08a3c", 0.32) : spot,
   };
 }

@@ -63,6 +63,10 @@ export function scheduleCopy(words: Wording, facts: ScheduleFacts, page: number)
   const shown = clamp(page, 0, pages - 1);
   const startOf = (index: number): number => Math.ceil((facts.entries.length * index) / pages);
   const entries = facts.entries.slice(startOf(shown), startOf(shown + 1)).map((entry) => entryCopy(words, entry));
+  // Alone on its picture, a name needs a word to say that it is the opponent.
+  const [lone, opponent] = [entries[0], facts.entries[0]?.opponent];
+  if (lone && opponent && facts.entries.length === 1 && !facts.entries[0]?.team)
+    lone.title = againstText(words, opponent);
   const span = joined([...new Set([entries[0]?.day.short, entries.at(-1)?.day.short])], " – ");
   return {
     ...baseCopy(words, words.t(headlineKey(facts))),

@@ -34,7 +34,6 @@ export interface ScoreCopy extends MatchCopy {
 export interface ResultCopy extends ScoreCopy {
   /** A word or two on the outcome, where `tagline` is a sentence. */
   verdict?: Copy;
-  lost: boolean;
 }
 
 function scoreText({ t }: Wording, match: Match, { us, them }: Score): string {
@@ -86,7 +85,9 @@ export function scoreCopy(words: Wording, facts: ScoreFacts): ScoreCopy {
   const news = facts.moment === "goal" ? facts.goals?.at(-1) : undefined;
   const minute = news?.minute ?? facts.minute;
   const headline = words.t(`moments.${news?.side === "them" ? "conceded" : facts.moment}`);
-  const note = shootOutText(words, facts) ?? joined([news && scorerOf(words, news), minuteText(minute)], " ");
+  const scorer = news && scorerOf(words, news);
+  const minuteAlone = minute === undefined ? "" : words.t("minute", { minute });
+  const note = shootOutText(words, facts) ?? (scorer ? joined([scorer, minuteText(minute)], " ") : minuteAlone);
   const running = minute === undefined ? 0.25 : clamp(minute / 90, 0.02, 1);
   return {
     ...withScore(words, facts, facts.score, matchCopy(words, facts.match, headline)),
@@ -120,7 +121,6 @@ export function resultCopy(words: Wording, facts: ResultFacts): ResultCopy {
       matchCopy(words, match, words.t("moments.fullTime"), words.t(`stories.${story}`)),
     ),
     note: words.editable("note", note),
-    lost: verdict === "loss",
     verdict: words.editable("title", words.t(`verdicts.${verdict}`)),
   };
 }

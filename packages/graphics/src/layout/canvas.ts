@@ -53,6 +53,7 @@ export class Canvas {
   }
 
   transformed<Result>(matrix: Matrix, draw: () => Result): Result {
+    if (matrix === IDENTITY) return draw();
     const outer = this.matrix;
     this.matrix = combined(outer, matrix);
     const result = this.group(`transform="matrix(${matrix.map((value) => +value.toFixed(4)).join(" ")})"`, draw);
@@ -61,7 +62,8 @@ export class Canvas {
   }
 
   clipped(path: string, draw: () => void): void {
-    this.group(`clip-path="${this.define("clipPath", `><path d="${path}"/>`)}"`, draw);
+    // react-native-svg clips even-odd unless told, and would cut a hole where two parts of the path overlap.
+    this.group(`clip-path="${this.define("clipPath", `><path d="${path}"/>`)}" clip-rule="nonzero"`, draw);
   }
 
   /** A paint that runs down, or across, whatever it fills. */

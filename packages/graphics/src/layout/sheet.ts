@@ -1,7 +1,8 @@
+import { ageOf } from "@coach/domain";
 import { brandPalette, type Palette } from "../color/palette";
 import { BLACK, contrast, luminance, mix, WHITE } from "../color/rgb";
 import { type Copy, plainText, type TextKey, textOf } from "../copy/wording";
-import type { Brand, GraphicStyle, Photo } from "../facts";
+import { type Brand, type Facts, type GraphicStyle, isBadNews, type Photo } from "../facts";
 import { FORMATS, type Format } from "../formats";
 import { memory } from "../memory";
 import { fitText, type TextStyle } from "../text/fit";
@@ -16,6 +17,7 @@ import { cornersOf, rectangle } from "./paths";
 export interface SheetSetup {
   style: GraphicStyle;
   format: Format;
+  facts: Facts;
   brand: Brand;
   fonts: Fonts;
   photo?: Photo;
@@ -28,6 +30,7 @@ export interface Ink extends Box {
 
 const SPONSOR_STRIP = 96;
 const MOST_SPONSORS = 6;
+const OLDEST_CHILDREN = ageOf("U15");
 const palettes = memory<Palette>(16);
 
 /** One picture in the making: a canvas that knows its format, colours and photo, and notes the text that it sets. */
@@ -40,6 +43,10 @@ export class Sheet extends Canvas {
   readonly isStory: boolean;
   readonly isSquare: boolean;
   readonly hasPhoto: boolean;
+  readonly isBadNews: boolean;
+  readonly showsChildren: boolean;
+  /** Gives a player the same silhouette in every picture. */
+  readonly playerSeed: number;
   readonly texts: PlacedText[] = [];
   readonly editable = new Map<TextKey, string>();
   photoTravel?: { x: number; y: number };
@@ -52,6 +59,9 @@ export class Sheet extends Canvas {
     this.isStory = setup.format === "story";
     this.isSquare = setup.format === "square";
     this.hasPhoto = setup.photo !== undefined;
+    this.isBadNews = isBadNews(setup.facts);
+    this.showsChildren = ageOf(setup.brand.ageGroup ?? "adult") <= OLDEST_CHILDREN;
+    this.playerSeed = "player" in setup.facts ? setup.facts.player.name.length : 0;
     this.colors = palettes(`${setup.brand.colors} ${this.hasPhoto}`, () =>
       brandPalette(setup.brand.colors, this.hasPhoto),
     );

@@ -20,7 +20,13 @@ export interface Shaped {
 const FALLBACKS: FontName[] = ["outfit", "anton"];
 /** The fonts have a few of these as mathematical signs, which would split a word between two faces. */
 const GREEK_OR_CYRILLIC = /[\u0370-\u052f]/;
-const JOINER = /\p{M}|\u200c|\u200d|[\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}]/u;
+const JOINER = /\p{M}|\u200c|\u200d/u;
+/** A flag, a keycap, or a picture with its skin tone and whatever is joined to it. */
+const EMOJI =
+  /([\u{1f1e6}-\u{1f1ff}]{2}|[#*\d]\ufe0f?\u20e3|\p{Extended_Pictographic}(?:\ufe0f|[\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}]|\u200d\p{Extended_Pictographic})*)/u;
+const EMOJI_WIDTH = 1300;
+/** Most texts have nothing beyond this, and are spared the patterns that are slow to compile. */
+const BEYOND_LATIN = /[\u2030-\uffff]/;
 const INVISIBLE = /[\p{Cc}\p{Cs}\u00ad\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff\ufffe\uffff]/gu;
 
 /** Keeps the zero-width space, which marks a place to break, and the joiners that emoji need. */
@@ -35,7 +41,6 @@ export function cleanText(text: string): string {
 /** Generous guesses, since the system's font is unknown. */
 function systemWidth(character: string): number {
   if (JOINER.test(character)) return 0;
-  if (/\p{Extended_Pictographic}/u.test(character)) return 1300;
   if (character >= "\u1100") return 1050;
   return character === character.toLowerCase() ? 700 : 840;
 }
@@ -58,28 +63,44 @@ function withAccent(fonts: Fonts, face: Face, character: string): Glyph | undefi
   return { ...base, above, below, outline: base.outline + move + mark.outline };
 }
 
+/** Each letter, and each emoji as a whole. Signs such as "™" count as letters where the face has them. */
+function unitsOf(text: string, face: Face): [unit: string, isEmoji: boolean][] {
+  return (BEYOND_LATIN.test(text) ? text.split(EMOJI) : [text]).flatMap((part, index): [string, boolean][] =>
+    index % 2 && (part.length > 1 || !face.glyph(part))
+      ? [[part, true]]
+      : Array.from(part, (letter) => [letter, false]),
+  );
+}
+
+function widen(line: Shaped, run: SystemRun, text: string, width: number): void {
+  if (!run.text) line.system.push(run);
+  run.text += text;
+  run.width += width;
+  line.width += width;
+  line.above = Math.max(line.above, 900);
+  line.below = Math.max(line.below, 240);
+}
+
 function shape(fonts: Fonts, font: FontName, text: string, tracking: number): Shaped {
   const face = fonts(font);
   const line: Shaped = { width: 0, above: face.capHeight, below: 0, outline: "", system: [] };
   let previous: Glyph | undefined;
   let run: SystemRun | undefined;
-  for (const character of text) {
+  for (const [character, isEmoji] of unitsOf(text, face)) {
+    if (isEmoji) {
+      widen(line, { text: "", x: line.width, width: 0 }, character, EMOJI_WIDTH);
+      line.width += tracking * EM;
+      [run, previous] = [undefined, undefined];
+      continue;
+    }
     if (character === "\u200b" || (!run && (character === "\u200c" || character === "\u200d"))) continue;
     const foreign = GREEK_OR_CYRILLIC.test(character);
     const own = foreign ? undefined : face.glyph(character);
     const glyph = foreign ? undefined : (own ?? withAccent(fonts, face, character) ?? borrowed(fonts, character));
     // A space stays inside a system run, so that right-to-left words keep their order.
     if (!glyph || (run && (character === " " || JOINER.test(character)))) {
-      if (!run) {
-        run = { text: "", x: line.width, width: 0 };
-        line.system.push(run);
-      }
-      const width = glyph ? glyph.advance : systemWidth(character);
-      run.text += character;
-      run.width += width;
-      line.width += width;
-      line.above = Math.max(line.above, 900);
-      line.below = Math.max(line.below, 240);
+      run ??= { text: "", x: line.width, width: 0 };
+      widen(line, run, character, glyph ? glyph.advance : systemWidth(character));
     } else {
       run = undefined;
       if (previous && own) line.width += face.kerning(previous, own);

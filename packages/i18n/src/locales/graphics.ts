@@ -153,6 +153,7 @@ export const graphics = defineMessages({
       fullTime: "Full time",
       penalties: "Penalties",
     },
+    minute: "Minute {{minute}}",
     halfTime: "Half time {{score}}",
     penalties: "{{score}} on penalties",
     verdicts: {
@@ -162,7 +163,7 @@ export const graphics = defineMessages({
       cupWin: "Cup win",
       shootOutWin: "Shoot-out win",
       draw: "All square",
-      loss: "Heads up",
+      loss: "Heads high",
     },
     stories: {
       win: "A win to savour.",
@@ -346,6 +347,7 @@ export const graphics = defineMessages({
       fullTime: "Abpfiff",
       penalties: "Elfmeter\u200bschießen",
     },
+    minute: "{{minute}}. Minute",
     halfTime: "Halbzeit {{score}}",
     penalties: "{{score}} im Elfmeterschießen",
     verdicts: {

@@ -1,5 +1,5 @@
 import { crest } from "../../art/crest";
-import { bust, type FigureColors, shirt } from "../../art/figure";
+import { bust, type FigureLook, shirt } from "../../art/figure";
 import { luminance, mix, WHITE } from "../../color/rgb";
 import type { Badge, ClubCopy } from "../../copy/clubs";
 import type { LineupCopy, PlayerCopy } from "../../copy/lineup";
@@ -136,7 +136,7 @@ export function shirtToken(sheet: Sheet, player: PlayerCopy, cell: Box): void {
   sheet.text(player.shortName, inset(name, 8, 3), style);
 }
 
-export function figureColors(sheet: Sheet): FigureColors {
+export function figureLook(sheet: Sheet): FigureLook {
   const { night, glow, accent, beam } = sheet.colors;
   return { skin: mix(night, glow, 0.2), shirt: mix(night, glow, 0.55), trim: accent, rim: mix(beam, glow, 0.3) };
 }
@@ -157,7 +157,7 @@ export function portrait(sheet: Sheet, club: Badge | undefined, box: Box, outlin
         ]),
       );
       haze(sheet, head, silhouette.h * 0.55, beam, 0.55);
-      bust(sheet, silhouette, figureColors(sheet), club);
+      bust(sheet, silhouette, figureLook(sheet), club);
     });
 }
 

@@ -1,6 +1,6 @@
 import { ball } from "../../art/ball";
 import { goalMouth, rain, recedingStripes } from "../../art/field";
-import { bust, type FigureColors, figure } from "../../art/figure";
+import { bust, type FigureLook, figure } from "../../art/figure";
 import { mix, WHITE } from "../../color/rgb";
 import type { Badge } from "../../copy/clubs";
 import {
@@ -35,12 +35,12 @@ export function hatching(sheet: Sheet, box: Box): void {
 }
 
 export function sun(sheet: Sheet, centre: Point, radius: number): void {
-  sheet.outlined(circle(centre, radius), sheet.colors.spot, sheet.colors.paper, 14);
+  sheet.outlined(circle(centre, radius), sheet.colors.wash, sheet.colors.paper, 14);
 }
 
 /** A disc in the club's colour with fine rays. */
 export function halo(sheet: Sheet, box: Box, outline: string): void {
-  sheet.fill(outline, sheet.colors.spot);
+  sheet.fill(outline, sheet.colors.wash);
   sheet.clipped(outline, () =>
     sheet.stroke(spokes(pointIn(box, 0.5, 0.42), 0, Math.max(box.w, box.h), 56), sheet.colors.paper, 2, {
       opacity: 0.6,
@@ -149,7 +149,7 @@ export function goalPlate(sheet: Sheet, box: Box): void {
   });
 }
 
-export function figureColors({ colors }: Sheet): FigureColors {
+export function figureLook({ colors }: Sheet): FigureLook {
   return { skin: colors.ink, shirt: colors.paper, trim: colors.ink, rim: colors.paper, striped: true };
 }
 
@@ -159,7 +159,7 @@ export function portrait(sheet: Sheet, club: Badge, box: Box, outline = rectangl
     box,
     () => {
       halo(sheet, box, rectangle(box));
-      bust(sheet, box, figureColors(sheet), club);
+      bust(sheet, box, figureLook(sheet), club);
     },
     outline,
   );
@@ -170,8 +170,12 @@ export function teamRank(sheet: Sheet, box: Box, count: number, keeperAt = -1): 
   const cells = spread(box, times(count, Number), { max: box.h * 0.95 }).map(([, cell]) => cell);
   cells.forEach((cell, index) => {
     const w = Math.max(cell.w * 1.16, box.h * 0.8);
-    const colors = { ...figureColors(sheet), ...(index === keeperAt && { shirt: sheet.colors.spot, striped: false }) };
-    figure(sheet, boxAt(cell.x + (cell.w - w) / 2, cell.y, w, 0), colors);
+    const keeper = index === keeperAt && { shirt: sheet.colors.spot, striped: false };
+    figure(sheet, boxAt(cell.x + (cell.w - w) / 2, cell.y, w, 0), {
+      ...figureLook(sheet),
+      ...keeper,
+      mate: count + index,
+    });
   });
   return cells;
 }

@@ -21,7 +21,8 @@ function edgeStripes(sheet: Sheet): void {
 /** A story's ends hold no text: flags hang in the upper one, and a scene fills the lower. */
 function storyEnds(sheet: Sheet, hasPicture: boolean): void {
   const { ink, spot, paper } = sheet.colors;
-  for (const x of [0, 540]) bunting(sheet, boxAt(x, 60, 540, 150), [ink, paper, spot], ink);
+  if (sheet.isBadNews) fineLines(sheet, fullWidth(48, 220));
+  else for (const x of [0, 540]) bunting(sheet, boxAt(x, 60, 540, 150), [ink, paper, spot], ink);
   if (hasPicture) {
     // A second landscape would compete with the picture, so the fans line the fence.
     crowd(sheet, fullWidth(1600, 1810), ink, spot);

@@ -69,7 +69,7 @@ export function crestedFixture(sheet: Sheet, match: MatchCopy, box: Box): void {
 /** Each side's crest over its name. */
 export function faceOff(sheet: Sheet, sides: ClubCopy[], box: Box, gap: number): void {
   for (const [side, cell] of spread(box, sides, { gap })) {
-    const [badge, name] = rows(cell, [Math.max(70, box.h - 120), 110], 10);
+    const [badge, name] = rows(cell, [Math.max(110, box.h - 110), 96], 10);
     crest(sheet, side, inset(badge, cell.w * 0.12, 0));
     serif(sheet, side.name, name, { size: 48, lines: 3 });
   }

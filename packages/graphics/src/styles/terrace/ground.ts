@@ -101,6 +101,6 @@ export function raysWall(sheet: Sheet, ground: Ground, centre: Point): void {
 export function storyEnds(sheet: Sheet, below: Ground): void {
   if (!sheet.isStory) return;
   const { light, dark, deep } = sheet.colors;
-  slant(sheet, () => bunting(sheet, boxAt(-40, 20, 1160, 170), [dark, WHITE, light], deep));
-  crowd(sheet, fullWidth(1620, 1920), below.second, below.second === light ? dark : WHITE);
+  if (!sheet.isBadNews) slant(sheet, () => bunting(sheet, boxAt(-40, 20, 1160, 170), [dark, WHITE, light], deep));
+  crowd(sheet, fullWidth(1620, 1920), below.second, light === WHITE ? deep : WHITE);
 }

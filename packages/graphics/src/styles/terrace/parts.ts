@@ -1,6 +1,6 @@
 import { crest } from "../../art/crest";
-import { bust, type FigureColors } from "../../art/figure";
-import { WHITE } from "../../color/rgb";
+import { bust, type FigureLook } from "../../art/figure";
+import { BLACK, mix, WHITE } from "../../color/rgb";
 import type { Badge, ClubCopy } from "../../copy/clubs";
 import type { LineupCopy, PlayerCopy } from "../../copy/lineup";
 import type { MatchCopy } from "../../copy/match";
@@ -79,8 +79,8 @@ export function scorerList(sheet: Sheet, side: SideCopy, box: Box, color: string
   textList(sheet, side.scorers, box, { ...BLOCK, color, size: 32, align });
 }
 
-export function figureColors({ colors }: Sheet): FigureColors {
-  return { skin: colors.deep, shirt: colors.dark, trim: colors.light, rim: WHITE };
+export function figureLook({ colors }: Sheet): FigureLook {
+  return { skin: mix(colors.deep, BLACK, 0.3), shirt: colors.dark, trim: colors.light, rim: WHITE };
 }
 
 /** The photo, or else a silhouette on rays. */
@@ -96,7 +96,7 @@ export function portrait(
     sheet.clipped(outline, () => {
       sheet.rect(box, sheet.colors.light);
       sheet.fill(sunburst(pointIn(silhouette, 0.5, 0.36), 1400, 14), sheet.colors.lightDots);
-      bust(sheet, silhouette, figureColors(sheet), club);
+      bust(sheet, silhouette, figureLook(sheet), club);
     });
 }
 

@@ -3,7 +3,7 @@ import type { MatchCopy } from "../../../copy/match";
 import { bottomOf, boxAt, fullWidth, inset, pointIn, rows, times } from "../../../layout/box";
 import { leaning, rectangle, svgPath } from "../../../layout/paths";
 import type { Sheet } from "../../../layout/sheet";
-import { figureColors, fixture, flanked, glowingLine, pane, plate } from "../../../styles/floodlight/parts";
+import { figureLook, fixture, flanked, glowingLine, pane, plate } from "../../../styles/floodlight/parts";
 import { centreSpot, fadeOut, haze } from "../../../styles/floodlight/stadium";
 import { frameOf, headline, label } from "../../../styles/floodlight/type";
 
@@ -32,7 +32,7 @@ export function tunnel(sheet: Sheet, match: MatchCopy): void {
         figure(
           sheet,
           boxAt(x + side * view.h * 0.52 - w / 2, view.y + view.h * (side ? 0.42 : 0.16), w, 0),
-          figureColors(sheet),
+          { ...figureLook(sheet), mate: side + 4 },
           side ? undefined : match.club,
         );
       }

@@ -1,23 +1,21 @@
-import type { LineupCopy } from "../../../copy/lineup";
-import {
-  bottomOf,
-  boxAt,
-  chunks,
-  inset,
-  moved,
-  pointIn,
-  rightOf,
-  rows,
-  SHARES,
-  spread,
-  stack,
-} from "../../../layout/box";
+import type { LineupCopy, PlayerCopy } from "../../../copy/lineup";
+import { type Box, bottomOf, boxAt, chunks, inset, moved, pointIn, rows, spread, stack } from "../../../layout/box";
 import { ifAny } from "../../../layout/lists";
 import { star } from "../../../layout/paths";
 import type { Sheet } from "../../../layout/sheet";
 import { benchLine, flanked, plate } from "../../../styles/floodlight/parts";
 import { stadium } from "../../../styles/floodlight/stadium";
-import { display, frameOf, headline } from "../../../styles/floodlight/type";
+import { DISPLAY, display, frameOf, headline } from "../../../styles/floodlight/type";
+
+/** The number and the name, centred as one. */
+function billedPlayer(sheet: Sheet, player: PlayerCopy, cell: Box): void {
+  const size = Math.min(cell.h * 0.8, cell.w * 0.2);
+  const digits = { ...DISPLAY, color: sheet.colors.accent, size: size * 0.6 };
+  const lead = player.number ? sheet.measure(player.number, cell, digits).w + size * 0.22 : 0;
+  const name = moved(inset(cell, lead / 2, 0), lead / 2, 0);
+  const ink = display(sheet, player.shortName, name, { size, gloss: true });
+  sheet.text(player.number, boxAt(ink.x - lead, cell.y, lead, cell.h), { ...digits, align: "start" });
+}
 
 export function billing(sheet: Sheet, lineup: LineupCopy): void {
   const { accent, beam } = sheet.colors;
@@ -39,16 +37,8 @@ export function billing(sheet: Sheet, lineup: LineupCopy): void {
         "across",
       ),
     );
-    for (const [player, cell, index] of spread(inset(row, 0, row.h * 0.14), players, { gap: 44 })) {
-      const align = players.length === 1 ? "middle" : index ? "start" : "end";
-      const ink = display(sheet, player.shortName, moved(inset(cell, 34, 0), (1 - 2 * SHARES[align]) * -34, 0), {
-        size: row.h * 0.64,
-        gloss: true,
-        align,
-      });
-      const number = boxAt(index ? rightOf(ink) + 10 : ink.x - 62, cell.y + cell.h * 0.3, 52, cell.h * 0.4);
-      display(sheet, player.number, number, { color: accent, align: index ? "start" : "end" });
-    }
+    for (const [player, cell] of spread(inset(row, 0, row.h * 0.14), players, { gap: 56 }))
+      billedPlayer(sheet, player, cell);
     if (players.length > 1) sheet.fill(star(pointIn(row), 10, 4, 0.4), accent);
   }
   benchLine(sheet, lineup, bench);

@@ -5,7 +5,7 @@ import type { MatchCopy } from "../../../copy/match";
 import { bottomOf, boxAt, fullWidth, partOf, pointIn, rows } from "../../../layout/box";
 import { rectangle } from "../../../layout/paths";
 import type { Sheet } from "../../../layout/sheet";
-import { figureColors, fixture, flanked, plate } from "../../../styles/floodlight/parts";
+import { figureLook, fixture, flanked, plate } from "../../../styles/floodlight/parts";
 import { fadeOut, haze, stadium } from "../../../styles/floodlight/stadium";
 import { frameOf, headline, kicker } from "../../../styles/floodlight/type";
 
@@ -26,7 +26,7 @@ export function teamSpirit(sheet: Sheet, match: MatchCopy): void {
         figure(
           sheet,
           boxAt(540 + place * 205 - w / 2, team.y + Math.abs(place) * team.h * 0.1, w, 0),
-          figureColors(sheet),
+          { ...figureLook(sheet), mate: place + 2 },
           place ? undefined : match.club,
         );
       }

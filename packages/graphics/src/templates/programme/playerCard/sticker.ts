@@ -3,7 +3,7 @@ import type { CardCopy } from "../../../copy/player";
 import { boxAt, inset, partOf, rightOf, rows, spread } from "../../../layout/box";
 import { down, rectangle } from "../../../layout/paths";
 import type { Sheet } from "../../../layout/sheet";
-import { figureColors, grandstand, plate } from "../../../styles/programme/engravings";
+import { figureLook, grandstand, plate } from "../../../styles/programme/engravings";
 import { FRAMES_PHOTO, highlight, page } from "../../../styles/programme/page";
 import { medallion, roleLine } from "../../../styles/programme/parts";
 import { label, ruledAside, serif } from "../../../styles/programme/type";
@@ -20,7 +20,7 @@ export function collectorCard(sheet: Sheet, card: CardCopy): void {
     bust(
       sheet,
       partOf(picture, 0.12, 0.04, 0.76, 0.96),
-      { ...figureColors(sheet), shirt: sheet.colors.light, striped: false },
+      { ...figureLook(sheet), shirt: sheet.colors.light, striped: false },
       card.club,
     );
   });

@@ -20,7 +20,7 @@ export function honours(sheet: Sheet, result: ResultCopy): void {
 
   sheet.fill(oval(inset(wreath, wreath.w * 0.155)), ink);
   sheet.stroke(oval(inset(wreath, wreath.w * 0.175)), highlight(sheet), 2);
-  if (result.lost) {
+  if (sheet.isBadNews) {
     sheet.stroke(oval(inset(wreath, wreath.w * 0.125)), spot, wreath.w * 0.04);
     sheet.stroke(spokes(pointIn(wreath), wreath.w * 0.41, wreath.w * 0.47, 96), ink, 2);
   } else {

@@ -2,7 +2,7 @@ import { crest } from "../../../art/crest";
 import { mix, WHITE } from "../../../color/rgb";
 import type { ScheduleCopy } from "../../../copy/schedule";
 import { joined } from "../../../copy/wording";
-import { clamp, grid, inset, moved, rows } from "../../../layout/box";
+import { grid, inset, moved, rows } from "../../../layout/box";
 import { rectangle } from "../../../layout/paths";
 import type { Sheet } from "../../../layout/sheet";
 import { halo } from "../../../styles/programme/engravings";
@@ -16,8 +16,8 @@ export function almanac(sheet: Sheet, schedule: ScheduleCopy): void {
   const count = schedule.entries.length;
   headline(sheet, schedule.headline, title, { font: "italic", lines: 1 });
   const wall = scheduleRoom(sheet, schedule, rest, count === 1 ? 520 : count === 2 ? 260 : 400);
-  const places = count === 3 || count === 5 ? [...schedule.entries, undefined] : schedule.entries;
-  for (const [entry, leaf] of grid(wall, places, count > 4 ? 3 : clamp(count, 1, 2), { gap: 22 })) {
+  const places = count % 2 ? [...schedule.entries, undefined] : schedule.entries;
+  for (const [entry, leaf] of grid(wall, places, count > 4 ? 3 : 2, { gap: 22 })) {
     if (!entry) {
       halo(sheet, leaf, rectangle(leaf));
       sheet.stroke(rectangle(leaf), ink, 3);

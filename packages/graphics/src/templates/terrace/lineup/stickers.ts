@@ -6,7 +6,7 @@ import { grid, inset, moved, partOf, pointIn, rows, takeTop } from "../../../lay
 import { noise, rectangle, sunburst } from "../../../layout/paths";
 import type { Sheet } from "../../../layout/sheet";
 import { groundsOf, photoOnDark, storyEnds, stripedWall } from "../../../styles/terrace/ground";
-import { benchText, figureColors, sticker, tilted } from "../../../styles/terrace/parts";
+import { benchText, figureLook, sticker, tilted } from "../../../styles/terrace/parts";
 import { block, footer, masthead, withFooter } from "../../../styles/terrace/type";
 
 export function stickers(sheet: Sheet, lineup: LineupCopy): void {
@@ -28,8 +28,9 @@ export function stickers(sheet: Sheet, lineup: LineupCopy): void {
       sheet.clipped(rectangle(picture), () => {
         sheet.fill(sunburst(pointIn(picture), 400, 10), light.fill);
         bust(sheet, moved(picture, picture.w * 0.16, 0), {
-          ...figureColors(sheet),
-          ...(player.keeper && { shirt: WHITE, trim: dark.fill }),
+          ...figureLook(sheet),
+          seed: index,
+          ...(player.keeper && { shirt: sheet.colors.tape, trim: dark.fill }),
         });
       });
       block(sheet, player.number, partOf(picture, 0.05, 0.07, 0.36, 0.28), light.text, {

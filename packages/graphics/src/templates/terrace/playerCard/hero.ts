@@ -11,7 +11,7 @@ export function hero(sheet: Sheet, card: CardCopy): void {
   const { light, dark } = groundsOf(sheet);
   const [view, , band, bars] = tapeRows(frameOf(sheet), [700, 0, 150, 300]);
   const scene = fullWidth(0, band.y + RISE + 10);
-  portrait(sheet, card.club, scene, undefined, boxAt(320, view.y - 70, 760, view.h + 130));
+  portrait(sheet, undefined, scene, undefined, boxAt(320, view.y - 70, 760, view.h + 130));
   const rating = boxAt(view.x, view.y, 300, view.h * 0.44);
   sticker(sheet, rectangle(rating), dark.fill);
   const [value, role] = rows(inset(rating, 26), [3, 1], 12);

@@ -7,7 +7,7 @@ import { combined, fitting, rotation } from "../../../layout/matrix";
 import { rectangle } from "../../../layout/paths";
 import type { Sheet } from "../../../layout/sheet";
 import { frameOf, groundsOf, lowerField, storyEnds, wall } from "../../../styles/terrace/ground";
-import { burst, figureColors, statColumns, sticker } from "../../../styles/terrace/parts";
+import { burst, figureLook, statColumns, sticker } from "../../../styles/terrace/parts";
 import { block } from "../../../styles/terrace/type";
 
 export function albumSticker(sheet: Sheet, card: CardCopy): void {
@@ -23,7 +23,7 @@ export function albumSticker(sheet: Sheet, card: CardCopy): void {
     sheet.rect(picture, dark.fill);
     sheet.fill(times(4, (index) => rectangle(partOf(picture, (2 * index + 1) / 9, 0, 1 / 9, 1))).join(""), light.fill);
     if (sheet.hasPhoto) sheet.photo(picture);
-    else sheet.clipped(rectangle(picture), () => bust(sheet, picture, figureColors(sheet), card.club));
+    else sheet.clipped(rectangle(picture), () => bust(sheet, picture, figureLook(sheet), card.club));
     sheet.stroke(rectangle(picture), sheet.colors.deep, 6);
     sheet.rect(boxAt(-373, 210, 746, 160), dark.fill);
     block(sheet, card.name, boxAt(-346, 226, 692, 84), dark.text, { align: "middle", lines: 2 });

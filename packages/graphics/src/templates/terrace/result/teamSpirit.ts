@@ -5,7 +5,7 @@ import { boxAt, fullWidth, pointIn } from "../../../layout/box";
 import { polygon } from "../../../layout/paths";
 import type { Sheet } from "../../../layout/sheet";
 import { frameOf, groundsOf, lowerField, onSlant, RISE, raysWall, storyEnds } from "../../../styles/terrace/ground";
-import { figureColors, fixture } from "../../../styles/terrace/parts";
+import { figureLook, fixture } from "../../../styles/terrace/parts";
 import { masthead, tape, tapeRows } from "../../../styles/terrace/type";
 
 export function teamSpirit(sheet: Sheet, match: MatchCopy): void {
@@ -23,7 +23,7 @@ export function teamSpirit(sheet: Sheet, match: MatchCopy): void {
   for (const place of sheet.hasPhoto ? [] : [2, -2, 1, -1, 0]) {
     const w = team.h * (1.06 - Math.abs(place) * 0.08);
     const [x, y] = onSlant([540 + place * 215, team.y - 10 + Math.abs(place) * 16]);
-    figure(sheet, boxAt(x - w / 2, y, w, 0), figureColors(sheet));
+    figure(sheet, boxAt(x - w / 2, y, w, 0), { ...figureLook(sheet), mate: place + 2 });
   }
   masthead(sheet, match.date, match.headline, { ...title, h: title.h - 24 }, light);
   lowerField(sheet, dark, band.y);
