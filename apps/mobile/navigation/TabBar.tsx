@@ -11,7 +11,7 @@ import type { TabParams } from "./types";
 
 const ICONS = { Home: "home", Calendar: "calendar", Squad: "people", Studio: "color-palette", More: "grid" } as const;
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(({ colors, dark }) => ({
   anchor: {
     position: "absolute",
     left: 0,
@@ -28,7 +28,7 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingHorizontal: 6,
     borderRadius: layout.pill,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: dark ? colors.raised : colors.border,
     backgroundColor: colors.card,
     boxShadow: `0 4px 16px ${colors.shadow}`,
   },

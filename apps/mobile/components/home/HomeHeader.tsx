@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { SyncStatusButton } from "@/components/sync/SyncStatusButton";
 import { Crest } from "@/components/team/Crest";
 import { Icon } from "@/components/ui/Icon";
@@ -23,9 +23,11 @@ export function HomeHeader(): ReactElement {
   const team = useTeam();
   const today = useToday();
   const [switching, setSwitching] = useState(false);
+  // On a short phone the picture gives way to the next event.
+  const cut = useWindowDimensions().height < 700 ? 28 : 0;
   return (
-    <View style={{ paddingTop: 12, paddingBottom: 8, gap: 104 }}>
-      <PitchBackdrop id="home" />
+    <View style={{ paddingTop: 12, paddingBottom: 8, gap: 104 - cut }}>
+      <PitchBackdrop id="home" top={-cut} />
       <Row gap={8}>
         <Text variant="label" style={{ flex: 1 }}>
           {format.day(today, "long")}

@@ -11,14 +11,14 @@ const PLAYERS = [
 ] as const;
 
 /** A floodlit pitch with a move drawn on it, behind the top of a screen. */
-export function PitchBackdrop({ id }: { id: string }): ReactElement {
+export function PitchBackdrop({ id, top = 0 }: { id: string; top?: number }): ReactElement {
   const { colors, dark } = useTheme();
   return (
     <View
       aria-hidden
       style={{
         position: "absolute",
-        top: 0,
+        top,
         left: -layout.gutter,
         right: -layout.gutter,
         height: 250,

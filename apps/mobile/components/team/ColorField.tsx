@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { View, type ViewStyle } from "react-native";
 import { Field, useInputStyles } from "@/components/ui/Field";
 import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
@@ -15,12 +15,18 @@ import { inkOn } from "@/lib/inkOn";
 
 const NAMES = Object.keys(kitColors) as (keyof typeof kitColors)[];
 
-export function ColorField({ label, value, onChange, error }: FieldProps<string> & { label: string }): ReactElement {
+export function ColorField({
+  label,
+  value,
+  onChange,
+  error,
+  grow = true,
+}: FieldProps<string> & { label: string; grow?: boolean }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { input } = useInputStyles();
   const [typed, setTyped] = useState<string>();
-  const swatch = (color: string, size: number) => ({
+  const swatch = (color: string, size: number): ViewStyle => ({
     width: size,
     height: size,
     borderRadius: size,
@@ -38,7 +44,7 @@ export function ColorField({ label, value, onChange, error }: FieldProps<string>
   };
 
   return (
-    <Field label={label} error={error} grow>
+    <Field label={label} error={error} grow={grow}>
       <Touchable
         aria-label={`${label}: ${shown}`}
         onPress={() => setTyped(value)}

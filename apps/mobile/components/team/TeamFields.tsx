@@ -5,6 +5,7 @@ import { PictureField } from "@/components/ui/PictureField";
 import { Row } from "@/components/ui/Row";
 import { TextField } from "@/components/ui/TextField";
 import type { TeamForm } from "@/hooks/team/useTeamForm";
+import { useLargeText } from "@/hooks/useLargeText";
 import { AgeGroupField } from "./AgeGroupField";
 import { ColorField } from "./ColorField";
 import { Crest } from "./Crest";
@@ -12,6 +13,13 @@ import { Crest } from "./Crest";
 /** What onboarding asks of a team, and the team form begins with. */
 export function TeamFields({ form: { field, values } }: { form: TeamForm }): ReactElement {
   const { t } = useTranslation();
+  const largeText = useLargeText();
+  const colorFields = (
+    <>
+      <ColorField grow={!largeText} label={t("squad.team.primary")} {...field("primaryColor")} />
+      <ColorField grow={!largeText} label={t("squad.team.secondary")} {...field("secondaryColor")} />
+    </>
+  );
   return (
     <>
       <TextField label={t("squad.team.name")} autoCapitalize="words" {...field("name")} />
@@ -22,10 +30,7 @@ export function TeamFields({ form: { field, values } }: { form: TeamForm }): Rea
         preview={<Crest club={values} size={52} />}
         {...field("crestUri")}
       />
-      <Row align="flex-start">
-        <ColorField label={t("squad.team.primary")} {...field("primaryColor")} />
-        <ColorField label={t("squad.team.secondary")} {...field("secondaryColor")} />
-      </Row>
+      {largeText ? colorFields : <Row align="flex-start">{colorFields}</Row>}
       <AgeGroupField
         value={values.ageGroup}
         onChange={(ageGroup) => {

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { useTheme } from "@/hooks/useTheme";
 import { Icon, type IconName } from "./Icon";
 import { Row } from "./Row";
@@ -24,18 +23,26 @@ export function Banner({
   const { fill, ink } = TONE_COLORS[tone];
   return (
     <Row
+      wrap
       role={tone === "danger" ? "alert" : undefined}
-      style={{ backgroundColor: colors[fill], borderRadius: 20, paddingHorizontal: 14 }}
+      style={{
+        backgroundColor: colors[fill],
+        borderRadius: 20,
+        paddingHorizontal: 14,
+        rowGap: 0,
+        justifyContent: "flex-end",
+      }}
     >
-      <Icon name={icon} color={ink} />
-      <View style={{ flex: 1, paddingVertical: 12 }}>
+      {/* The action moves beneath a text that it would squeeze. */}
+      <Row style={{ flexGrow: 1, flexShrink: 1, flexBasis: 180, paddingVertical: 12 }}>
+        <Icon name={icon} color={ink} />
         <Text variant="label" color={ink}>
           {text}
         </Text>
-      </View>
+      </Row>
       {action && (
-        <Touchable onPress={() => action.onPress()} style={{ justifyContent: "center", maxWidth: "40%" }}>
-          <Text variant="label" color={ink} center style={{ textDecorationLine: "underline" }}>
+        <Touchable onPress={() => action.onPress()} style={{ justifyContent: "center", maxWidth: "100%" }}>
+          <Text variant="label" color={ink} style={{ textDecorationLine: "underline" }}>
             {action.label}
           </Text>
         </Touchable>

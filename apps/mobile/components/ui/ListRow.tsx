@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { layout } from "@/constants/theme";
+import { useLargeText } from "@/hooks/useLargeText";
 import { makeStyles } from "@/hooks/useTheme";
 import { Icon, type IconName } from "./Icon";
 import { Stack } from "./Stack";
@@ -43,9 +44,10 @@ export function ListRow({
   destructive,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
+  const largeText = useLargeText();
   const content = (
     <>
-      {icon && (
+      {icon && !largeText && (
         <View style={[styles.badge, destructive && styles.badgeDanger]}>
           <Icon name={icon} color={destructive ? "danger" : "accent"} />
         </View>

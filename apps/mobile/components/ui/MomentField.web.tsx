@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { fonts, layout } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
+import { textScale } from "@/services/textScale";
 import { Field } from "./Field";
 import type { MomentFieldProps } from "./MomentField";
 
@@ -42,7 +43,7 @@ export function MomentField({
           background: colors.inset,
           color: colors.text,
           colorScheme: dark ? "dark" : "light",
-          font: `16px ${fonts.regular}`,
+          font: `${16 * Math.min(textScale, 1.3)}px ${fonts.regular}`,
         }}
       />
     </Field>
