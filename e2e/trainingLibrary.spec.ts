@@ -3,23 +3,27 @@ import { expect, test } from "./support/test";
 import { pitch, tapPitch } from "./support/training";
 
 const A_BUILT_IN_DRILL = "The extra friend";
+const FROM_A_DESCRIPTION = "Make your first touch a shooting touch";
 
-test("the library is not part of start-up: Home shows without it, and a failed load can be retried", async ({
+test("Home shows the drill of the day without the library, and a failed load of it can be retried", async ({
   page,
 }) => {
-  let blocked = true;
+  let requests = 0;
   await page.route("**/_expo/**/*.js", async (route) => {
     const response = await route.fetch();
-    if (blocked && (await response.text()).includes(A_BUILT_IN_DRILL)) await route.abort();
+    if ((await response.text()).includes(FROM_A_DESCRIPTION) && ++requests === 1) await route.abort();
     else await route.fulfill({ response });
   });
   await onboard(page);
   await expect(text(page, "Tip of the day")).toBeVisible();
-  await expect(text(page, "The drills could not be loaded.")).toBeVisible();
-  blocked = false;
-  await button(page, "Try again").click();
+  const [, title] = await row(page, "Drill of the day")
+    .getByText(/\p{L}{3}/u)
+    .allInnerTexts();
+  expect(requests).toBe(0);
   await row(page, "Drill of the day").click();
-  await expect(button(page, "Edit a copy")).toBeVisible();
+  await expect(text(page, "The drills could not be loaded.")).toBeVisible();
+  await button(page, "Try again").click();
+  await expect(page.getByRole("heading", { name: title, exact: true })).toBeVisible();
 });
 
 test("search and filters narrow the library, and a copy becomes the coach's own", async ({ page }) => {

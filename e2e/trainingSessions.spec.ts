@@ -12,10 +12,11 @@ import {
   setClock,
   startDemo,
   text,
+  unlockPremium,
 } from "./support/app";
 import { addFocusPeriod, addTraining, eventCard } from "./support/calendar";
 import { expect, test } from "./support/test";
-import { createFromTemplate, drag, exportedPlan } from "./support/training";
+import { createFromTemplate, drag, exportedPlan, swipeLeft } from "./support/training";
 
 const places = (page: Page): Locator =>
   page.getByRole("button").filter({ hasText: /^(Warm-up|Main drill|Intervals|Final game).*\d min · / });
@@ -135,13 +136,15 @@ test("the shortcut generates a session when today has none, and children get no 
   await expect(text(page, "No interval block up to U11")).toBeVisible();
 });
 
-test("the match plan turns tactics, keeps the analysis, and pins a note to Home", async ({ page }) => {
+test("the match plan turns tactics, keeps the analysis, pins a note to Home, and asks the AI", async ({ page }) => {
   await startDemo(page);
   await button(page, /Scouting · /).click();
   await page.getByTestId("tactic-cards").scrollIntoViewIfNeeded();
   await button(page, "Next tactic").click();
   await expect(text(page, /^2 of \d+$/)).toBeVisible();
   await expect(page.getByRole("img", { name: /^Diagram: / }).nth(1)).toBeInViewport();
+  await swipeLeft(page.getByRole("img", { name: /^Diagram: / }).nth(1));
+  await expect(text(page, /^3 of \d+$/)).toBeVisible();
   await radio(page, "Pressing").click();
   await expect(text(page, /^1 of \d+$/)).toBeVisible();
 
@@ -157,4 +160,11 @@ test("the match plan turns tactics, keeps the analysis, and pins a note to Home"
   await expect(input(page, "Opponent analysis")).toHaveValue("Back three, slow on the turn");
   await button(page, "Back").click();
   await expect(button(page, /Scouting · /)).toContainText("Short corners");
+
+  const opponent = /Scouting · (.+)/i.exec((await text(page, /^Scouting · /).textContent()) ?? "")?.[1] ?? "";
+  await unlockPremium(page);
+  await openTab(page, "Home");
+  await button(page, /Scouting · /).click();
+  await button(page, "Ask AI").click();
+  await expect(input(page, "Opponent")).toHaveValue(opponent);
 });

@@ -29,6 +29,19 @@ export async function drag(target: Locator, from: Share, to: Share): Promise<voi
   await mouse.up();
 }
 
+/** With a finger, since a mouse does not scroll by dragging. */
+export async function swipeLeft(target: Locator): Promise<void> {
+  await target.hover();
+  const [[from, y], [to]] = [await pixelAt(target, [0.95, 0.5]), await pixelAt(target, [0.05, 0.5])];
+  const devtools = await target.page().context().newCDPSession(target.page());
+  await devtools.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: [{ x: from, y }] });
+  for (let step = 1; step <= 10; step += 1) {
+    const x = from + ((to - from) * step) / 10;
+    await devtools.send("Input.dispatchTouchEvent", { type: "touchMove", touchPoints: [{ x, y }] });
+  }
+  await devtools.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+}
+
 /** From the creator, and ends on the new drill's page. */
 export async function createFromTemplate(page: Page, title: string): Promise<void> {
   await radio(page, "Template").click();

@@ -4,9 +4,9 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { DrillBody } from "@/components/training/drills/DrillBody";
+import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
-import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
 import { useCommunity } from "@/hooks/community/useCommunity";
 import { useRecords } from "@/hooks/useTeam";
@@ -65,25 +65,22 @@ export function CommunityDrillDetail({ drill, notice }: { drill: CommunityDrill;
     >
       {notice}
       <DrillBody drill={drill}>
-        <Row>
-          {key ? (
-            <Button
-              grow
-              variant="danger"
-              label={t("community.unpublish.action")}
-              onPress={async () => (await unpublishAfterAsking(key)) && goBack()}
-            />
-          ) : (
-            <Button
-              grow
-              variant="soft"
-              icon={drill.liked ? "heart" : "heart-outline"}
-              label={t(likeWaits ? "community.likeWaits" : drill.liked ? "community.liked" : "community.like")}
-              disabled={drill.liked}
-              onPress={() => sendWhenOnline({ kind: "like", target: drill.id })}
-            />
-          )}
-        </Row>
+        {key ? (
+          <Button
+            variant="danger"
+            label={t("community.unpublish.action")}
+            onPress={async () => (await unpublishAfterAsking(key)) && goBack()}
+          />
+        ) : drill.liked ? (
+          <Banner tone="accent" icon="heart" text={t(likeWaits ? "community.likeWaits" : "community.liked")} />
+        ) : (
+          <Button
+            variant="soft"
+            icon="heart-outline"
+            label={t("community.like")}
+            onPress={() => sendWhenOnline({ kind: "like", target: drill.id })}
+          />
+        )}
       </DrillBody>
       <ReportSheet drillId={drill.id} open={reporting} onClose={() => setReporting(false)} />
     </Screen>

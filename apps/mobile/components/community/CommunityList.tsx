@@ -11,6 +11,8 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { Stack } from "@/components/ui/Stack";
 import { useCommunityList } from "@/hooks/community/useCommunityList";
+import { useFetch } from "@/hooks/community/useFetch";
+import { fetchShelf } from "@/services/community/requests";
 import { factsText, kindText } from "@/services/training/drillWords";
 import { FetchFailure } from "./FetchFailure";
 import { HiddenAuthors } from "./HiddenAuthors";
@@ -24,6 +26,7 @@ export function CommunityList({ filter, onClearFilter, onShowOwn }: CommunityLis
   const navigation = useNavigation();
   const [view, setView] = useState<DrillView>("newest");
   const { name, drills, loading, failure, retry, loadMore } = useCommunityList(filter, view);
+  useFetch(fetchShelf);
 
   const nothing = Object.values(filter).some(Boolean) ? (
     <EmptyState
@@ -43,8 +46,8 @@ export function CommunityList({ filter, onClearFilter, onShowOwn }: CommunityLis
 
   return (
     <FlashList
-      // A new query starts at the top.
-      key={name}
+      // A new query starts at the top, and a list that was emptied behind another screen would stay blank.
+      key={`${name} ${drills.length > 0}`}
       data={drills}
       keyExtractor={({ id }) => id}
       keyboardShouldPersistTaps="handled"

@@ -2,15 +2,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/ui/Banner";
 import { useCommunity } from "@/hooks/community/useCommunity";
-import { useFetch } from "@/hooks/community/useFetch";
 import { useServerAction } from "@/hooks/sync/useServerAction";
-import { fetchShelf, showHiddenAuthors } from "@/services/community/requests";
+import { showHiddenAuthors } from "@/services/community/requests";
 
 export function HiddenAuthors(): ReactElement | null {
   const { t } = useTranslation();
   const { run } = useServerAction();
   const count = useCommunity().shelf?.hiddenAuthors;
-  useFetch(fetchShelf);
   if (!count) return null;
   return (
     <Banner

@@ -3,7 +3,6 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { DrillOfTheDay } from "@/components/training/drills/DrillOfTheDay";
-import { WithDrills } from "@/components/training/drills/WithDrills";
 import { TopScoutingNote } from "@/components/training/matchPlan/TopScoutingNote";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
@@ -22,7 +21,7 @@ export function TrainingHomeCards(): ReactElement {
   const today = useToday();
   return (
     <>
-      <WithDrills>{({ builtin }) => <DrillOfTheDay drills={builtin} />}</WithDrills>
+      <DrillOfTheDay />
       <TopScoutingNote />
       <Card testID="tip-of-the-day">
         <Eyebrow icon="bulb-outline" label={t("drills.tipOfTheDay")} />

@@ -1,6 +1,6 @@
 import type { CommunityDrill, DrillQuery, DrillView } from "@coach/domain/api";
 import { type DrillFilter, filterDrills } from "@coach/domain/training";
-import { useCallback, useEffect, useMemo, useState } from "react";
+import { useCallback, useMemo } from "react";
 import { type CachedList, cachedDrills } from "@/services/community/cache";
 import { fetchPage, listName } from "@/services/community/requests";
 import { useCommunity } from "./useCommunity";
@@ -19,13 +19,10 @@ interface CommunityList {
   loadMore?(): void;
 }
 
-function useSettled(text: string): string {
-  const [settled, setSettled] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return settled;
+/** A search waits for a pause in the typing. The next key aborts it before it is sent. */
+async function fetchFirstPage(query: DrillQuery, signal: AbortSignal): Promise<void> {
+  if (query.search) await new Promise((resume) => setTimeout(resume, TYPING_PAUSE_MS));
+  await fetchPage(query, signal);
 }
 
 /** For a query that the server has never answered: the matches among all that it has sent. */
@@ -36,9 +33,9 @@ function matchesAmong(lists: CachedList[], query: DrillQuery): CommunityDrill[] 
 
 /** Shows the cached pages at once, and the server's when they come. */
 export function useCommunityList({ focus, age, players, search: typed }: DrillFilter, view: DrillView): CommunityList {
-  const search = useSettled(typed?.trim() ?? "") || undefined;
+  const search = typed?.trim() || undefined;
   const query = useMemo(() => ({ view, focus, age, players, search }), [view, focus, age, players, search]);
-  const { start, ...request } = useFetch(useCallback((signal) => fetchPage(query, signal), [query]));
+  const { start, ...request } = useFetch(useCallback((signal) => fetchFirstPage(query, signal), [query]));
   const { lists, foresee } = useCommunity();
   const name = listName(query);
   const list = lists.find((each) => each.name === name);

@@ -23,22 +23,25 @@ interface Fetch {
 export function useFetch(fetcher: Fetcher): Fetch {
   const userId = useAppSelector(selectUser)?.id;
   const online = useOnline();
-  const [state, setState] = useState<{ loading: boolean; failure?: string }>({ loading: true });
+  const [outcome, setOutcome] = useState<{ of: Fetcher; failure?: string }>();
   const last = useRef<{ fetcher: Fetcher; request: AbortController }>(undefined);
 
-  const start = useCallback((next: Fetcher): void => {
-    last.current?.request.abort();
-    const request = new AbortController();
-    last.current = { fetcher: next, request };
-    const settle = (failure?: string): void => {
-      if (!request.signal.aborted) setState({ loading: false, failure });
-    };
-    setState({ loading: true });
-    next(request.signal).then(
-      () => settle(),
-      (error: unknown) => settle(messageOf(error)),
-    );
-  }, []);
+  const start = useCallback(
+    (next: Fetcher): void => {
+      last.current?.request.abort();
+      const request = new AbortController();
+      last.current = { fetcher: next, request };
+      const settle = (failure?: string): void => {
+        if (!request.signal.aborted) setOutcome({ of: fetcher, failure });
+      };
+      setOutcome(undefined);
+      next(request.signal).then(
+        () => settle(),
+        (error: unknown) => settle(messageOf(error)),
+      );
+    },
+    [fetcher],
+  );
 
   useEffect(() => {
     if (!userId) return;
@@ -50,5 +53,6 @@ export function useFetch(fetcher: Fetcher): Fetch {
     };
   }, [fetcher, start, userId, online]);
 
-  return { ...state, start, retry: () => start(last.current?.fetcher ?? fetcher) };
+  const settled = outcome?.of === fetcher ? outcome : undefined;
+  return { loading: !settled, failure: settled?.failure, start, retry: () => start(last.current?.fetcher ?? fetcher) };
 }

@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from "react";
+import { holdUnload } from "@/services/page";
 
 const PAUSE_MS = 500;
 
@@ -25,6 +26,8 @@ export function useAutosavedText(
     return () => clearTimeout(timer);
   }, [draft, flush]);
   useEffect(() => () => void flush(), [flush]);
+  const waiting = draft !== undefined;
+  useEffect(() => (waiting ? holdUnload() : undefined), [waiting]);
 
   return {
     value: draft ?? stored,

@@ -1,7 +1,7 @@
 import type { Point } from "@coach/graphics/pitch";
 import { useMemo, useRef, useState } from "react";
 import type { PanGesture } from "react-native-gesture-handler";
-import { Gesture } from "react-native-gesture-handler";
+import { Gesture, State } from "react-native-gesture-handler";
 
 /** A finger that strays less than this many pixels has tapped. */
 const TAP_SLOP = 8;
@@ -31,9 +31,10 @@ export function usePitchGesture(
         touch.path = [...touch.path, latest.current.toPitch([x, y])];
         setTrail(touch.path);
       })
-      .onFinalize(() => {
+      .onFinalize(({ state }) => {
         setTrail(undefined);
-        latest.current.onFinish(touch.path);
+        // A tap ends as a failed pan. A touch that the system takes away, for a call, draws nothing.
+        if (state !== State.CANCELLED) latest.current.onFinish(touch.path);
         touch.path = [];
       });
   }, []);

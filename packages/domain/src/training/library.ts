@@ -96,7 +96,7 @@ export function paragraphsOf(description: string): { lead: string; rest: string 
 const DAILY_STRIDE = 7919;
 
 /** The same for a whole day and for all staff of a team. */
-export function drillOfTheDay(drills: Drill[], today: Day, age: number): Drill | undefined {
-  const exercises = groupByExercise(filterDrills(drills, { age }).filter(({ role }) => role !== "interval"));
-  return exercises[(dayNumber(today) * DAILY_STRIDE) % exercises.length]?.lead;
+export function drillOfTheDay<Each extends Ranges>(exercises: Each[], today: Day, age: number): Each | undefined {
+  const suitable = exercises.filter((exercise) => suits(exercise, { age }));
+  return suitable[(dayNumber(today) * DAILY_STRIDE) % suitable.length];
 }

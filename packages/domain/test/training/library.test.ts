@@ -35,8 +35,8 @@ test("a paragraph's label is set apart, and a score or a sentence is not", () =>
 });
 
 test("the drill of the day shows every exercise before one returns", () => {
-  const days = Array.from({ length: 144 }, (_, index) => addDays("2027-01-01", index));
-  expect(new Set(days.map((day) => drillOfTheDay(LIBRARY, day, 12).id)).size).toBe(144);
+  const days = Array.from({ length: LIBRARY.length }, (_, index) => addDays("2027-01-01", index));
+  expect(new Set(days.map((day) => drillOfTheDay(LIBRARY, day, 12).id)).size).toBe(LIBRARY.length);
 });
 
 test.each(DRILL_SHAPES)("the %s shape draws every player, on the pitch", (shape) => {

@@ -6,6 +6,8 @@ type StrokeKind = Extract<DiagramItem, { points: unknown }>["kind"];
 
 const HEAD = 10;
 const WAVE_LENGTH = 15;
+/** A longer line gets longer waves, so that no drawing from elsewhere can stall the app. */
+const MOST_HALF_WAVES = 120;
 const STYLES: Record<StrokeKind, string> = {
   pass: 'stroke-width="2.4"',
   run: 'stroke-width="2.4" stroke-dasharray="5 6"',
@@ -21,7 +23,7 @@ function pathOf(points: Point[]): string {
 function wavy(points: Point[]): Point[] {
   const length = lengthOf(points);
   // Whole half waves, so that the line meets its arrowhead in the middle.
-  const steps = 4 * Math.max(1, Math.round((2 * length) / WAVE_LENGTH));
+  const steps = 4 * Math.min(MOST_HALF_WAVES, Math.max(1, Math.round((2 * length) / WAVE_LENGTH)));
   return Array.from({ length: steps + 1 }, (_, step) => {
     const { at, direction } = along(points, (length * step) / steps);
     const swing = 3 * Math.sin((step * Math.PI) / 4);

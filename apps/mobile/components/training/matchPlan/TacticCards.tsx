@@ -1,7 +1,8 @@
 import { tacticCardsFor } from "@coach/content/tactics";
+import { pitchAspect } from "@coach/graphics/pitch";
 import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
+import { ScrollView, View } from "react-native";
 import { PitchDiagram } from "@/components/training/pitch/PitchDiagram";
 import { PLAY_KINDS } from "@/components/training/pitch/PlaySheet";
 import { Card } from "@/components/ui/Card";
@@ -33,7 +34,7 @@ export function TacticCards(): ReactElement {
       diagram: play.drawing,
       description: t("match.ownPlay"),
       // With no text to show, a play takes the room for its drawing.
-      aspect: undefined,
+      aspect: pitchAspect(play.drawing.pitch),
     })),
     ...tacticCardsFor(playersASide).map((card) => ({
       ...card,
@@ -84,9 +85,14 @@ export function TacticCards(): ReactElement {
         onScroll={({ nativeEvent }) => setPage(Math.round(nativeEvent.contentOffset.x / (width || 1)))}
       >
         {width > 0 &&
-          cards.map(({ id, title, description, diagram, aspect }) => (
+          cards.map(({ id, title, description, diagram, aspect }, place) => (
             <Card key={id} style={{ width, flexGrow: 1 }}>
-              <PitchDiagram diagram={diagram} aspect={aspect} label={t("pitch.diagramOf", { title })} />
+              {Math.abs(place - page) <= 1 ? (
+                <PitchDiagram diagram={diagram} aspect={aspect} label={t("pitch.diagramOf", { title })} />
+              ) : (
+                // Holds the room of a diagram that is more than one swipe away.
+                <View style={{ aspectRatio: aspect }} />
+              )}
               <Text variant="heading">{title}</Text>
               <Text color="secondary">{description}</Text>
             </Card>

@@ -4,7 +4,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
-import { SvgXml } from "react-native-svg";
+import { GraphicView } from "@/components/studio/GraphicView";
 import { layout } from "@/constants/theme";
 import { usePitchGesture } from "@/hooks/training/usePitchGesture";
 
@@ -57,11 +57,11 @@ export function PitchCanvas({ diagram, tool, anchor, onGesture }: PitchCanvasPro
         }}
       >
         <View style={[StyleSheet.absoluteFill, { pointerEvents: "none" }]}>
-          <SvgXml xml={settled} width="100%" height="100%" />
+          <GraphicView svg={settled} />
         </View>
         {live && (
           <View style={[StyleSheet.absoluteFill, { pointerEvents: "none" }]}>
-            <SvgXml xml={diagramToSvg({ ...diagram, items: [live] }, { grass: false })} width="100%" height="100%" />
+            <GraphicView svg={diagramToSvg({ ...diagram, items: [live] }, { grass: false })} />
           </View>
         )}
       </View>

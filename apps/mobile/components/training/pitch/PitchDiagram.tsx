@@ -1,8 +1,8 @@
 import type { Diagram } from "@coach/domain";
 import { diagramToSvg, PITCH_COLORS, pitchAspect } from "@coach/graphics/pitch";
 import { memo, type ReactElement, useMemo } from "react";
-import { View } from "react-native";
-import { SvgXml } from "react-native-svg";
+import { StyleSheet, View } from "react-native";
+import { GraphicView } from "@/components/studio/GraphicView";
 import { layout } from "@/constants/theme";
 
 interface PitchDiagramProps {
@@ -21,7 +21,7 @@ export const PitchDiagram = memo(function PitchDiagram({
   aspect,
   width,
 }: PitchDiagramProps): ReactElement {
-  const xml = useMemo(() => diagramToSvg(diagram), [diagram]);
+  const svg = useMemo(() => diagramToSvg(diagram), [diagram]);
   return (
     <View
       {...(label ? { role: "img", accessible: true, "aria-label": label } : { "aria-hidden": true })}
@@ -33,7 +33,9 @@ export const PitchDiagram = memo(function PitchDiagram({
         backgroundColor: PITCH_COLORS.grass,
       }}
     >
-      <SvgXml xml={xml} width="100%" height="100%" />
+      <View style={StyleSheet.absoluteFill}>
+        <GraphicView svg={svg} />
+      </View>
     </View>
   );
 });

@@ -1,7 +1,8 @@
 import { PITCH_COLORS, PITCH_TOOLS, type PitchTool, toolIconSvg } from "@coach/graphics/pitch";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { SvgXml } from "react-native-svg";
+import { View } from "react-native";
+import { GraphicView } from "@/components/studio/GraphicView";
 import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
 import { Touchable } from "@/components/ui/Touchable";
@@ -19,6 +20,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.page,
     backgroundColor: PITCH_COLORS.grass,
   },
+  picture: { width: 36, height: 36 },
   selected: { borderColor: colors.text, backgroundColor: PITCH_COLORS.mownGrass },
 }));
 
@@ -44,7 +46,9 @@ export const PitchTools = memo(function PitchTools({ tool: chosen, onChange }: P
           {tool === "move" || tool === "erase" ? (
             <Icon name={tool === "move" ? "move" : "backspace-outline"} size={22} tint={PITCH_COLORS.chalk} />
           ) : (
-            <SvgXml xml={toolIconSvg(tool)} width={36} height={36} />
+            <View aria-hidden style={styles.picture}>
+              <GraphicView svg={toolIconSvg(tool)} />
+            </View>
           )}
         </Touchable>
       ))}
