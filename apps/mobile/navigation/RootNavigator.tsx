@@ -3,6 +3,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
+import { BrowserReminderLinks } from "@/components/shell/BrowserReminderLinks";
 import { DialogHost } from "@/components/shell/DialogHost";
 import { useTheme } from "@/hooks/useTheme";
 import { UnknownLinkScreen } from "@/screens/home/UnknownLinkScreen";
@@ -50,6 +51,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="UnknownLink" component={UnknownLinkScreen} />
         </Stack.Navigator>
         <DialogHost />
+        <BrowserReminderLinks />
         {features.map(({ Background, screens }) => Background && <Background key={Object.keys(screens).join()} />)}
       </BottomSheetModalProvider>
     </NavigationContainer>

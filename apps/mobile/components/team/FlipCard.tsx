@@ -1,14 +1,15 @@
 import type { Player } from "@coach/domain";
 import { ageOn, fullName } from "@coach/domain/squad";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import Animated from "react-native-reanimated";
 import { Card } from "@/components/ui/Card";
 import { Eyebrow } from "@/components/ui/Eyebrow";
 import { Pill } from "@/components/ui/Pill";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { useToday } from "@/hooks/useClock";
+import { useFlip } from "@/hooks/useFlip";
 import { useFormat } from "@/hooks/useFormat";
 import { PlayerAvatar } from "./PlayerAvatar";
 import { RatingDots } from "./RatingDots";
@@ -19,16 +20,7 @@ export function FlipCard({ player }: { player: Player }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday(player.teamId);
-  const [showsBack, setShowsBack] = useState(false);
-  const turn = useSharedValue(0);
-  const turning = useAnimatedStyle(() => ({ transform: [{ perspective: 900 }, { rotateY: `${turn.value}deg` }] }));
-
-  const flip = (): void => {
-    setShowsBack(!showsBack);
-    turn.value = showsBack ? 90 : -90;
-    turn.value = withTiming(0, { duration: 260 });
-  };
-
+  const { showsBack, flip, turning } = useFlip();
   return (
     <Animated.View style={turning}>
       <Card

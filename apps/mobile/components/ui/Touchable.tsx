@@ -1,7 +1,7 @@
-import { selectionAsync } from "expo-haptics";
 import type { ReactElement } from "react";
 import { Platform, Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import { layout } from "@/constants/theme";
+import { tick } from "@/services/haptics";
 
 export interface TouchableProps extends Omit<PressableProps, "style"> {
   style?: StyleProp<ViewStyle>;
@@ -23,7 +23,7 @@ export function Touchable({ style, onPress, role = "button", ...props }: Touchab
       accessibilityState={Platform.OS === "web" ? undefined : { selected: props["aria-pressed"] }}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, props.disabled && styles.disabled]}
       onPress={(event) => {
-        if (Platform.OS !== "web") void selectionAsync();
+        tick();
         onPress?.(event);
       }}
       {...props}
