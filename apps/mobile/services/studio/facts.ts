@@ -46,7 +46,7 @@ export function brandOf(kit: BrandKit): Brand {
 }
 
 export function teamBrand(team: Team): Brand {
-  return brandOf({ ...team, name: publicTeamName(team) });
+  return { ...brandOf({ ...team, name: publicTeamName(team) }), ageGroup: team.ageGroup };
 }
 
 export function occasionOf(records: TeamRecords, event: CalendarEvent): Occasion {

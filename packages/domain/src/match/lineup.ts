@@ -6,6 +6,7 @@ import type { Player, TeamRecords } from "../records/registry";
 import { hasLeft, squadOn } from "../squad";
 import { addYears } from "../time/days";
 import { fixturesBetween } from "./fixtures";
+import { shortestWays } from "./reshape";
 
 export type LineupRecords = Pick<TeamRecords, "team" | "player" | "matchPlan">;
 
@@ -61,38 +62,26 @@ export function movePlayer(lineup: Lineup, playerId: string, to: Spot): Lineup {
   return keeping({ ...lineup, starters, bench: to === "bench" ? [...bench, playerId] : bench }, () => true);
 }
 
-/** Swaps any two starters who would each then stand nearer to where they stood, so that wingers stay on their wing. */
-function withShortWays(before: Lineup, places: Formation["places"], starters: Lineup["starters"]): Lineup["starters"] {
-  const way = (playerId: string, to: number): number => {
-    const [from, place] = [before.formation.places[before.starters.indexOf(playerId)], places[to]];
-    if (!from || !place) return 0;
-    // The goalkeeper stays in goal, and a change of line counts for more than one of side.
-    const gloves = (from.position === "GK") === (place.position === "GK") ? 0 : 1e6;
-    return gloves + (from.x - place.x) ** 2 + (2 * (from.y - place.y)) ** 2;
-  };
-  for (const [i, a] of starters.entries()) {
-    const j = starters.findIndex((b, k) => a && b && way(a, k) + way(b, i) < way(a, i) + way(b, k));
-    if (j < 0) continue;
-    const swapped = starters.map((id, k) => (k === i ? (starters[j] ?? null) : k === j ? a : id));
-    return withShortWays(before, places, swapped);
-  }
-  return starters;
-}
-
 /** Players keep their position where the new formation has room for it. Those left over go to the bench. */
 export function changeFormation(lineup: Lineup, formation: Formation): Lineup {
-  const waiting = lineup.starters.flatMap((id, index) =>
-    id ? [{ id, position: lineup.formation.places[index]?.position }] : [],
+  const waiting = lineup.formation.places.flatMap((from, index) => {
+    const id = lineup.starters[index];
+    return id ? [{ id, from }] : [];
+  });
+  const take = (index: number): (typeof waiting)[number] | undefined =>
+    index < 0 ? undefined : waiting.splice(index, 1)[0];
+  const staying = formation.places
+    .map((to) => ({ to, player: take(waiting.findIndex(({ from }) => from.position === to.position)) }))
+    .flatMap(({ to, player = take(0) }) => (player ? [{ ...player, to }] : []));
+  const order = shortestWays(
+    staying.map(({ from }) => from),
+    staying.map(({ to }) => to),
   );
-  const take = (index: number): string | null => (index < 0 ? null : (waiting.splice(index, 1)[0]?.id ?? null));
-  const starters = formation.places
-    .map((place) => take(waiting.findIndex(({ position }) => position === place.position)))
-    .map((id) => id ?? take(0));
+  const starters = formation.places.map(
+    (place) => staying[order[staying.findIndex(({ to }) => to === place)] ?? -1]?.id ?? null,
+  );
   const bench = [...lineup.bench, ...waiting.map(({ id }) => id)];
-  return keeping(
-    { ...lineup, formation, starters: withShortWays(lineup, formation.places, starters), bench },
-    () => true,
-  );
+  return keeping({ ...lineup, formation, starters, bench }, () => true);
 }
 
 /** The same formation without those who go, or with nobody. */

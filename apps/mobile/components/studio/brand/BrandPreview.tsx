@@ -30,7 +30,7 @@ export function BrandPreview({ brand, forClub }: { brand: Brand; forClub: boolea
     [source, club, format, forClub],
   );
   // Three drawings must not hold up the keystroke that changed them.
-  const scene = useDeferredValue(useScene(content && { ...content, brand }));
+  const scene = useDeferredValue(useScene(content && { ...content, brand: { ...content.brand, ...brand } }));
   const drawings = useMemo(() => {
     if (!engine || !scene) return [];
     const templates = engine.templatesFor(scene.facts);
