@@ -15,15 +15,17 @@ export interface RealServer {
   stop(): Promise<void>;
 }
 
-/** The server as an operator runs it: on disk, with its rate limits, after `load-fixtures`. */
-export async function startRealServer(fixturesFile: string): Promise<RealServer> {
+/** The server as an operator runs it: on disk, with its rate limits, and with any fixtures loaded by command. */
+export async function startRealServer(fixturesFile?: string): Promise<RealServer> {
   const dataDir = mkdtempSync(join(tmpdir(), "coach-e2e-"));
   const options = {
     cwd: new URL("../..", import.meta.url),
     env: { PATH: process.env.PATH, DATA_DIR: dataDir, PORT: "0", LOG_LEVEL: "silent" },
   };
-  const load = ["apps/api/src/scripts/operator.ts", "load-fixtures", fixturesFile];
-  await promisify(execFile)(process.execPath, [...NODE_WITH_TYPESCRIPT, ...load], options);
+  if (fixturesFile) {
+    const load = ["apps/api/src/scripts/operator.ts", "load-fixtures", fixturesFile];
+    await promisify(execFile)(process.execPath, [...NODE_WITH_TYPESCRIPT, ...load], options);
+  }
   mkdirSync(join(dataDir, "news"));
 
   const child = spawn(process.execPath, [...NODE_WITH_TYPESCRIPT, "apps/api/src/server.ts"], options);

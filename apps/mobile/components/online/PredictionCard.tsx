@@ -16,30 +16,24 @@ export function PredictionCard({ fixture }: { fixture: Prediction }): ReactEleme
   const { home, away, time, forecast } = fixture;
   return (
     <Card testID="prediction">
-      <Row spread align="flex-start">
-        <Stack gap={2} grow>
-          <Text role="heading" aria-level={3} variant="cardTitle">
-            {home} – {away}
+      <Stack gap={2}>
+        <Text role="heading" aria-level={3} variant="cardTitle">
+          {`${home} –\n${away}`}
+        </Text>
+        {time ? (
+          <Text variant="small" color="secondary">
+            {t("predictions.kickOff", { time: format.time(time) })}
           </Text>
-          {time ? (
-            <Text variant="small" color="secondary">
-              {t("predictions.kickOff", { time: format.time(time) })}
-            </Text>
-          ) : null}
-        </Stack>
-        {forecast && (
-          <Stack gap={0} center>
+        ) : null}
+      </Stack>
+      {forecast ? (
+        <>
+          <Row spread>
+            <Eyebrow icon="football-outline" label={t("predictions.prediction")} />
             <Text variant="stat" color="accent">
               {forecast.score.join(":")}
             </Text>
-            <Text variant="small" color="secondary">
-              {t("predictions.prediction")}
-            </Text>
-          </Stack>
-        )}
-      </Row>
-      {forecast ? (
-        <>
+          </Row>
           <OutcomeChances chances={forecast.chances} />
           <Stack gap={2}>
             <Eyebrow icon="bulb-outline" label={t("predictions.tip")} />

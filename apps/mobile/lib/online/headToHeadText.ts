@@ -9,5 +9,5 @@ export function headToHeadText({ home, headToHead }: Prediction, format: Format)
   const sentence = i18n.t(`predictions.facts.${fact.kind}`, values);
   if (record.home + record.draw + record.away < 2) return sentence;
   const tally = { home, year: since.slice(0, 4), won: record.home, drawn: record.draw, lost: record.away };
-  return `${sentence} ${i18n.t("predictions.record", tally)}`;
+  return `${sentence}\n${i18n.t("predictions.record", tally)}`;
 }

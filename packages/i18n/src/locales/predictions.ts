@@ -29,7 +29,7 @@ export const predictions = defineMessages({
       lastMeeting: "Their last meeting on record, on {{day}}: {{home}} {{score}} {{away}}.",
       none: "The results on this server hold no earlier meeting of these two.",
     },
-    record: "{{home}} since {{year}}: won {{won}}, drawn {{drawn}}, lost {{lost}}.",
+    record: "Of their meetings since {{year}}, {{home}} won {{won}}, drew {{drawn}} and lost {{lost}}.",
     method: "A simple model of earlier results, as they stood after 90 minutes. Data: {{credit}}",
     empty: {
       title: "No upcoming fixtures",
@@ -45,7 +45,7 @@ export const predictions = defineMessages({
     past: "Spiele vom {{day}}",
     kickOff: "{{time}} Ortszeit",
     prediction: "Prognose",
-    outcomes: { home: "Heimsieg", draw: "Remis", away: "Auswärtssieg" },
+    outcomes: { home: "Heimsieg", draw: "Remis", away: "Gastsieg" },
     tooFewResults: "Für eine Prognose hat diese Liga noch zu wenige Ergebnisse.",
     tip: "Tipp",
     tips: {
@@ -64,7 +64,8 @@ export const predictions = defineMessages({
       lastMeeting: "Das letzte erfasste Duell, am {{day}}: {{home}} – {{away}} {{score}}.",
       none: "Die Ergebnisse auf diesem Server enthalten kein früheres Duell der beiden.",
     },
-    record: "{{home}} seit {{year}}: {{won}} gewonnen, {{drawn}} unentschieden, {{lost}} verloren.",
+    record:
+      "Direkter Vergleich seit {{year}} für {{home}}: {{won}} gewonnen, {{drawn}} unentschieden, {{lost}} verloren.",
     method: "Ein einfaches Modell aus früheren Ergebnissen, jeweils nach 90 Minuten. Daten: {{credit}}",
     empty: {
       title: "Keine anstehenden Spiele",
