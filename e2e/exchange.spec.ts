@@ -93,6 +93,39 @@ test("pasted rows ask for the order of day and month, and columns can be reassig
   expect(await exportedSchedule(page)).toEqual(["2027-04-03,,,,Match,,Hill Town,,,Church Lane,Planned,,"]);
 });
 
+test("a row that cannot be read is mended, and a weekly rule is corrected", async ({ page }) => {
+  await onboard(page);
+  await openImport(page);
+  await pasteRows(page, "Date,Time,Opponent\n31.02.2027,10:00,Lions\n06.03.2027,11:00,Tigers");
+  await entry(page, "Tigers").click();
+  await row(page, "“31.02.2027” is not a valid date").click();
+  await input(page, "Date").fill("30.02.2027");
+  await button(page, "Done").click();
+  await expect(page.getByRole("dialog")).toContainText("“30.02.2027” is not a valid date");
+  await input(page, "Date").fill("27.02.2027");
+  await button(page, "Done").click();
+  await expect(entry(page, "Lions")).toContainText("Sat 27 Feb 2027 · 10:00");
+  await expect(entry(page, "Tigers")).not.toBeChecked();
+  await button(page, "Start over").click();
+
+  const lines =
+    "BEGIN:VCALENDAR BEGIN:VEVENT SUMMARY:Training DTSTART:20270119T190000 RRULE:FREQ=HOURLY END:VEVENT END:VCALENDAR";
+  await pasteRows(page, lines.replaceAll(" ", "\n"));
+  await row(page, "Repeats more than once a day").click();
+  await radio(page, "Weekly").click();
+  await button(page, "Done").click();
+  await button(page, "Correct Training").click();
+  await page.getByRole("checkbox", { name: "Thursday" }).click();
+  await input(page, "Last day").fill("2027-01-01");
+  await button(page, "Done").click();
+  await expect(text(page, "The end is before the start.")).toBeVisible();
+  await input(page, "Last day").fill("2027-01-27");
+  await button(page, "Done").click();
+  await button(page, "Import 1 entry").click();
+  const starts = (await exportedSchedule(page)).map((line) => line.slice(5, 16));
+  expect(starts).toEqual(["01-19,19:00", "01-21,19:00", "01-26,19:00"]);
+});
+
 test("one event is exported from its own screen", async ({ page }) => {
   await onboard(page);
   await addMatch(page, "Hill Town", { day: "2027-01-17", time: "11:00", away: true });
@@ -121,7 +154,11 @@ test("a squad list fills in the player who is there, and adds the others", async
   await addPlayers(page, ["Mia Roth"]);
   await openImport(page);
   await radio(page, "Squad").click();
-  await pasteRows(page, "Name;Vorname;Geb.;E-Mail\nRoth;Mia Sophie (w);22.03.2014;m@example.org\nKurz;Ben;05.06.2014;");
+  await pasteRows(
+    page,
+    "Name;Vorname;Geb.;Nr;E-Mail\nRoth;Mia Sophie (w);22.03.2014;1;m@example.org\nKurz;Ben;05.06.2014;9b;",
+  );
+  await expect(entry(page, "Ben Kurz")).toContainText("Number: “9b” can’t be read, and is left out");
   await expect(entry(page, "Mia Sophie Roth")).toContainText("Birthdate: – → 22 Mar 2014");
   await button(page, "Import 2 entries").click();
   await expect(text(page, "2 players")).toBeVisible();

@@ -77,7 +77,7 @@ export function PlanSeasonScreen({ route: { params } }: ScreenProps<"PlanSeason"
   const plan = draft && planSeason(records, draft);
   const range = draft ?? defaults;
   const repeating = eventsBetween(records, range).filter(
-    ({ type, seriesId, id }) => type === "training" && seriesId && !records.event[id],
+    ({ type, seriesId, id }) => type === "training" && seriesId && !records.event[id]?.day,
   );
   const takenDays = weekdaysInOrder(format).filter((weekday) =>
     repeating.some(({ day }) => weekdayOf(day) === weekday),

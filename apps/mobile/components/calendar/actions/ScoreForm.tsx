@@ -47,6 +47,7 @@ export function ScoreForm({ event, onDone }: ActionProps): ReactElement {
   const isLevel = score[0] === score[1];
   const half: Goals | undefined = halfTime && [Math.min(halfTime[0], score[0]), Math.min(halfTime[1], score[1])];
   const shootOut = isLevel ? penalties : undefined;
+  const lacksWinner = shootOut !== undefined && shootOut[0] === shootOut[1];
   const saveScore = async (): Promise<void> => {
     const fields = {
       scoreFor: score[0],
@@ -88,8 +89,13 @@ export function ScoreForm({ event, onDone }: ActionProps): ReactElement {
       {shootOut && (
         <ScorePair names={names} stage={t("calendar.score.penalties")} value={shootOut} onChange={setPenalties} />
       )}
+      {lacksWinner && (
+        <Text variant="small" color="secondary" center>
+          {t("calendar.score.needsWinner")}
+        </Text>
+      )}
       {result && <Button variant="danger" label={t("calendar.score.remove")} onPress={removeScore} />}
-      <Button size="large" label={t("calendar.score.save")} onPress={saveScore} />
+      <Button size="large" label={t("calendar.score.save")} disabled={lacksWinner} onPress={saveScore} />
     </>
   );
 }

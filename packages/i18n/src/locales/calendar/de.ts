@@ -133,6 +133,7 @@ export const de = {
     remove: "Ergebnis entfernen",
     halfTime: "Halbzeit",
     penalties: "Elfmeterschießen",
+    needsWinner: "Ein Elfmeterschießen braucht einen Sieger.",
     onPenalties: "{{score}} i. E.",
     won: "Sieg {{score}}",
     drew: "Remis {{score}}",

@@ -132,6 +132,7 @@ export const en = {
     remove: "Remove score",
     halfTime: "Half time",
     penalties: "Penalties",
+    needsWinner: "A shoot-out needs a winner.",
     onPenalties: "{{score}} on penalties",
     won: "Won {{score}}",
     drew: "Drew {{score}}",
