@@ -102,8 +102,11 @@ test("a wrong ID and an unreachable server each say so, and an invite link fills
   server,
 }) => {
   const other = await newDevice();
+  await page.addInitScript(`window.blocked = [];
+    addEventListener("securitypolicyviolation", (event) => blocked.push(event.blockedURI))`);
   await onboard(page);
   const { viewId } = await shareTeam(page);
+  expect(await page.evaluate("window.blocked"), "what the content security policy blocked").toEqual([]);
 
   await openTeamSync(page);
   await expect(text(page, /Other phones cannot reach 127\.0\.0\.1/)).toBeVisible();

@@ -35,7 +35,7 @@ async function signOut(page: Page): Promise<void> {
   await confirmWith(page, "Sign out");
 }
 
-test("the owner changes a role, removes the member with the calendar's address, and stops sharing", async ({
+test("the owner makes new IDs, changes a role, removes the member with the calendar's address, and stops sharing", async ({
   page,
   newDevice,
   request,
@@ -43,8 +43,8 @@ test("the owner changes a role, removes the member with the calendar's address, 
   const other = await newDevice();
   await onboard(page);
   await chooseCrest(page);
-  const { syncId } = await shareTeam(page);
-  await joinTeam(other, syncId);
+  const { syncId: firstId } = await shareTeam(page);
+  await joinTeam(other, firstId);
   await expect.poll(() => storedPictures(other)).toBe(1);
   await openTab(other, "Squad");
 
@@ -52,6 +52,11 @@ test("the owner changes a role, removes the member with the calendar's address, 
   await page.getByRole("switch", { name: "Calendar for parents" }).click();
   const calendar = await page.getByTestId("calendar-link").innerText();
   expect(await (await request.get(calendar)).text()).toContain("BEGIN:VCALENDAR");
+
+  await row(page, "Make new IDs").click();
+  await confirmWith(page, "Make new IDs");
+  await expect.poll(() => readId(page, "sync-id")).not.toBe(firstId);
+  const syncId = await readId(page, "sync-id");
 
   await row(page, "Tarek Benali").click();
   await radio(page, "View only").click();

@@ -44,6 +44,7 @@ test("a restore ends every ID and calendar address, and holds members until the 
   expect(outcome(await clientOf(api.url).get(calendar))).toBe("404 not_found");
   expect((await staff.get("/sync/teams")).body.teams).toEqual([{ id: teamId, name: "", role: "staff", held: true }]);
   expect((await owner.get(`${path}/members`)).body.members.map(({ held }) => held)).toEqual([undefined, true, true]);
+  expect((await owner.get("/sync/teams")).body.teams).toMatchObject([{ heldMembers: 2 }]);
 
   await owner.post(`${path}/members/${viewer.id}/confirm`);
   expect([outcome(await viewer.changes(teamId)), outcome(await staff.changes(teamId))]).toEqual(["200", "403 held"]);

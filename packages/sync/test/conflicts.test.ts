@@ -1,3 +1,4 @@
+import { setRecord } from "@coach/domain";
 import { createClub, playersOf, remove, set, statusOf } from "./support/club";
 import { createPhone } from "./support/phone";
 
@@ -108,6 +109,7 @@ test("a bad record is rejected alone, stays visible, and goes once it is mended"
 test("the undo copy of a delete is erased after 30 days", async () => {
   const { ann, settle } = await createClub();
   await remove(ann, "p").then(settle);
+  expect(await ann.store.load({ deleted: true })).toMatchObject([{ id: "p", data: { firstName: "Pia" } }]);
   ann.engine.close();
   ann.skewMs = 31 * 86_400_000;
   await ann.launch().then(settle);
@@ -161,4 +163,22 @@ test("a copied phone is not told of a conflict when a colleague builds on the or
   await settle();
   await set(ben, "p", { number: 2 }).then(settle);
   expect([(await playersOf(copy)).p.number, (await statusOf(copy)).replaced]).toEqual([2, []]);
+});
+
+test("a restore between two parcels of one long push is noticed, and nothing is lost", async () => {
+  const { server, ann, ben, settle } = await createClub();
+  ben.engine.setForeground(false);
+  const backup = server.backup();
+  const { handle } = server;
+  let pushes = 0;
+  server.handle = (userId, request) => {
+    if (request.path === "/sync/push" && ++pushes === 2) server.restore(backup);
+    return handle(userId, request);
+  };
+  await ben.store.write(Array.from({ length: 1200 }, (_, id) => setRecord("a", "player", `n${id}`, { number: id })));
+  await settle();
+  ben.engine.setForeground(true);
+  await settle();
+  expect(Object.keys(await playersOf(ann))).toHaveLength(1201);
+  expect((await statusOf(ben)).waiting).toBe(0);
 });

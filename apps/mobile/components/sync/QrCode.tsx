@@ -21,7 +21,7 @@ export function QrCode({ text, size }: { text: string; size: number }): ReactEle
   const { t } = useTranslation();
   const { path, side } = useMemo(() => drawModules(text), [text]);
   return (
-    <View role="img" aria-label={t("sync.invite.qr")}>
+    <View accessible role="img" aria-label={t("sync.invite.qr")}>
       <Svg width={size} height={size} viewBox={`0 0 ${side} ${side}`}>
         <Rect width={side} height={side} rx={2.5} fill={paper} />
         <Path d={path} fill={ink} />

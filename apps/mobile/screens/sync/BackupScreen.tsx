@@ -39,7 +39,7 @@ export function BackupScreen(): ReactElement {
 
   async function chooseAndImport(): Promise<void> {
     // Not every browser reports a closed picker, so the button is not busy while it is open.
-    const file = await pickFile();
+    const file = await pickFile().catch(() => setFailure(t("sync.backup.errors.unreadable")));
     if (!file) return;
     await attempt("import", async () => {
       const backup = await openBackup(file);

@@ -3,7 +3,7 @@ import { defineMessages } from "../defineMessages";
 export const account = defineMessages({
   en: {
     title: "Account",
-    why: "An account is needed only to share a team.",
+    why: "An account is needed only to share a team and for the drill community.",
     signedOut: "Not signed in",
     signIn: "Sign in",
     register: "Create account",
@@ -29,7 +29,7 @@ export const account = defineMessages({
     signOutWaiting_other: "{{count}} changes have not been sent yet. They wait here until you sign in again.",
     delete: "Delete account",
     deleteHint:
-      "This cannot be undone. Teams you own stay on this device, and on the server pass to the longest-standing staff member. Teams you joined are removed from this device.",
+      "This cannot be undone. Teams you own stay on this device, and on the server pass to the longest-standing staff member. Teams you joined are removed from this device. Your published drills and likes are deleted.",
     deleted: "Account deleted",
     server: {
       title: "Server",
@@ -68,7 +68,7 @@ export const account = defineMessages({
   },
   de: {
     title: "Konto",
-    why: "Ein Konto brauchst du nur, um ein Team zu teilen.",
+    why: "Ein Konto brauchst du nur, um ein Team zu teilen, und für die Übungs-Community.",
     signedOut: "Nicht angemeldet",
     signIn: "Anmelden",
     register: "Konto erstellen",
@@ -95,7 +95,7 @@ export const account = defineMessages({
       "{{count}} Änderungen sind noch nicht gesendet. Sie warten hier, bis du dich wieder anmeldest.",
     delete: "Konto löschen",
     deleteHint:
-      "Das lässt sich nicht rückgängig machen. Deine eigenen Teams bleiben auf diesem Gerät und gehen auf dem Server an das dienstälteste Mitglied im Trainerteam. Teams, denen du beigetreten bist, werden von diesem Gerät entfernt.",
+      "Das lässt sich nicht rückgängig machen. Deine eigenen Teams bleiben auf diesem Gerät und gehen auf dem Server an das dienstälteste Mitglied im Trainerteam. Teams, denen du beigetreten bist, werden von diesem Gerät entfernt. Deine veröffentlichten Übungen und Likes werden gelöscht.",
     deleted: "Konto gelöscht",
     server: {
       title: "Server",

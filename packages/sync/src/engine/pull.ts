@@ -1,37 +1,27 @@
 import { changesResponseSchema, compareVersions, mentionedMediaIds } from "@coach/domain/api";
 import { z } from "zod";
-import { markAccepted, type Row } from "../store/rows";
+import { hasRows, markAccepted, type Row } from "../store/rows";
 import { openBatch } from "../versions/batch";
 import { learnClockOffset } from "../versions/clock";
 import { isSyncRecord } from "../versions/wire";
 import { commitReply, type SessionContext } from "./context";
 import { type Link, saveLink } from "./links";
+import { inBackground, letRequestLeave } from "./overlap";
 import type { CallOptions } from "./transport";
 
 const PAGE_RECORDS = 5000;
 const pageSchema = changesResponseSchema.extend({ records: z.custom<unknown[]>(Array.isArray) });
 
-interface PulledPage {
-  records: number;
-  more: boolean;
-}
+type Page = z.infer<typeof pageSchema>;
 
-/** Pulls one page, and commits it with its cursor. With `wait`, the server holds the request until there is news. */
-export async function pullPage(
-  context: SessionContext,
-  link: Link,
-  { wait, ...options }: CallOptions & { wait?: number },
-): Promise<PulledPage> {
+/** Commits a page with its cursor. */
+async function commitPage(context: SessionContext, link: Link, page: Page): Promise<void> {
   const { database } = context;
   const { teamId } = link;
-  const query = { teamId, since: link.cursor, mark: link.mark, wait, limit: PAGE_RECORDS };
-  const page = await context.call({ method: "GET", path: "/sync/changes", query }, pageSchema, options);
-  await learnClockOffset(database, page.serverTime);
   const records = page.records.filter(isSyncRecord);
-  if (page.cursor === link.cursor && link.caughtUp) return { records: 0, more: page.more };
-
   await commitReply(context, link, async (transaction, current) => {
-    const batch = await openBatch(transaction, { teamId, device: database.device }, records);
+    const isFirst = !current.cursor && !(await hasRows(transaction.sql, teamId));
+    const batch = await openBatch(transaction, { teamId, device: database.device }, isFirst ? [] : records);
     const accepted: Row[] = [];
     for (const record of records) {
       if (batch.merge(record)) continue;
@@ -44,5 +34,29 @@ export async function pullPage(
     await markAccepted(transaction.sql, accepted);
     await saveLink(transaction.sql, { ...current, cursor: page.cursor, caughtUp: current.caughtUp || !page.more });
   });
-  return { records: records.length, more: page.more };
+}
+
+/**
+ * Pulls until the server has no more, fetching each page while the one before is committed. With `wait`, the server
+ * holds the first request until there is news.
+ */
+export async function pullPages(
+  context: SessionContext,
+  link: Link,
+  { wait, ...options }: CallOptions & { wait?: number },
+  onPage: (records: number) => void,
+): Promise<void> {
+  function fetchPage(since: string | undefined, wait?: number): Promise<Page> {
+    const query = { teamId: link.teamId, since, mark: link.mark, wait, limit: PAGE_RECORDS };
+    return inBackground(context.call({ method: "GET", path: "/sync/changes", query }, pageSchema, options));
+  }
+
+  for (let fetching: Promise<Page> | undefined = fetchPage(link.cursor, wait); fetching; ) {
+    const page: Page = await fetching;
+    await learnClockOffset(context.database, page.serverTime);
+    fetching = page.more ? fetchPage(page.cursor) : undefined;
+    if (fetching) await letRequestLeave(context);
+    if (page.cursor !== link.cursor || !link.caughtUp) await commitPage(context, link, page);
+    onPage(page.records.length);
+  }
 }

@@ -1,38 +1,18 @@
-import { compareVersions, LIMITS, type PushRequest, type PushResult, pushResponseSchema } from "@coach/domain/api";
-import type { SqlDriver } from "../store/driver";
-import { markAccepted, type Row, selectRows } from "../store/rows";
+import {
+  compareVersions,
+  type PushRequest,
+  type PushResponse,
+  type PushResult,
+  pushResponseSchema,
+} from "@coach/domain/api";
+import { markAccepted, type Row } from "../store/rows";
 import { openBatch, type RowBatch } from "../versions/batch";
 import { learnClockOffset, mendStamp } from "../versions/clock";
-import { toSyncRecord } from "../versions/wire";
 import { commitReply, type SessionContext } from "./context";
 import { type Link, saveLink } from "./links";
+import { type Parcel, readParcel } from "./outbox";
+import { inBackground, letRequestLeave } from "./overlap";
 import { ServerError } from "./transport";
-
-/** At three bytes a character this stays under the 1 MB that proxies often allow, and so under the server's limit. */
-const PUSH_CHARACTERS = 300_000;
-
-/** Offers wait for the pull from the start, which shows most of them to be needless. */
-export async function readUnsent(sql: SqlDriver, link: Link): Promise<Row[]> {
-  if (link.role === "viewer") return [];
-  const source = `records INDEXED BY records_unsent
-    WHERE team_id = ? AND unsent IS NOT NULL AND unsent IN ('edit', ?) AND rejected IS NULL LIMIT ?`;
-  return selectRows(sql, source, [link.teamId, link.caughtUp ? "offer" : "edit", LIMITS.pushRecords]);
-}
-
-function fillPush(rows: Row[]): { sent: Row[]; oversized: Row[] } {
-  const sent: Row[] = [];
-  const oversized: Row[] = [];
-  let characters = 0;
-  for (const row of rows) {
-    const { length } = JSON.stringify(toSyncRecord(row));
-    if (length > LIMITS.recordBytes) oversized.push(row);
-    else if (characters + length <= PUSH_CHARACTERS) {
-      characters += length;
-      sent.push(row);
-    }
-  }
-  return { sent, oversized };
-}
 
 /** A version that the server did not take. */
 type Refusal = Row & { result: Extract<PushResult, { status: "stale" | "rejected" }> };
@@ -49,26 +29,17 @@ function applyRefusal(batch: RowBatch, refusal: Refusal, mend: (row: Row) => Row
   else batch.annotate({ ...row, rejected: code });
 }
 
-/** Sends as many of the rows as one request holds. Its reply never moves the pull cursor. */
-export async function pushRows(context: SessionContext, link: Link, rows: Row[], failures: number): Promise<void> {
+/** A reply never moves the pull cursor. */
+async function commitResults(context: SessionContext, link: Link, parcel: Parcel, reply: PushResponse): Promise<void> {
   const { database } = context;
   const { teamId } = link;
-  const { sent, oversized } = fillPush(rows);
-  const body: PushRequest = {
-    teamId,
-    records: sent.map(toSyncRecord),
-    since: link.cursor,
-    mark: link.mark,
-    device: database.device,
-  };
-  const reply = await context.call({ method: "POST", path: "/sync/push", body }, pushResponseSchema, { failures });
-  if (reply.results.length !== sent.length) throw new ServerError("bad_reply");
+  if (reply.results.length !== parcel.rows.length) throw new ServerError("bad_reply");
   await learnClockOffset(database, reply.serverTime);
   if (reply.missingMedia?.length) await context.onMissingMedia(teamId, reply.missingMedia);
 
   const accepted: Row[] = [];
   const refusals: Refusal[] = [];
-  [...sent, ...oversized].forEach((row, index) => {
+  [...parcel.rows, ...parcel.oversized].forEach((row, index) => {
     const result = reply.results[index] ?? { status: "rejected", code: "too_large" };
     if (result.status === "stale" || result.status === "rejected") refusals.push({ ...row, result });
     else accepted.push(row);
@@ -81,4 +52,38 @@ export async function pushRows(context: SessionContext, link: Link, rows: Row[],
     await batch.save();
     await saveLink(transaction.sql, { ...current, mark: reply.mark });
   });
+}
+
+/**
+ * Sends the queue once through, and gives false if it was empty. While the server works on one parcel, the device
+ * commits the reply to the last and reads the next. Requests themselves never overlap: each must carry the receipt of
+ * the one before, or a restore between the two would go unnoticed.
+ */
+export async function pushQueue(
+  context: SessionContext,
+  link: Link,
+  failures: number,
+  onProgress: () => void,
+): Promise<boolean> {
+  const { database, call } = context;
+  function send({ records }: Parcel, mark: string | undefined): Promise<PushResponse> {
+    const body: PushRequest = { teamId: link.teamId, records, since: link.cursor, mark, device: database.device };
+    return inBackground(call({ method: "POST", path: "/sync/push", body }, pushResponseSchema, { failures }));
+  }
+
+  let parcel = await database.read((sql) => readParcel(sql, link));
+  if (!parcel) return false;
+  let sending: Promise<PushResponse> | undefined = send(parcel, link.mark);
+  while (parcel && sending) {
+    const { last }: Parcel = parcel;
+    if (last) await letRequestLeave(context);
+    const next: Parcel | undefined = last && (await database.read((sql) => readParcel(sql, link, last)));
+    const reply: PushResponse = await sending;
+    sending = next && send(next, reply.mark);
+    if (next) await letRequestLeave(context);
+    await commitResults(context, link, parcel, reply);
+    onProgress();
+    parcel = next;
+  }
+  return true;
 }

@@ -1,8 +1,8 @@
 import { commitReply, type SessionContext } from "./context";
 import { Lifetime } from "./lifetime";
 import { type Link, readLink, startOver } from "./links";
-import { pullPage } from "./pull";
-import { pushRows, readUnsent } from "./push";
+import { pullPages } from "./pull";
+import { pushQueue } from "./push";
 import { removeTeam } from "./removals";
 import { type StepOutcome, startTask } from "./task";
 import { codeOf } from "./transport";
@@ -18,7 +18,9 @@ const PROBLEM_OF_CODE: Record<string, SyncProblem> = {
   held: "held",
   not_found: "gone",
 };
-const BLOCKED_RETRY_MS = 30_000;
+const GONE_RETRY_MS = 30_000;
+/** The owner often confirms a member who is standing next to them. */
+const HELD_RETRY_MS = 5000;
 const UNHELD_POLL_MS = 250;
 
 export interface RunnerHost {
@@ -53,7 +55,8 @@ export function startTeamRunner(session: SessionContext, teamId: string, host: R
   async function onRefusal(link: Link, error: unknown): Promise<StepOutcome> {
     const code = codeOf(error);
     if (code === "cancelled") return "again";
-    if (code === "held" || code === "not_found") return BLOCKED_RETRY_MS;
+    if (code === "held") return HELD_RETRY_MS;
+    if (code === "not_found") return GONE_RETRY_MS;
     if (code === "forbidden") host.onLinkDoubted();
     if (code !== "reset" && code !== "removed") throw error;
     await commitReply(context, link, (transaction, current) =>
@@ -86,14 +89,13 @@ export function startTeamRunner(session: SessionContext, teamId: string, host: R
   }
 
   async function pushStep(link: Link, failures: number): Promise<StepOutcome> {
-    const rows = await database.read((sql) => readUnsent(sql, link));
-    if (rows.length === 0) return "idle";
-    await pushRows(context, link, rows, failures);
-    // A watch does not carry the new receipt, so only a pull can check it.
-    watching?.end();
-    if (problems.pull) puller.wake();
-    host.onProgress();
-    return "again";
+    const pushed = await pushQueue(context, link, failures, () => {
+      // A watch does not carry the new receipt, so only a pull can check it.
+      watching?.end();
+      if (problems.pull) puller.wake();
+      host.onProgress();
+    });
+    return pushed ? "again" : "idle";
   }
 
   async function pullStep(link: Link, failures: number, poll: Lifetime): Promise<StepOutcome> {
@@ -109,16 +111,19 @@ export function startTeamRunner(session: SessionContext, teamId: string, host: R
     }
     const wait = mayWait ? POLL_SECONDS : undefined;
     const startedAt = database.deviceTime();
-    const page = await pullPage(context, link, { wait, failures, lifetime: poll });
-    upToDate = !page.more;
-    runner.received += page.records;
-    if (!link.caughtUp && !page.more) {
+    let received = 0;
+    await pullPages(context, link, { wait, failures, lifetime: poll }, (records) => {
+      received += records;
+      runner.received += records;
+      if (records > 0 || !link.caughtUp) host.onProgress();
+    });
+    upToDate = true;
+    if (!link.caughtUp) {
       host.onLinkDoubted();
       pusher.wake();
     }
-    if (page.records > 0 || !link.caughtUp) host.onProgress();
     // A server that is shutting down holds no poll, and must not be asked in a tight loop.
-    const unheld = mayWait && page.records === 0 && database.deviceTime() - startedAt < UNHELD_POLL_MS;
+    const unheld = mayWait && received === 0 && database.deviceTime() - startedAt < UNHELD_POLL_MS;
     return unheld ? UNHELD_POLL_MS : "again";
   }
 

@@ -7,6 +7,8 @@ export interface LoadFilter {
   exceptTypes?: readonly string[];
   /** With `teamId` and `types`, each prefix is one range of the index. */
   idPrefixes?: readonly string[];
+  /** The deleted records instead of the live ones, each with its undo copy for as long as that is kept. */
+  deleted?: boolean;
 }
 
 const RECORD_JSON = "'[' || json_array(team_id, records.type, records.id, updated_at) || ',' || data || ']'";
@@ -22,8 +24,8 @@ function distinctPrefixes(prefixes: readonly string[]): string[] {
 }
 
 export async function loadRecords(sql: SqlDriver, filter: LoadFilter): Promise<StoredRecord[]> {
-  const { teamId, types, exceptTypes, idPrefixes } = filter;
-  const conditions = ["deleted_at IS NULL"];
+  const { teamId, types, exceptTypes, idPrefixes, deleted } = filter;
+  const conditions = [deleted ? "deleted_at IS NOT NULL" : "deleted_at IS NULL"];
   const params: string[] = [];
   function where(condition: string, param: string): void {
     conditions.push(condition);

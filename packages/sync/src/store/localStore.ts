@@ -5,7 +5,7 @@ import { type LoadFilter, loadDeletedIds, loadRecords } from "./loadRecords";
 import { writeEdits } from "./writeEdits";
 
 export interface LocalStore {
-  /** Live records only. */
+  /** Live records only, unless the filter asks for the deleted ones. */
   load(filter?: LoadFilter): Promise<StoredRecord[]>;
   /** The ids of deleted records. */
   deletedIds(teamId: string, types: readonly string[]): Promise<string[]>;

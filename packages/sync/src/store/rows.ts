@@ -1,5 +1,5 @@
 import type { StoredRecord } from "@coach/domain";
-import { type SqlDriver, type SqlValue, selectJson } from "./driver";
+import { type SqlDriver, type SqlValue, selectAll, selectJson } from "./driver";
 import { earlierStamp } from "./stamps";
 
 export type Fields = Record<string, unknown>;
@@ -70,6 +70,10 @@ function toRow([columns, seen, own, ancestors, data]: Item): Row {
 
 export async function selectRows(sql: SqlDriver, source: string, params: SqlValue[]): Promise<Row[]> {
   return (await selectJson<Item>(sql, ROW_JSON, source, params)).map(toRow);
+}
+
+export async function hasRows(sql: SqlDriver, teamId: string): Promise<boolean> {
+  return (await selectAll(sql, "SELECT 1 FROM records WHERE team_id = ? LIMIT 1", [teamId])).length > 0;
 }
 
 /** The arrays of the JSON list in parameter 1, each as `given`. The offset makes SQLite parse each just once. */

@@ -32,25 +32,28 @@ export async function openBatch(
   const versions: Row[] = [];
   const losers: Loser[] = [];
 
-  const batch: RowBatch = {
-    get({ type, id }) {
-      const key = keyOf({ teamId, type, id });
-      return touched.get(key) ?? rows.get(key);
-    },
-    annotate: (row) => void touched.set(keyOf(row), row),
-    put(row) {
-      batch.annotate(row);
-      versions.push(row);
-    },
-    replace(record) {
-      const { row, loser } = replaceRow(teamId, batch.get(record), record, device);
-      batch.put(row);
-      if (loser) losers.push(loser);
-    },
+  const keyIn = ({ type, id }: Key): string => keyOf({ teamId, type, id });
+  const held = (key: string): Row | undefined => touched.get(key) ?? rows.get(key);
+  function put(key: string, row: Row): void {
+    touched.set(key, row);
+    versions.push(row);
+  }
+  function replace(key: string, local: Row | undefined, record: SyncRecord): void {
+    const { row, loser } = replaceRow(teamId, local, record, device);
+    put(key, row);
+    if (loser) losers.push(loser);
+  }
+
+  return {
+    get: (key) => held(keyIn(key)),
+    annotate: (row) => void touched.set(keyIn(row), row),
+    put: (row) => put(keyIn(row), row),
+    replace: (record) => replace(keyIn(record), held(keyIn(record)), record),
     merge(record) {
-      const local = batch.get(record);
+      const key = keyIn(record);
+      const local = held(key);
       if (local && compareVersions(record, local) <= 0) return false;
-      batch.replace(record);
+      replace(key, local, record);
       return true;
     },
     async save() {
@@ -64,5 +67,4 @@ export async function openBatch(
       if (versions.length > 0) announce({ records: versions.map(toStoredRecord) });
     },
   };
-  return batch;
 }

@@ -7,6 +7,8 @@ export async function createMemoryDriver(
   image?: Uint8Array,
 ): Promise<SqlDriver & { image(): Uint8Array; close(): void }> {
   const database = new (await initSqlJs()).Database(image);
+  // sql.js keeps an emulated file. These make it do what SQLite's own `:memory:` does: no journal file, locks or rereading.
+  database.run("PRAGMA journal_mode = MEMORY; PRAGMA locking_mode = EXCLUSIVE; PRAGMA cache_size = -64000");
   const statements = new Map();
 
   async function all(sql: string, params: SqlValue[]): Promise<unknown[]> {

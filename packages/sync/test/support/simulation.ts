@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { VIEWER_TYPES } from "@coach/domain/api";
+import { LIMITS, VIEWER_TYPES } from "@coach/domain/api";
 import { createLedger } from "./ledger";
 import { createModelServer } from "./modelServer";
 import { createPhone } from "./phone";
@@ -18,6 +18,8 @@ function misbehave(time, phone) {
 async function createWorld(seed) {
   const time = createVirtualTime(seed);
   const server = createModelServer(time, { pageSize: 1 + time.below(3) });
+  // So few records fill a push only if it is this small.
+  Object.assign(LIMITS, { pushRecords: [500, 1, 2][seed % 3] });
   // Three teams share one held request, where one team holds a poll of its own.
   const teamIds = time.chance(0.15) ? ["a", "b", "c"] : ["a"];
   const phones = [];

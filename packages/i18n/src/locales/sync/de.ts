@@ -201,6 +201,7 @@ export const syncDe = {
       notABackup: "Das ist keine Sicherung des Coaching Planners. Nichts wurde geändert.",
       damaged: "Diese Sicherung ist beschädigt oder unvollständig. Nichts wurde geändert.",
       tooLarge: "Eine Sicherung darf höchstens {{megabytes}} MB groß sein.",
+      unreadable: "Die Datei ließ sich nicht öffnen. Liegt sie in einer Cloud, lade sie zuerst herunter.",
       newerFormat:
         "Diese Sicherung stammt von einer neueren Version. Aktualisiere zuerst die App. Nichts wurde geändert.",
       failed: "Das hat nicht geklappt. Ist der Speicher voll? Nichts wurde geändert.",

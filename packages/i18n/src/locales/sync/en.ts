@@ -197,6 +197,7 @@ export const syncEn = {
       notABackup: "This is not a backup of Coaching Planner. Nothing was changed.",
       damaged: "This backup is damaged or incomplete. Nothing was changed.",
       tooLarge: "A backup can be {{megabytes}} MB at most.",
+      unreadable: "That file could not be opened. If it is in a cloud drive, download it first.",
       newerFormat: "A newer version made this backup. Update the app first. Nothing was changed.",
       failed: "That did not work. Is the storage full? Nothing was changed.",
     },
