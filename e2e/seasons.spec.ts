@@ -77,6 +77,7 @@ test("two devices that close a season offline make one archive and move up one a
     await button(device, "Close season").tap();
     await expect(radio(device, "U13")).toBeChecked();
     await device.getByRole("switch", { name: leaver }).tap();
+    await expect(text(device, "Next season: U13 · 1 leaver")).toBeVisible();
     await button(device, "Close 2026/27").tap();
     await expect(text(device, "Season 2027/28 begins on")).toBeVisible();
     await button(device, "Back").tap();

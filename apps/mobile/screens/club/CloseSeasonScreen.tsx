@@ -11,6 +11,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { Gone } from "@/components/ui/Gone";
 import { Screen } from "@/components/ui/Screen";
 import { SectionTitle } from "@/components/ui/SectionTitle";
+import { Stack } from "@/components/ui/Stack";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { Text } from "@/components/ui/Text";
 import { useSeason } from "@/hooks/club/useSeason";
@@ -60,13 +61,22 @@ export function CloseSeasonScreen(): ReactElement {
       title={t("seasons.close")}
       subtitle={team.name}
       footer={
-        <Button
-          size="large"
-          label={t("seasons.confirm", { label })}
-          busy={busy}
-          disabled={!season.loaded}
-          onPress={close}
-        />
+        <Stack gap={6}>
+          {/* What was chosen may be scrolled out of sight. */}
+          <Text variant="label" color="secondary" center>
+            {t("seasons.choices", {
+              ageGroup: ageGroup === "adult" ? t("common.adults") : ageGroup,
+              count: leaverIds.length,
+            })}
+          </Text>
+          <Button
+            size="large"
+            label={t("seasons.confirm", { label })}
+            busy={busy}
+            disabled={!season.loaded}
+            onPress={close}
+          />
+        </Stack>
       }
     >
       {today < season.end && (

@@ -25,7 +25,7 @@ async function loadLicences(): Promise<Licensed[]> {
 }
 
 /** Licence files are wrapped for a terminal. */
-const unwrapped = (text: string): string => text.replace(/^[ \t]+/gm, "").replace(/(\S) *\n(?=\w)/g, "$1 ");
+const unwrapped = (text: string): string => text.replace(/^[ \t]+/gm, "").replace(/(\S) *\n(?=[\w"])/g, "$1 ");
 
 export function LicencesScreen(): ReactElement {
   const { t } = useTranslation();

@@ -18,7 +18,7 @@ export const game = defineMessages({
   de: {
     title: "Tischfußball",
     table: "Der Tisch",
-    hint: "Du bist Gelb. Wisch mit dem Daumen nach links und rechts.",
+    hint: "Du bist Gelb. Wisch nach links und rechts.",
     play: "Spielen",
     pause: "Pause",
     resume: "Weiter",

@@ -27,6 +27,8 @@ export const seasons = defineMessages({
     explain:
       "These figures go into the Hall of Fame for good, and the Lab starts the next season from nothing. Your squad and past events stay.",
     next: "Next season",
+    choices_one: "Next season: {{ageGroup}} · 1 leaver",
+    choices_other: "Next season: {{ageGroup}} · {{count}} leavers",
     leavers: "Who is leaving?",
     leaversHint: "Leavers drop out of the squad from today, and keep their history.",
     closed: "Season {{label}} is in the Hall of Fame",
@@ -58,6 +60,8 @@ export const seasons = defineMessages({
     explain:
       "Diese Zahlen kommen für immer in die Ruhmeshalle, und das Labor beginnt die nächste Saison bei null. Kader und vergangene Termine bleiben.",
     next: "Nächste Saison",
+    choices_one: "Nächste Saison: {{ageGroup}} · 1 Abgang",
+    choices_other: "Nächste Saison: {{ageGroup}} · {{count}} Abgänge",
     leavers: "Wer verlässt das Team?",
     leaversHint: "Abgänge stehen ab heute nicht mehr im Kader und behalten ihre Historie.",
     closed: "Saison {{label}} steht in der Ruhmeshalle",

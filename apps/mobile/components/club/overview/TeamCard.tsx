@@ -8,6 +8,7 @@ import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
 import { Stack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
+import { breakable } from "@/lib/breakable";
 import { TeamFigures } from "./TeamFigures";
 
 export function TeamCard({ team }: { team: Team }): ReactElement {
@@ -18,7 +19,7 @@ export function TeamCard({ team }: { team: Team }): ReactElement {
       <Row>
         <Crest club={team} size={44} />
         <Stack gap={0} grow>
-          <Text variant="heading">{team.name}</Text>
+          <Text variant={team.name.length > 24 ? "cardTitle" : "heading"}>{breakable(team.name)}</Text>
           <Text variant="small" color="secondary">
             {team.ageGroup === "adult" ? t("common.adults") : team.ageGroup}
           </Text>
