@@ -45,6 +45,7 @@ export const pitch = defineMessages({
       deleted: "Play deleted",
       limit: "A team can save {{limit}} plays. Delete one to save this one.",
       manage: "Show plays",
+      staffOnly: "Only the team's staff see its plays",
       none: { title: "No plays yet", message: "Draw runs and zones, and find them again in every match plan." },
     },
   },
@@ -92,6 +93,7 @@ export const pitch = defineMessages({
       deleted: "Spielzug gelöscht",
       limit: "Ein Team kann {{limit}} Spielzüge speichern. Lösche einen, um diesen zu speichern.",
       manage: "Spielzüge",
+      staffOnly: "Spielzüge sieht nur das Trainerteam",
       none: {
         title: "Noch keine Spielzüge",
         message: "Zeichne Laufwege und Zonen und finde sie in jedem Matchplan wieder.",

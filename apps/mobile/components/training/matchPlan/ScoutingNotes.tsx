@@ -12,7 +12,7 @@ import { Text } from "@/components/ui/Text";
 import { TextField } from "@/components/ui/TextField";
 import { useAppForm } from "@/hooks/useAppForm";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
-import { useCanEdit, useRecords, useTeam } from "@/hooks/useTeam";
+import { useRecords, useTeam } from "@/hooks/useTeam";
 import { requiredText } from "@/lib/formFields";
 import { newId } from "@/services/ids";
 import { save } from "@/store/save";
@@ -23,7 +23,6 @@ export function ScoutingNotes({ opponent }: { opponent: string }): ReactElement 
   const { t } = useTranslation();
   const team = useTeam();
   const records = useRecords();
-  const canEdit = useCanEdit();
   const { form, field, submit, values, saving } = useAppForm(schema, { text: "" });
   const notes = notesOn(records, opponent);
 
@@ -38,39 +37,31 @@ export function ScoutingNotes({ opponent }: { opponent: string }): ReactElement 
       {notes.map((note) => (
         <Row key={note.id} gap={4}>
           <Text style={{ flex: 1 }}>{note.text}</Text>
-          {canEdit && (
-            <>
-              <IconButton
-                icon={note.pinned ? "bookmark" : "bookmark-outline"}
-                fill={note.pinned ? "accent" : "inset"}
-                label={t(note.pinned ? "match.scouting.unpin" : "match.scouting.pin")}
-                onPress={() => save(togglePin(records, note))}
-              />
-              <IconButton
-                icon="trash-outline"
-                label={t("match.scouting.delete")}
-                onPress={() =>
-                  save([removeRecord(team.id, "scoutingNote", note.id)], { undoable: t("match.scouting.deleted") })
-                }
-              />
-            </>
-          )}
+          <IconButton
+            icon={note.pinned ? "bookmark" : "bookmark-outline"}
+            fill={note.pinned ? "accent" : "inset"}
+            label={t(note.pinned ? "match.scouting.unpin" : "match.scouting.pin")}
+            onPress={() => save(togglePin(records, note))}
+          />
+          <IconButton
+            icon="trash-outline"
+            label={t("match.scouting.delete")}
+            onPress={() =>
+              save([removeRecord(team.id, "scoutingNote", note.id)], { undoable: t("match.scouting.deleted") })
+            }
+          />
         </Row>
       ))}
       {notes.length === 0 && <Text color="secondary">{t("match.scouting.none")}</Text>}
-      {canEdit && (
-        <>
-          <TextField
-            hideLabel
-            label={t("match.scouting.note")}
-            placeholder={t("match.scouting.note")}
-            hint={t("match.scouting.hint", { opponent })}
-            onSubmitEditing={onAdd}
-            {...field("text")}
-          />
-          <Button variant="soft" icon="add" label={t("match.scouting.add")} disabled={saving} onPress={onAdd} />
-        </>
-      )}
+      <TextField
+        hideLabel
+        label={t("match.scouting.note")}
+        placeholder={t("match.scouting.note")}
+        hint={t("match.scouting.hint", { opponent })}
+        onSubmitEditing={onAdd}
+        {...field("text")}
+      />
+      <Button variant="soft" icon="add" label={t("match.scouting.add")} disabled={saving} onPress={onAdd} />
     </Card>
   );
 }

@@ -7,13 +7,14 @@ import { Card } from "@/components/ui/Card";
 import { Eyebrow } from "@/components/ui/Eyebrow";
 import { Text } from "@/components/ui/Text";
 import { useToday } from "@/hooks/useClock";
-import { useRecords } from "@/hooks/useTeam";
+import { useCanEdit, useRecords } from "@/hooks/useTeam";
 import { openEvent } from "@/navigation/actions";
 
-/** Home's card: the top note, or an invitation to write one on the next opponent. */
+/** Home's card: the top note, or an invitation to write one on the next opponent. Notes are for staff. */
 export function TopScoutingNote(): ReactElement | null {
   const { t } = useTranslation();
   const records = useRecords();
+  const canEdit = useCanEdit();
   const today = useToday();
   const matches = useMemo(
     () =>
@@ -24,7 +25,7 @@ export function TopScoutingNote(): ReactElement | null {
   );
   const note = topScoutingNote(records, matches[0]?.opponent);
   const opponent = note?.opponent ?? matches[0]?.opponent;
-  if (!opponent) return null;
+  if (!opponent || !canEdit) return null;
   const match = matches.find((event) => opponentId(event.opponent ?? "") === opponentId(opponent));
   return (
     <Card onPress={match && (() => openEvent(match))}>

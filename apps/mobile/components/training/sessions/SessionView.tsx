@@ -96,7 +96,7 @@ export function SessionView({ event }: { event: CalendarEvent }): ReactElement {
         <Card list>
           <ListRow
             icon="clipboard-outline"
-            title={t("sessions.none.title")}
+            title={t(canEdit ? "sessions.none.title" : "sessions.staffOnly")}
             subtitle={canEdit ? t("sessions.none.message") : undefined}
           />
         </Card>

@@ -13,11 +13,14 @@ import { Gone } from "@/components/ui/Gone";
 import { Screen } from "@/components/ui/Screen";
 import { SectionTitle } from "@/components/ui/SectionTitle";
 import { useEvent } from "@/hooks/useEvent";
+import { useCanEdit } from "@/hooks/useTeam";
 import type { ScreenProps } from "@/navigation/types";
 
 export function MatchPlanScreen({ route, navigation }: ScreenProps<"MatchPlan">): ReactElement {
   const { t } = useTranslation();
   const event = useEvent(route.params.eventId);
+  // A view-only member is sent no notes.
+  const canEdit = useCanEdit();
   if (!event) return <Gone />;
   return (
     <Screen key={event.id} title={t("match.title")}>
@@ -25,12 +28,16 @@ export function MatchPlanScreen({ route, navigation }: ScreenProps<"MatchPlan">)
       <MatchDayCards event={event} />
       <SectionTitle title={t("match.tactics")} />
       <TacticCards />
-      <SectionTitle title={t("match.opponent")} />
-      <OpponentAnalysis event={event} />
-      {event.opponent ? (
-        <ScoutingNotes opponent={event.opponent} />
-      ) : (
-        <Banner text={t("match.scouting.needsOpponent")} />
+      {canEdit && (
+        <>
+          <SectionTitle title={t("match.opponent")} />
+          <OpponentAnalysis event={event} />
+          {event.opponent ? (
+            <ScoutingNotes opponent={event.opponent} />
+          ) : (
+            <Banner text={t("match.scouting.needsOpponent")} />
+          )}
+        </>
       )}
       <Button
         icon="sparkles"

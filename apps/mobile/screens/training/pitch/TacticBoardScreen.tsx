@@ -22,7 +22,7 @@ export function TacticBoardScreen({ navigation }: ScreenProps<"TacticBoard">): R
   return (
     <Screen
       title={t("pitch.board")}
-      subtitle={t("pitch.plays.count", { count: plays.length, limit: PLAY_LIMIT })}
+      subtitle={canEdit ? t("pitch.plays.count", { count: plays.length, limit: PLAY_LIMIT }) : undefined}
       footer={
         <Button
           size="large"
@@ -33,7 +33,11 @@ export function TacticBoardScreen({ navigation }: ScreenProps<"TacticBoard">): R
       }
     >
       {plays.length === 0 ? (
-        <EmptyState icon="easel-outline" title={t("pitch.plays.none.title")} message={t("pitch.plays.none.message")} />
+        <EmptyState
+          icon="easel-outline"
+          title={t(canEdit ? "pitch.plays.none.title" : "pitch.plays.staffOnly")}
+          message={canEdit ? t("pitch.plays.none.message") : undefined}
+        />
       ) : (
         <Card list>
           {plays.map(({ id, teamId, name, kind, drawing }) => (
