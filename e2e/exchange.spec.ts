@@ -2,7 +2,7 @@ import { readFileSync } from "node:fs";
 import { fileURLToPath } from "node:url";
 import type { Page } from "@playwright/test";
 import { addPlayers, button, input, onboard, openFromMore, radio, row, setClock, startDemo, text } from "./support/app";
-import { addMatch, eventCard } from "./support/calendar";
+import { addMatch, chooseAction, eventCard } from "./support/calendar";
 import { chooseFile, downloadFrom, openImport, pasteRows } from "./support/exchange";
 import { expect, test } from "./support/test";
 
@@ -107,6 +107,7 @@ test("a row that cannot be read is mended, and a weekly rule is corrected", asyn
   await expect(entry(page, "Lions")).toContainText("Sat 27 Feb 2027 · 10:00");
   await expect(entry(page, "Tigers")).not.toBeChecked();
   await button(page, "Start over").click();
+  await button(page, "Discard").click();
 
   const lines =
     "BEGIN:VCALENDAR BEGIN:VEVENT SUMMARY:Training DTSTART:20270119T190000 RRULE:FREQ=HOURLY END:VEVENT END:VCALENDAR";
@@ -126,7 +127,7 @@ test("a row that cannot be read is mended, and a weekly rule is corrected", asyn
   expect(starts).toEqual(["01-19,19:00", "01-21,19:00", "01-26,19:00"]);
 });
 
-test("one event is exported from its own screen", async ({ page }) => {
+test("one event is exported from its own screen, and once deleted comes up unticked in an import", async ({ page }) => {
   await onboard(page);
   await addMatch(page, "Hill Town", { day: "2027-01-17", time: "11:00", away: true });
   await eventCard(page, "Hill Town").click();
@@ -134,6 +135,12 @@ test("one event is exported from its own screen", async ({ page }) => {
   const file = await downloadFrom(page, row(page, "Export as .ics"));
   expect(file).toContain("DTSTART:20270117T100000Z");
   expect(file).toContain("SUMMARY:Hill Town – SV Testhausen");
+
+  await chooseAction(page, "Delete");
+  await openImport(page);
+  await pasteRows(page, "24 Jan 10:30 Hill Town (A)\n31 Jan 9:00 Hill Town (H)");
+  await expect(entry(page, "24 Jan")).not.toBeChecked();
+  await expect(entry(page, "31 Jan")).toBeChecked();
 });
 
 test("a wrong file gets a message that names the cause", async ({ page }) => {

@@ -8,6 +8,7 @@ import { Segmented } from "@/components/ui/Segmented";
 import { Stack } from "@/components/ui/Stack";
 import { CALENDAR_VIEWS, type CalendarView } from "@/hooks/calendar/useCalendarPosition";
 import { useToday } from "@/hooks/useClock";
+import { useLargeText } from "@/hooks/useLargeText";
 
 interface ViewBarProps {
   view: CalendarView;
@@ -19,10 +20,11 @@ interface ViewBarProps {
 export const ViewBar = memo(function ViewBar({ view, onView, onDay, onTools }: ViewBarProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
+  const isLarge = useLargeText();
   const options = CALENDAR_VIEWS.map((value) => ({ value, label: t(`calendar.views.${value}`) }));
   return (
-    <Row gap={6}>
-      <Stack grow>
+    <Row gap={6} wrap={isLarge}>
+      <Stack grow={!isLarge} style={isLarge && { width: "100%" }}>
         <Segmented label={t("calendar.view")} options={options} value={view} onChange={onView} />
       </Stack>
       <Chip label={t("calendar.today")} onPress={() => onDay(today)} />

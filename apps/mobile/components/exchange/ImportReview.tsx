@@ -12,6 +12,7 @@ import type { OpenedSource } from "@/hooks/exchange/useImportSource";
 import { useToday } from "@/hooks/useClock";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { openTab } from "@/navigation/actions";
+import { confirm } from "@/services/dialog";
 import { save } from "@/store/save";
 import { ColumnsSheet } from "./ColumnsSheet";
 import { CorrectionSheet } from "./CorrectionSheet";
@@ -55,12 +56,21 @@ export function ImportReview({ kind, opened, onClose }: ImportReviewProps): Reac
     else setSaving(false);
   }
 
+  async function startOver(): Promise<void> {
+    const question = {
+      title: t("common.discard.title"),
+      confirmLabel: t("common.discard.confirm"),
+      cancelLabel: t("common.discard.keep"),
+    };
+    if (!plan.hasCorrections || (await confirm(question))) onClose();
+  }
+
   const { fields, ...answered } = answers;
   // A sheet that has closed because its row now reads must not open again when other columns are chosen.
   if (mendedLine !== undefined && !mending) setMendedLine(undefined);
   const tools = (
     <Row gap={6} wrap>
-      <Chip icon="swap-horizontal" label={t("exchange.import.startOver")} onPress={onClose} />
+      <Chip icon="swap-horizontal" label={t("exchange.import.startOver")} onPress={startOver} />
       {opened.source.kind === "table" && question?.about !== "sheet" && (
         <Chip icon="grid-outline" label={t("exchange.columns.title")} onPress={() => setShowsColumns(true)} />
       )}

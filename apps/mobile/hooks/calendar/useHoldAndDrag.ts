@@ -1,8 +1,7 @@
-import { selectionAsync } from "expo-haptics";
 import { useMemo, useRef } from "react";
-import { Platform } from "react-native";
 import { Gesture, type PanGesture } from "react-native-gesture-handler";
 import { shieldDrag } from "@/services/calendar/dragShield";
+import { tick } from "@/services/haptics";
 
 const HOLD_MS = 350;
 
@@ -34,7 +33,7 @@ export function useHoldAndDrag(enabled: boolean, handlers: DragHandlers): PanGes
         .activateAfterLongPress(HOLD_MS)
         .onStart((point) => {
           shieldDrag(true);
-          if (Platform.OS !== "web") void selectionAsync();
+          tick();
           latest.current.onLift(point);
         })
         .onUpdate((point) => latest.current.onMove(point))

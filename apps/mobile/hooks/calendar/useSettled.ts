@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useState } from "react";
+import { useEffect, useState } from "react";
 
 export const SETTLE_MS = 60;
 
@@ -6,7 +6,7 @@ export const SETTLE_MS = 60;
 export function useSettled<Value>(value: Value): Value | undefined {
   const [settled, setSettled] = useState<Value>();
   useEffect(() => {
-    const timer = setTimeout(() => startTransition(() => setSettled(value)), SETTLE_MS);
+    const timer = setTimeout(() => setSettled(value), SETTLE_MS);
     return () => clearTimeout(timer);
   }, [value]);
   return settled;

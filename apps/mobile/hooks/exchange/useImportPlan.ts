@@ -43,7 +43,7 @@ function corrected<Item extends ImportedItem>(read: Item, corrections: Correctio
 }
 
 /** What importing an opened file would do, given the coach's answers, ticks and corrections. */
-export function useImportPlan(kind: ImportKind, { source, deletedIds }: OpenedSource): ImportPlan {
+export function useImportPlan(kind: ImportKind, { source, deleted }: OpenedSource): ImportPlan {
   const team = useTeam();
   const records = useRecords();
   const today = useToday();
@@ -67,7 +67,7 @@ export function useImportPlan(kind: ImportKind, { source, deletedIds }: OpenedSo
   // Made from the live records, so that what sync brings during the preview is taken into account.
   const plan = useMemo(() => {
     const items = reading.items.map((item) => corrected(item, corrections));
-    const context = { team, records, deletedIds, today };
+    const context = { team, records, today, ...deleted };
     if (kind === "squad")
       return planSquad(
         items.filter((item) => item.kind === "player"),
@@ -77,7 +77,7 @@ export function useImportPlan(kind: ImportKind, { source, deletedIds }: OpenedSo
       items.filter((item) => item.kind !== "player"),
       context,
     );
-  }, [kind, reading, corrections, team, records, deletedIds, today]);
+  }, [kind, reading, corrections, team, records, deleted, today]);
 
   // A file of which everything was deleted is an import that was undone, and is now being tried again.
   const wasUndone = plan.rows.length > 1 && plan.rows.every(({ note }) => note === "deleted");

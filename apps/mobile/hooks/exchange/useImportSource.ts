@@ -1,3 +1,4 @@
+import { type Entity, readEntity, type TeamRecords } from "@coach/domain";
 import { openFile, openText } from "@coach/exchange/import";
 import { ImportError, type ImportProblem, MAX_FILE_BYTES, type Source } from "@coach/exchange/model";
 import { useState } from "react";
@@ -7,11 +8,16 @@ import { localStore } from "@/services/localStore";
 
 const SLOW_FROM_BYTES = 300_000;
 
+interface Deleted {
+  deletedIds: Set<string>;
+  deletedEvents: TeamRecords["event"];
+}
+
 export interface OpenedSource {
   /** Pasted rows have none. */
   fileName?: string;
   source: Source;
-  deletedIds: Set<string>;
+  deleted: Deleted;
 }
 
 export interface ImportSource {
@@ -25,17 +31,25 @@ export interface ImportSource {
   close(): void;
 }
 
+async function loadDeleted(teamId: string): Promise<Deleted> {
+  const rows = await localStore().load({ teamId, types: ["event", "series", "break", "player"], deleted: true });
+  const events = rows.flatMap((row) => (row.type === "event" && readEntity({ ...row, deletedAt: undefined })) || []);
+  return {
+    deletedIds: new Set(rows.map(({ id }) => id)),
+    deletedEvents: Object.fromEntries(events.map((event) => [event.id, event as Entity<"event">])),
+  };
+}
+
 /** The first step of an import: getting a file or pasted rows open. */
 export function useImportSource(): ImportSource {
   const team = useTeam();
   const [state, setState] = useState<Pick<ImportSource, "opened" | "problem" | "busy" | "slow">>({ busy: false });
 
-  async function open(read: () => Promise<Omit<OpenedSource, "deletedIds"> | undefined>): Promise<void> {
+  async function open(read: () => Promise<Omit<OpenedSource, "deleted"> | undefined>): Promise<void> {
     try {
       const opened = await read();
       if (!opened) return;
-      const deleted = await localStore().deletedIds(team.id, ["event", "series", "break", "player"]);
-      setState({ busy: false, opened: { ...opened, deletedIds: new Set(deleted) } });
+      setState({ busy: false, opened: { ...opened, deleted: await loadDeleted(team.id) } });
     } catch (error) {
       setState({ busy: false, problem: error instanceof ImportError ? error.code : "unreadable" });
     }

@@ -8,6 +8,7 @@ import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { layout } from "@/constants/theme";
 import type { FieldProps } from "@/hooks/useAppForm";
+import { useLargeText } from "@/hooks/useLargeText";
 import { makeStyles, useTheme } from "@/hooks/useTheme";
 
 const useStyles = makeStyles(({ colors }) => ({
@@ -22,6 +23,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: layout.innerRadius,
     backgroundColor: colors.inset,
   },
+  wide: { flexBasis: "100%" },
 }));
 
 /** The four focus areas, each in its colour. */
@@ -29,6 +31,7 @@ export function FocusField({ value, onChange, ...frame }: FieldFrame & FieldProp
   const { t } = useTranslation();
   const theme = useTheme();
   const styles = useStyles();
+  const isLarge = useLargeText();
   return (
     <Field {...frame}>
       <Row role="radiogroup" aria-label={frame.label} wrap gap={6} align="stretch">
@@ -41,7 +44,7 @@ export function FocusField({ value, onChange, ...frame }: FieldFrame & FieldProp
               aria-label={t(`common.focus.${focus}`)}
               aria-checked={chosen}
               onPress={() => onChange(focus)}
-              style={[styles.option, chosen && { backgroundColor: theme.focus[focus] }]}
+              style={[styles.option, isLarge && styles.wide, chosen && { backgroundColor: theme.focus[focus] }]}
             >
               <Icon
                 name={chosen ? "checkmark-circle" : "ellipse"}

@@ -1,6 +1,6 @@
 import { type Day, daysBetween } from "@coach/domain";
 import { addMonths, monthGridOf } from "@coach/domain/calendar";
-import { type PropsWithChildren, type ReactElement, useMemo, useState } from "react";
+import { type PropsWithChildren, type ReactElement, useDeferredValue, useMemo, useState } from "react";
 import { Platform, StyleSheet, View, type ViewStyle } from "react-native";
 import { Swipeable } from "@/components/calendar/Swipeable";
 import type { CalendarViewProps } from "@/components/calendar/viewProps";
@@ -44,9 +44,10 @@ export function MonthView({
   const days = monthGridOf(day, useFormat().firstWeekday);
   const shown = useMemo(() => ({ records, day, type }), [records, day, type]);
   const settled = useSettled(shown);
-  const waiting = settled ? [-1, 0, 1].map((step) => ({ ...settled, day: addMonths(settled.day, step) })) : [];
-  // The grid is painted first, and the day's list follows with the neighbours.
+  // The grid is painted first, then the day's list, and last the neighbours.
   const listed = settled?.day.slice(0, 7) === day.slice(0, 7) ? shown : settled;
+  const centre = useDeferredValue(settled);
+  const waiting = centre ? [-1, 0, 1].map((step) => ({ ...centre, day: addMonths(centre.day, step) })) : [];
   const [width, setWidth] = useState(0);
   const { gesture, marked } = useFocusDrag(records, {
     days,
@@ -65,7 +66,7 @@ export function MonthView({
         {content && (
           <MonthPage
             {...content}
-            inTabOrder={page === pageOf((listed ?? shown).day)}
+            inTabOrder={page === pageOf(centre?.day ?? day)}
             marked={isShown ? marked : undefined}
             onChoose={onChoose}
           />
@@ -77,11 +78,11 @@ export function MonthView({
   return (
     <>
       <Card testID="month" style={styles.card}>
-        <WeekdayNames />
+        <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+          <WeekdayNames />
+        </View>
         <Swipeable onTurn={onTurn} drag={gesture} pageWidth={width}>
-          <View style={{ height }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-            {pages}
-          </View>
+          <View style={{ height }}>{pages}</View>
         </Swipeable>
         <MonthLegend />
       </Card>

@@ -31,6 +31,7 @@ export const SeasonChart = memo(function SeasonChart({ season, ...shared }: Seas
             key={date}
             variant="small"
             color="secondary"
+            maxFontSizeMultiplier={1}
             style={{ position: "absolute", fontSize: 11, left: shareOfMonth(date - 1) }}
           >
             {date}

@@ -6,6 +6,8 @@ export interface PlanContext {
   /** Every season that the file touches. */
   records: TeamRecords;
   deletedIds: ReadonlySet<string>;
+  /** Deleted events whose facts the device still has. One typed by hand is known again only by these. */
+  deletedEvents?: TeamRecords["event"];
   today: Day;
 }
 

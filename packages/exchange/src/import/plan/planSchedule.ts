@@ -74,6 +74,12 @@ function planNewSeries(
   return [rows, singles];
 }
 
+/** Matches that the coach typed and then deleted. */
+function deletedByHand(range: DayRange, { records, deletedEvents = {} }: PlanContext): CalendarEvent[] {
+  const events = eventsBetween({ ...records, series: {}, event: deletedEvents }, range);
+  return events.filter(({ type, importKey }) => type === "match" && !importKey);
+}
+
 /** What importing would do, row by row. Nothing is written until the rows' edits are. */
 export function planSchedule(items: ScheduleItem[], given: PlanContext): Plan {
   const range = rangeAround(items);
@@ -96,11 +102,13 @@ export function planSchedule(items: ScheduleItem[], given: PlanContext): Plan {
   const isPlayed = playedTest(context);
   const matched = matchEvents(events, knowns, isPlayed, context);
   const newId = idMaker(context.records.event);
-  const eventRows = events.map((event) => {
+  const unmatched = events.filter((event) => !matched.has(event));
+  const deleted = matchEvents(unmatched, deletedByHand(range, context), () => false, context);
+  const eventRows = events.map((event): PlanRow => {
     const known = matched.get(event);
-    return known
-      ? knownEventRow(event, known, isPlayed(known), context)
-      : newEventRow(event, newId(identityOf(event, context)), context);
+    if (known) return knownEventRow(event, known, isPlayed(known), context);
+    const row = newEventRow(event, newId(identityOf(event, context)), context);
+    return deleted.has(event) ? { ...row, note: "deleted" } : row;
   });
 
   const found = new Set(matched.values());

@@ -23,7 +23,9 @@ const FOOTER =
 
 /** Drops marks such as "(m)" or "(C)". */
 function bareName(cell: string): string {
-  return isPlaceholder(cell) || /^not applicable$/i.test(cell) ? "" : cell.replace(/ ?\([^()]*\)|\*+$/g, "").trim();
+  return isPlaceholder(cell) || /^not applicable$/i.test(cell)
+    ? ""
+    : cell.replace(/ ?\([^()]*\)|^\*+(?! )|\*+$/g, "").trim();
 }
 
 function splitName(cell: string, familyNameFirst: boolean): Name {
