@@ -40,6 +40,7 @@ export class Canvas {
   }
 
   outlined(path: string, paint: string, edge: string, width: number): void {
+    if (!path) return;
     this.body += `<path d="${path}" fill="${paint}" stroke="${edge}" stroke-width="${round(width)}" stroke-linejoin="round"/>`;
   }
 
