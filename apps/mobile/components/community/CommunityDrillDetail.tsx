@@ -42,7 +42,7 @@ export function CommunityDrillDetail({ drill, notice }: { drill: CommunityDrill;
 
   return (
     <Screen
-      title={drill.title}
+      title={t("drills.one")}
       subtitle={[byline, t("community.likes", { count: drill.likes })].filter(Boolean).join(" · ")}
       actions={
         !key && (

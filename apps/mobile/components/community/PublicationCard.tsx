@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Eyebrow } from "@/components/ui/Eyebrow";
-import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { useFetch } from "@/hooks/community/useFetch";
 import { usePublication } from "@/hooks/community/usePublication";
@@ -28,15 +27,14 @@ export function PublicationCard({ drillId }: { drillId: string }): ReactElement 
       {state === "private" || state === "unpublishing" ? (
         <Button variant="soft" icon="cloud-upload-outline" label={t("community.publish.action")} onPress={publish} />
       ) : (
-        <Row wrap>
-          <Button size="small" variant="soft" label={t("community.publish.update")} onPress={publish} />
+        <>
+          <Button variant="soft" label={t("community.publish.update")} onPress={publish} />
           <Button
-            size="small"
             variant="danger"
             label={t("community.unpublish.action")}
             onPress={() => unpublishAfterAsking(drillId)}
           />
-        </Row>
+        </>
       )}
     </Card>
   );

@@ -2,12 +2,12 @@ import { tipOfTheDay } from "@coach/content/tips";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { ButtonPair } from "@/components/training/ButtonPair";
 import { DrillOfTheDay } from "@/components/training/drills/DrillOfTheDay";
 import { TopScoutingNote } from "@/components/training/matchPlan/TopScoutingNote";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Eyebrow } from "@/components/ui/Eyebrow";
-import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { useToday } from "@/hooks/useClock";
 import { useFormat } from "@/hooks/useFormat";
@@ -27,22 +27,20 @@ export function TrainingHomeCards(): ReactElement {
         <Eyebrow icon="bulb-outline" label={t("drills.tipOfTheDay")} />
         <Text>{tipOfTheDay(today)[tone][language]}</Text>
       </Card>
-      <Row>
+      <ButtonPair>
         <Button
-          grow
           variant="soft"
           icon="easel-outline"
           label={t("pitch.whiteboard")}
           onPress={() => navigation.navigate("Whiteboard")}
         />
         <Button
-          grow
           variant="soft"
           icon="albums-outline"
           label={t("sessions.drills")}
           onPress={() => navigation.navigate("DrillLibrary")}
         />
-      </Row>
+      </ButtonPair>
     </>
   );
 }

@@ -39,7 +39,6 @@ export function PublishDrillScreen({ route, navigation }: ScreenProps<"PublishDr
   return (
     <Screen
       title={t("community.publish.action")}
-      subtitle={drill.title}
       footer={
         <Button
           size="large"

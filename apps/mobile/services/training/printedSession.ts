@@ -48,7 +48,8 @@ export function sessionHtml(
     rules: { heading: t("sessions.rules"), text: rules },
     attendance: {
       heading: t("sessions.pdf.attendance"),
-      summary: t("sessions.pdf.present", { present, total: marks.length }),
+      // A plan printed before the training would otherwise say that nobody came.
+      summary: marks.some(({ state }) => state) ? t("sessions.pdf.present", { present, total: marks.length }) : "",
       rows: marks.map(({ player, state }) => ({
         name: fullName(player),
         present: state === "present",

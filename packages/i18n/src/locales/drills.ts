@@ -3,6 +3,7 @@ import { defineMessages } from "../defineMessages";
 export const drills = defineMessages({
   en: {
     library: "Drill library",
+    one: "Drill",
     tabs: { builtin: "Built-in", mine: "Mine", community: "Community" },
     search: "Search drills",
     filters: "Filters",
@@ -75,6 +76,7 @@ export const drills = defineMessages({
   },
   de: {
     library: "Übungen",
+    one: "Übung",
     tabs: { builtin: "Sammlung", mine: "Meine", community: "Community" },
     search: "Übungen suchen",
     filters: "Filter",

@@ -16,11 +16,14 @@ interface DrillBodyProps {
   children?: ReactNode;
 }
 
-/** A drill's diagram, facts and description. */
+/** A drill's title, diagram, facts and description. The title stands here, where it has room to be whole. */
 export function DrillBody({ drill, children }: DrillBodyProps): ReactElement {
   const { t } = useTranslation();
   return (
     <>
+      <Text role="heading" aria-level={2} variant="heading">
+        {drill.title}
+      </Text>
       <PitchDiagram diagram={drill.diagram} label={t("pitch.diagramOf", { title: drill.title })} />
       <Row gap={6} wrap>
         <Pill tone="accent" label={t(`common.focus.${drill.focus}`)} />

@@ -40,7 +40,7 @@ export function DrillDetail({ drill, library, onShow }: DrillDetailProps): React
 
   return (
     <Screen
-      title={drill.title}
+      title={t("drills.one")}
       subtitle={t(`drills.source.${drill.source}`)}
       actions={own && <IconButton icon="trash-outline" label={t("common.delete")} onPress={remove} />}
       footer={

@@ -2,12 +2,12 @@ import { ageOf, DRILL_ROLES, PERSONAL } from "@coach/domain";
 import { DRILL_SHAPES, type Drill, SESSION_PLAYERS } from "@coach/domain/training";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { ButtonPair } from "@/components/training/ButtonPair";
 import { PitchDiagram } from "@/components/training/pitch/PitchDiagram";
 import { PitchEditor } from "@/components/training/pitch/PitchEditor";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { ChipGroup } from "@/components/ui/ChipGroup";
-import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
 import { Segmented } from "@/components/ui/Segmented";
 import { Stepper } from "@/components/ui/Stepper";
@@ -44,7 +44,7 @@ export function DrillEditor({ original, onSaved }: DrillEditorProps): ReactEleme
     <Screen
       title={t(own ? "drills.creator.editTitle" : "drills.creator.title")}
       footer={
-        <Row>
+        <ButtonPair>
           {!downloaded && (
             <Button
               size="large"
@@ -54,14 +54,8 @@ export function DrillEditor({ original, onSaved }: DrillEditorProps): ReactEleme
               onPress={saveAnd({ publish: true })}
             />
           )}
-          <Button
-            grow
-            size="large"
-            label={t("common.save")}
-            disabled={form.saving}
-            onPress={saveAnd({ publish: false })}
-          />
-        </Row>
+          <Button size="large" label={t("common.save")} disabled={form.saving} onPress={saveAnd({ publish: false })} />
+        </ButtonPair>
       }
     >
       <Segmented

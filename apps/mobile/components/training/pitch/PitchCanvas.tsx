@@ -10,7 +10,7 @@ import { usePitchGesture } from "@/hooks/training/usePitchGesture";
 
 /** What the header, tools and main action around the pitch take of the window's height. */
 const SURROUNDINGS = 370;
-const LEAST_HEIGHT = 340;
+const LEAST_HEIGHT = 285;
 
 interface PitchCanvasProps {
   diagram: Diagram;
