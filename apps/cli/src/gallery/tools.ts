@@ -1,5 +1,6 @@
 import { readFileSync } from "node:fs";
 import { createRequire } from "node:module";
+import { fileURLToPath } from "node:url";
 import type { Language } from "@coach/domain";
 import { createFonts, FONT_FILES, type FontName, type Fonts, type Translate } from "@coach/graphics";
 import { i18nOptions } from "@coach/i18n";
@@ -22,15 +23,13 @@ export function translator(language: Language): Translate {
 }
 
 /** resvg leaves the system's coloured emoji blank, so the gallery brings outlined ones. */
-const EMOJI_FONT = "@expo-google-fonts/noto-emoji/700Bold/NotoEmoji_700Bold.ttf";
+const EMOJI_FONT = import.meta.resolve("@expo-google-fonts/noto-emoji/700Bold/NotoEmoji_700Bold.ttf");
 /** By name, since resvg takes the first font that it is given for every generic family. */
 const SANS_SERIF = "Arial, Liberation Sans, DejaVu Sans";
 
 export async function rasterize(svg: string): Promise<Buffer> {
   // The system's fonts are slow to list, and only scripts that ours lack need them.
-  const font = svg.includes("<text")
-    ? { fontFiles: [createRequire(import.meta.url).resolve(EMOJI_FONT)] }
-    : { loadSystemFonts: false };
+  const font = svg.includes("<text") ? { fontFiles: [fileURLToPath(EMOJI_FONT)] } : { loadSystemFonts: false };
   return (
     await renderAsync(svg.replaceAll('font-family="sans-serif"', `font-family="${SANS_SERIF}"`), { font })
   ).asPng();

@@ -127,7 +127,7 @@ export function benchLine(sheet: Sheet, lineup: LineupCopy, box: Box): void {
 export function shirtToken(sheet: Sheet, player: PlayerCopy, cell: Box): void {
   const { accent, night } = sheet.colors;
   const [top, name] = tokenRows(inset(cell, 4));
-  const keeper = luminance(accent) > 0.8 ? mix(sheet.colors.glow, WHITE, 0.6) : WHITE;
+  const keeper = luminance(accent) > 0.8 ? mix(night, WHITE, 0.62) : WHITE;
   const back = shirt(sheet, top, sheet.gloss(player.keeper ? keeper : accent), night);
   display(sheet, player.mark, inset(back, 0, back.h * 0.12), { color: night });
   const style = { ...DISPLAY, size: name.h * 0.76, lines: 2 };

@@ -1,4 +1,5 @@
 import { crest } from "../../../art/crest";
+import { BLACK, mix } from "../../../color/rgb";
 import type { ScheduleCopy } from "../../../copy/schedule";
 import { around, chunks, columns, inset, partOf, pointIn, rows, spread, stack } from "../../../layout/box";
 import { rectangle } from "../../../layout/paths";
@@ -10,7 +11,7 @@ import { headline } from "../../../styles/terrace/type";
 export function tiles(sheet: Sheet, schedule: ScheduleCopy): void {
   const { light, dark, tape: white } = groundsOf(sheet);
   const places = [undefined, ...schedule.entries];
-  sheet.rect(sheet.page, sheet.colors.deep);
+  sheet.rect(sheet.page, mix(sheet.colors.deep, BLACK, 0.7));
   storyEnds(sheet, dark);
   const board = inset(sheet.safe, 16);
   const across = places.length > 3 ? 2 : 1;
