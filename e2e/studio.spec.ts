@@ -60,7 +60,9 @@ test("texts, caption, format and photo are edited, and captions follow language 
   expect((await post(page, "Ankündigung posten")).caption).toMatch(/Runter vom Sofa.*#svg09$/s);
 });
 
-test("each type has one free template, and Premium unlocks the one that was previewed", async ({ page }) => {
+test("each type has one free template, and Premium unlocks the previewed one, whose style is then the usual", async ({
+  page,
+}) => {
   await startDemo(page);
   await openTab(page, "Studio");
   const templates = page.getByRole("radiogroup", { name: "Template" }).getByRole("radio");
@@ -84,6 +86,8 @@ test("each type has one free template, and Premium unlocks the one that was prev
   await expect(templates.last()).toBeChecked();
   await expect(locked).toHaveCount(0);
   expect((await post(page, "Share")).caption).toContain("TuS Falkenau 04");
+  await radio(page, "Announcement").click();
+  await expect(templates.and(page.getByRole("radio", { checked: true }))).toHaveAccessibleName(/Programme/);
 });
 
 test("the brand kit, with sponsors and an opponent's crest, reaches the staff's graphics", async ({

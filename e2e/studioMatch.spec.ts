@@ -102,6 +102,10 @@ test("a live match has a graphic for each moment, through penalties to the resul
   expect((await post(page, "Post result")).caption).toMatch(/1–1 TuS Falkenau 04 · 2–1 on penalties.*Weidner/s);
   await openTab(page, "Studio");
   await expect(radio(page, "Result")).toBeChecked();
+  await button(page, "Edit details").click();
+  await input(page, "Caption").fill("Through after a 1–1!");
+  await page.getByRole("switch", { name: /^Show the score/ }).click();
+  await expect(input(page, "Caption")).toHaveValue(/what a game/);
 
   await setClock(page, "2027-01-18T09:00:00+01:00");
   await page.goto("/app/");

@@ -17,6 +17,7 @@ import {
   setClock,
   storeLineup,
   takeKick,
+  touchlineNames,
 } from "../src/match";
 import { Device } from "./calendar/device";
 
@@ -146,4 +147,17 @@ test("no move or formation doubles a player, and no formation loses one", () => 
     expect(sheet(changeFormation(lineup, next))).toEqual(sheet(lineup));
   });
   fc.assert(property, { seed: 6 });
+});
+
+test("children go by their first name and adults by their last, unless two share it", () => {
+  const names = [
+    ["Mia", "Sommer"],
+    ["Max", "Sommer"],
+    ["Max", "Pohl"],
+    ["Kim", ""],
+  ];
+  const player = Object.fromEntries(names.map(([firstName, lastName], id) => [id, { id, firstName, lastName }]));
+  const called = (ageGroup) => Object.values(player).map((each) => touchlineNames({ ageGroup }, { player }, each)[0]);
+  expect(called("adult")).toEqual(["Mia", "Max", "Pohl", "Kim"]);
+  expect(called("U11")).toEqual(["Mia", "Sommer", "Pohl", "Kim"]);
 });

@@ -1,5 +1,5 @@
 import type { Team } from "@coach/domain";
-import { lacksConsent, publishesScores } from "@coach/domain/match";
+import { lacksConsent, matchState, publishesScores } from "@coach/domain/match";
 import type { GraphicType, TextEdits } from "@coach/graphics";
 import { useMemo, useState } from "react";
 import { useFormat } from "@/hooks/useFormat";
@@ -55,7 +55,9 @@ export function useDraft(team: Team, type: GraphicType, { eventId, playerId, sco
   const subject =
     [...chosenIds, eventId, playerId].map((wanted) => subjects.find(({ id }) => id === wanted)).find(Boolean) ??
     subjects[0];
-  const key = `${type} ${subject?.id}`;
+  // Words typed for one score must not go out with the next.
+  const standing = type === "score" && subject?.event && matchState(source.records, subject.event);
+  const key = JSON.stringify([type, subject?.id, standing && [standing.whistle, standing.score]]);
   const changes = allChanges[key] ?? UNCHANGED;
   const change = (changed: Partial<Changes>): void =>
     setAllChanges((all) => ({ ...all, [key]: { ...(all[key] ?? UNCHANGED), published: false, ...changed } }));

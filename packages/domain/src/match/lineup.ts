@@ -2,7 +2,7 @@ import { markOf } from "../attendance";
 import { type CalendarEvent, pinEvent, type ScheduleRecords } from "../calendar";
 import { type Formation, findFormation, formationsFor } from "../formations";
 import { type Edit, setRecord } from "../records/edits";
-import type { Player, TeamRecords } from "../records/registry";
+import type { Player, Team, TeamRecords } from "../records/registry";
 import { hasLeft, squadOn } from "../squad";
 import { addYears } from "../time/days";
 import { fixturesBetween } from "./fixtures";
@@ -97,6 +97,14 @@ export function isUnavailable(
   const player = records.player[playerId];
   const mark = markOf(records, event.id, playerId);
   return !player || hasLeft(player, event.day) || mark === "absent" || mark === "excused";
+}
+
+/** What the coach calls a player, then their other name: children by first name and adults by last, unless two share it. */
+export function touchlineNames(team: Team, records: Pick<TeamRecords, "player">, player: Player): [string, string] {
+  const [usual, other] =
+    team.ageGroup === "adult" ? (["lastName", "firstName"] as const) : (["firstName", "lastName"] as const);
+  const shared = Object.values(records.player).some((each) => each.id !== player.id && each[usual] === player[usual]);
+  return player[other] && (shared || !player[usual]) ? [player[other], player[usual]] : [player[usual], player[other]];
 }
 
 /** The squad with the starters first, from the attack back, then the bench, and last who cannot come. */

@@ -43,7 +43,8 @@ export function DetailsSheet({ draft, proof, onClose }: DetailsSheetProps): Reac
           label={t("studio.details.showScore")}
           hint={publishesScores(draft.source.team) ? undefined : t("studio.missing.youngTeam.message")}
           value={draft.withScore}
-          onChange={(withScore) => draft.change({ withScore })}
+          // An edited caption would still tell the score.
+          onChange={(withScore) => draft.change({ withScore, caption: undefined })}
         />
       )}
       {fields.map(({ key, text }) => (

@@ -11,6 +11,7 @@ import { Skeleton } from "@/components/ui/Skeleton";
 import type { Draft } from "@/hooks/studio/useDraft";
 import { useEngine } from "@/hooks/studio/useEngine";
 import { useProof } from "@/hooks/studio/useProof";
+import { useLargeText } from "@/hooks/useLargeText";
 import { ConsentQuestion } from "./ConsentQuestion";
 import { DetailsSheet } from "./DetailsSheet";
 import { FormatPicker, RAIL_WIDTH } from "./FormatPicker";
@@ -26,7 +27,7 @@ import { TemplateStrip } from "./TemplateStrip";
 const CONTROLS_HEIGHT = 246;
 const FORMATS_HEIGHT = 54;
 const PAGER_HEIGHT = 46;
-/** With less, the formats stand beside the preview, so that the templates stay in sight. */
+/** With less, or with large text, the formats stand beside the preview, so that the templates stay in sight. */
 const ROOMY_PREVIEW_HEIGHT = 280;
 const LEAST_PREVIEW_HEIGHT = 160;
 
@@ -47,7 +48,7 @@ export function Editor({ draft, surroundings, extra, children: frame }: EditorPr
   const proof = useProof(engine, draft);
   const [tool, setTool] = useState<"details" | "photo">();
   const room = useWindowDimensions().height - insets.top - insets.bottom - surroundings - CONTROLS_HEIGHT;
-  const short = room - FORMATS_HEIGHT < ROOMY_PREVIEW_HEIGHT;
+  const short = useLargeText() || room - FORMATS_HEIGHT < ROOMY_PREVIEW_HEIGHT;
   const paged = proof !== undefined && proof.pages > 1;
   const height = Math.max(LEAST_PREVIEW_HEIGHT, room - (short ? 0 : FORMATS_HEIGHT) - (paged ? PAGER_HEIGHT : 0));
   const cropping = tool === "photo" && proof?.graphic.photo !== undefined;

@@ -19,7 +19,7 @@ export function SubjectPicker({ draft: { subject, subjects, choose } }: { draft:
       <Touchable
         aria-label={`${title}: ${subject.title} ${subject.detail ?? ""}`.trim()}
         onPress={() => setOpen(true)}
-        style={{ flex: 1, flexDirection: "row", alignItems: "center", gap: 6, paddingLeft: 12 }}
+        style={{ flex: 1, flexDirection: "row", alignItems: "center", gap: 6, paddingLeft: 12, paddingRight: 6 }}
       >
         <Stack gap={0} style={{ flexShrink: 1 }}>
           <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.2}>

@@ -18,9 +18,9 @@ const styles = StyleSheet.create({
   },
 });
 
-/** The number, or else the first name's initial. */
+/** The number, or else the initials. */
 export function shirtMark({ number, firstName, lastName }: Player): string {
-  return String(number ?? [...(firstName || lastName)][0] ?? "");
+  return String(number ?? [firstName, lastName].map(([initial]) => initial).join(""));
 }
 
 /** A player's number in the team's colours. */

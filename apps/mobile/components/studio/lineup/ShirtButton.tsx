@@ -1,7 +1,9 @@
 import type { Player } from "@coach/domain";
+import { touchlineNames } from "@coach/domain/match";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useRecords, useTeam } from "@/hooks/useTeam";
 import { Shirt, shirtMark } from "./Shirt";
 import { ShirtBadges } from "./ShirtBadges";
 import { Token, type TokenProps } from "./Token";
@@ -16,10 +18,10 @@ export interface ShirtButtonProps extends Pick<TokenProps, "selected" | "onGrass
 
 export function ShirtButton({ player, place, captain, unavailable, ...token }: ShirtButtonProps): ReactElement {
   const { t } = useTranslation();
-  const caption = player.lastName || player.firstName;
+  const [caption, otherName] = touchlineNames(useTeam(), useRecords(), player);
   const label = [
     `${shirtMark(player)} ${caption}`,
-    player.lastName && player.firstName,
+    otherName,
     place,
     captain && t("lineup.captain"),
     unavailable && t("lineup.unavailable"),

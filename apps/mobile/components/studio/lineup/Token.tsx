@@ -44,7 +44,7 @@ export function Token({ label, caption, selected, onGrass, onPress, children }: 
       <Text
         variant="badge"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.1}
+        maxFontSizeMultiplier={1}
         style={[{ color: ink, maxWidth: TOKEN_WIDTH }, onGrass && { backgroundColor: PITCH_COLORS.grass }]}
       >
         {caption}

@@ -1,19 +1,17 @@
-import { type DoubledGoal, keepBothGoals, removeGoal } from "@coach/domain/match";
+import { type DoubledGoal, keepBothGoals } from "@coach/domain/match";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Row";
-import { changeMatch } from "@/services/studio/changeMatch";
 import { save } from "@/store/save";
+import { dropGoal } from "./dropGoal";
 import type { MatchSides } from "./sides";
 
 export function DoubledGoalCard({ doubled, sides }: { doubled: DoubledGoal; sides: MatchSides }): ReactElement {
   const { t } = useTranslation();
-  const { teamId, side } = doubled.extra;
-  const countOnce = (): Promise<boolean> =>
-    changeMatch(teamId, (records) => removeGoal(records, doubled.extra), { undoable: t("lineup.live.goalRemoved") });
+  const { side } = doubled.extra;
   return (
     <Card style={{ padding: 10 }}>
       <Banner tone="warning" icon="copy-outline" text={t("lineup.live.doubled", { name: sides.names[side] })} />
@@ -25,7 +23,13 @@ export function DoubledGoalCard({ doubled, sides }: { doubled: DoubledGoal; side
           label={t("lineup.live.keepBoth")}
           onPress={() => save(keepBothGoals(doubled))}
         />
-        <Button grow size="small" variant="soft" label={t("lineup.live.countOnce")} onPress={countOnce} />
+        <Button
+          grow
+          size="small"
+          variant="soft"
+          label={t("lineup.live.countOnce")}
+          onPress={() => dropGoal(doubled.extra)}
+        />
       </Row>
     </Card>
   );

@@ -1,6 +1,6 @@
 import { changedFields, setRecord } from "@coach/domain";
 import type { CalendarEvent } from "@coach/domain/calendar";
-import { type Goal, removeGoal } from "@coach/domain/match";
+import type { Goal } from "@coach/domain/match";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
@@ -12,8 +12,8 @@ import { Stack } from "@/components/ui/Stack";
 import { TextField } from "@/components/ui/TextField";
 import { useAppForm } from "@/hooks/useAppForm";
 import { optionalText } from "@/lib/formFields";
-import { changeMatch } from "@/services/studio/changeMatch";
 import { save } from "@/store/save";
+import { dropGoal } from "./dropGoal";
 import { ScorerGrid } from "./ScorerGrid";
 
 const LAST_MINUTE = 150;
@@ -52,8 +52,7 @@ export function GoalSheet({ goal, event, onClose }: GoalSheetProps): ReactElemen
       if (await save([setRecord(goal.teamId, "goal", goal.id, fields)])) onClose();
     })();
   const remove = async (): Promise<void> => {
-    const undoable = t("lineup.live.goalRemoved");
-    if (await changeMatch(goal.teamId, (records) => removeGoal(records, goal), { undoable })) onClose();
+    if (await dropGoal(goal)) onClose();
   };
 
   return (

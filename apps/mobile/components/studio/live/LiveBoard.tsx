@@ -75,7 +75,7 @@ export function LiveBoard({ event }: { event: CalendarEvent }): ReactElement {
     <Screen title={t("lineup.live.title")} subtitle={event.competition} actions={clock} footer={footer}>
       <Scoreboard state={state} sides={sides} phase={phaseText(records, event, instant)} />
       {doubled && <DoubledGoalCard doubled={doubled} sides={sides} />}
-      {!over && post}
+      {!over && (!whistle || publishesScores(team)) && post}
       {!publishesScores(team) && <Banner icon="shield-checkmark-outline" text={t("lineup.live.youngTeam")} />}
       {!whistle && (
         <Card>

@@ -28,7 +28,7 @@ export function Scoreboard({ state, sides, phase }: ScoreboardProps): ReactEleme
   ]);
   const club = (side: Side): ReactElement => (
     <Stack key={side} grow center gap={4}>
-      <Text variant="label" center>
+      <Text variant="label" center style={{ alignSelf: "stretch" }}>
         {sides.names[side]}
       </Text>
       {penalties && <KickMarks kicks={kicks.filter((kick) => kick.side === side)} />}
@@ -44,7 +44,7 @@ export function Scoreboard({ state, sides, phase }: ScoreboardProps): ReactEleme
         </Text>
         <Crest club={sides.clubs[away]} size={56} />
       </Row>
-      <Row align="flex-start" gap={44} style={{ alignSelf: "stretch" }}>
+      <Row align="flex-start" gap={36} style={{ alignSelf: "stretch" }}>
         {sides.homeFirst.map(club)}
       </Row>
       {notes ? (

@@ -9,11 +9,16 @@ export interface MatchSides {
   homeFirst: [Side, Side];
 }
 
+/** It may break after a slash, as the names of joint teams need to. */
+function nameOf({ name, shortName }: Opponent): string {
+  return (shortName || name).replaceAll("/", "/\u200b");
+}
+
 export function sidesOf(team: Team, records: TeamRecords, event: CalendarEvent): MatchSides {
   const them = opponentNamed(records, event.opponent || i18n.t("graphics.fields.opponent"));
   return {
     clubs: { us: team, them },
-    names: { us: team.shortName || team.name, them: them.shortName || them.name },
+    names: { us: nameOf(team), them: nameOf(them) },
     homeFirst: event.homeAway === "away" ? ["them", "us"] : ["us", "them"],
   };
 }
