@@ -104,7 +104,7 @@ test("files are read as people save them", async () => {
 
 test("matches that were not played, are not drawn or come twice are left out and counted", async () => {
   const matches = [
-    match({ date: "2027-08-01", score: { ft: [2, 0] }, status: "awarded" }),
+    match({ date: "2027-08-01", score: { ft: [2, 0] }, status: " Awarded." }),
     match({ date: "2027-08-02", status: "postponed" }),
     match({ date: "2027-08-03", team1: "N.N.", team2: "N.N." }),
     match({ time: "9:30" }),

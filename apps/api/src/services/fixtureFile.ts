@@ -6,7 +6,7 @@ import { readTextFile } from "../lib/readTextFile";
 const MAX_KILOBYTES = 5 * 1024;
 const MAX_PROBLEMS_SHOWN = 5;
 /** An awarded score was not played either, so it says nothing about the teams. */
-const NOT_PLAYED = /^(awarded|cancell?ed|postponed|abandoned)$/i;
+const NOT_PLAYED = /^(awarded|cancell?ed|postponed|abandoned)$/;
 
 /** Stands for a finalist who is not known yet. */
 const UNKNOWN_TEAM = "N.N.";
@@ -50,7 +50,7 @@ const matchSchema = z.object({
   team1: nameSchema,
   team2: nameSchema,
   score: scoreSchema.optional(),
-  status: z.string().trim().nullish(),
+  status: z.string().nullish(),
 });
 
 const fileSchema = z.object(
@@ -83,13 +83,15 @@ function describe({ path, message, input }: z.core.$ZodIssue): string {
   return `${place} ${message}, but is ${JSON.stringify(input)?.slice(0, 60) ?? "missing"}`;
 }
 
+function keyOf(text: string): string {
+  return text
+    .normalize("NFKC")
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, "");
+}
+
 /** Gives a team's most used spelling, so that a stray capital or full stop does not make it a second team. */
 function usualSpelling(names: string[]): (name: string) => string {
-  const keyOf = (name: string): string =>
-    name
-      .normalize("NFKC")
-      .toLowerCase()
-      .replace(/[^\p{L}\p{N}]/gu, "");
   const uses = new Map<string, number>();
   for (const name of names) uses.set(name, (uses.get(name) ?? 0) + 1);
   const usual = new Map([...uses].sort((a, b) => a[1] - b[1]).map(([name]) => [keyOf(name), name]));
@@ -102,7 +104,7 @@ function parseCompetition(text: string): Competition {
   const matches = new Map<string, Match>();
   const spelt = usualSpelling(parsed.data.matches.flatMap(({ team1, team2 }) => [team1, team2]));
   for (const { date: day, time, team1, team2, score, status } of parsed.data.matches) {
-    if (NOT_PLAYED.test(status ?? "") || [team1, team2].includes(UNKNOWN_TEAM)) continue;
+    if (NOT_PLAYED.test(keyOf(status ?? "")) || [team1, team2].includes(UNKNOWN_TEAM)) continue;
     const [home, away] = [spelt(team1), spelt(team2)];
     if (home === away) throw new Error(`${home} plays itself on ${day}`);
     const key = `${home} – ${away} on ${day}`;
