@@ -2,8 +2,6 @@ import { performAndroidHapticsAsync, selectionAsync } from "expo-haptics";
 import { Platform } from "react-native";
 import { tick } from "@/services/haptics";
 
-jest.mock("expo-haptics");
-
 test("a tick takes the way that follows the phone's own setting", () => {
   tick();
   const calls = [selectionAsync, performAndroidHapticsAsync].map(({ mock }) => mock.calls.length);

@@ -15,6 +15,7 @@ jest.mock("@react-native-community/datetimepicker", () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
+jest.mock("expo-haptics");
 jest.mock("expo-network", () => ({
   useNetworkState: () => ({ isConnected: false }),
   getNetworkStateAsync: async () => ({ isConnected: false }),
