@@ -90,3 +90,41 @@ test("plain http away from localhost says what is needed", async ({ page, server
   await page.goto(`${address}/app/`);
   await expect(text(page, "This address is not secure")).toBeVisible();
 });
+test("in a phone's browser the service worker shows a reminder, and its tap opens the screen", async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions(["notifications"]);
+  await page.addInitScript(() => {
+    window.Notification = new Proxy(Notification, {
+      construct() {
+        throw new TypeError("Illegal constructor");
+      },
+    });
+  });
+  await page.clock.install({ time: "2027-01-13T08:00:00+01:00" });
+  await onboard(page);
+  await untilStoredForOffline(page);
+  await openTab(page, "Squad");
+  await button(page, "Add player").click();
+  await input(page, "First name").fill("Mia");
+  await input(page, "Birthdate").fill("1999-01-13");
+  await button(page, "Save").click();
+  await expect(text(page, "1 player")).toBeVisible();
+
+  const shown = () =>
+    page.evaluate(async () => (await (await navigator.serviceWorker.ready).getNotifications()).length);
+  await page.clock.runFor(2000);
+  await page.clock.fastForward("01:01:00");
+  await expect.poll(shown).toBe(1);
+  await context.serviceWorkers()[0].evaluate(async () => {
+    const [notification] = await self.registration.getNotifications();
+    // Only a real tap may hold the worker awake or take the focus.
+    const tap = Object.assign(new Event("notificationclick"), {
+      notification,
+      waitUntil: (work) => work.catch(() => {}),
+    });
+    self.dispatchEvent(tap);
+  });
+  await expect(page).toHaveURL(/graphic\/birthday/);
+});
