@@ -2,6 +2,7 @@ import type { TeamStatus } from "@coach/sync";
 import { setStringAsync } from "expo-clipboard";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { ButtonPair } from "@/components/training/ButtonPair";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
@@ -47,8 +48,8 @@ export function InviteCards({ server, teamName, syncId, viewId }: InviteCardsPro
               <QrCode text={inviteLink({ server, syncId })} size={116} />
             </Touchable>
           </Row>
-          <Row>
-            <Button label={t("sync.invite.send")} icon="share-outline" grow onPress={() => invite(syncId)} />
+          <ButtonPair>
+            <Button label={t("sync.invite.send")} icon="share-outline" onPress={() => invite(syncId)} />
             <Button
               label={t("sync.invite.copy")}
               accessibilityLabel={t("sync.invite.copyStaff")}
@@ -56,7 +57,7 @@ export function InviteCards({ server, teamName, syncId, viewId }: InviteCardsPro
               variant="soft"
               onPress={() => copy(syncId)}
             />
-          </Row>
+          </ButtonPair>
           <Sheet title={teamName} open={enlarged} onClose={() => setEnlarged(false)}>
             <Stack center>
               <QrCode text={inviteLink({ server, syncId })} size={270} />

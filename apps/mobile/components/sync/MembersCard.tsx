@@ -2,16 +2,14 @@ import type { Member } from "@coach/domain/api";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/components/ui/Card";
-import { ListRow } from "@/components/ui/ListRow";
-import { Pill } from "@/components/ui/Pill";
 import { SectionTitle } from "@/components/ui/SectionTitle";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import type { LiveReply } from "@/hooks/sync/useLiveReply";
 import { useAppSelector } from "@/store/hooks";
 import { selectUser } from "@/store/slices/sync";
-import { Initials } from "./Initials";
 import { MemberActions } from "./MemberActions";
+import { MemberRow } from "./MemberRow";
 
 export type LiveMembers = LiveReply<{ members: Member[] }>;
 
@@ -36,19 +34,12 @@ export function MembersCard({ teamId, members, isOwner, onRemoved }: MembersCard
         title={t("sync.members.title")}
         aside={reply && t("sync.members.count", { count: reply.members.length })}
       />
-      {reply?.members.map(({ userId, name, role, held }) => (
-        <ListRow
-          key={userId}
-          leading={<Initials name={name} strong={userId === ownId} />}
-          title={userId === ownId ? t("sync.members.you", { name }) : name}
-          trailing={
-            <Pill
-              label={held ? t("sync.members.held") : t(`sync.roles.${role}`)}
-              tone={held ? "warning" : role === "owner" ? "accent" : "neutral"}
-              icon={isOwner && userId !== ownId ? "create-outline" : undefined}
-            />
-          }
-          onPress={isOwner && userId !== ownId ? () => setOpenId(userId) : undefined}
+      {reply?.members.map((member) => (
+        <MemberRow
+          key={member.userId}
+          member={member}
+          isSelf={member.userId === ownId}
+          onPress={isOwner && member.userId !== ownId ? () => setOpenId(member.userId) : undefined}
         />
       )) ?? (
         <Text variant="small" color="secondary" style={{ paddingVertical: 19 }}>

@@ -2,11 +2,11 @@ import type { RejectedEdit } from "@coach/sync";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { shallowEqual } from "react-redux";
+import { ButtonPair } from "@/components/training/ButtonPair";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
 import { ListRow } from "@/components/ui/ListRow";
-import { Row } from "@/components/ui/Row";
 import { SectionTitle } from "@/components/ui/SectionTitle";
 import { useServerAction } from "@/hooks/sync/useServerAction";
 import { useWording } from "@/hooks/sync/useWording";
@@ -72,13 +72,12 @@ export function RejectedEditsCard({ teamId, edits }: { teamId: string; edits: Re
           trailing={discardButton(t("sync.rejected.picture"), [], [upload])}
         />
       ))}
-      <Row>
+      <ButtonPair>
         {count > 1 && (
           <Button
             label={t("sync.rejected.discardAll")}
             variant="neutral"
             size="small"
-            grow
             onPress={() => discard(t("sync.rejected.discardAll"), edits, pictures)}
           />
         )}
@@ -87,11 +86,10 @@ export function RejectedEditsCard({ teamId, edits }: { teamId: string; edits: Re
             label={t("sync.rejected.resend")}
             variant="soft"
             size="small"
-            grow
             onPress={() => run(() => Promise.all([syncEngine().resendRejected(teamId), retryUploads()]))}
           />
         )}
-      </Row>
+      </ButtonPair>
     </Card>
   );
 }

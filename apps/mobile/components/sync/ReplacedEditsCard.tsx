@@ -2,10 +2,10 @@ import type { Member } from "@coach/domain/api";
 import type { ReplacedEdit } from "@coach/sync";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { ButtonPair } from "@/components/training/ButtonPair";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
-import { Row } from "@/components/ui/Row";
 import { SectionTitle } from "@/components/ui/SectionTitle";
 import { Stack } from "@/components/ui/Stack";
 import { useWording } from "@/hooks/sync/useWording";
@@ -40,7 +40,6 @@ export function ReplacedEditsCard({ teamId, edits, members }: ReplacedEditsCardP
         accessibilityLabel={name && t(`sync.replaced.${action}One`, { name })}
         variant={action === "dismiss" ? "neutral" : name ? "soft" : "primary"}
         size="small"
-        grow
         onPress={() =>
           syncEngine()
             [action](serials)
@@ -49,10 +48,10 @@ export function ReplacedEditsCard({ teamId, edits, members }: ReplacedEditsCardP
       />
     );
     return (
-      <Row>
+      <ButtonPair>
         {choice("dismiss")}
         {canEdit && choice("restore")}
-      </Row>
+      </ButtonPair>
     );
   }
 

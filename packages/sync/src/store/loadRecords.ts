@@ -45,8 +45,3 @@ export async function loadRecords(sql: SqlDriver, filter: LoadFilter): Promise<S
   const items = await selectJson<[[string, string, string, string], unknown]>(sql, RECORD_JSON, source, params);
   return items.map(([[teamId, type, id, updatedAt], data]) => ({ teamId, type, id, updatedAt, data }));
 }
-
-export function loadDeletedIds(sql: SqlDriver, teamId: string, types: readonly string[]): Promise<string[]> {
-  const source = "records WHERE team_id = ? AND type IN (SELECT value FROM json_each(?)) AND deleted_at IS NOT NULL";
-  return selectJson(sql, "json_quote(id)", source, [teamId, JSON.stringify(types)]);
-}

@@ -1,14 +1,12 @@
 import type { Edit, StoredRecord } from "@coach/domain";
 import { type Database, type DatabaseOptions, openDatabase, type StoreChange } from "./database";
 import { dropTeam } from "./dropTeam";
-import { type LoadFilter, loadDeletedIds, loadRecords } from "./loadRecords";
+import { type LoadFilter, loadRecords } from "./loadRecords";
 import { writeEdits } from "./writeEdits";
 
 export interface LocalStore {
   /** Live records only, unless the filter asks for the deleted ones. */
   load(filter?: LoadFilter): Promise<StoredRecord[]>;
-  /** The ids of deleted records. */
-  deletedIds(teamId: string, types: readonly string[]): Promise<string[]>;
   /** Writes the edits as one transaction, and gives the edits that undo them. */
   write(edits: Edit[]): Promise<Edit[]>;
   /** Drops a team from this device. It writes no deletes, so other devices keep theirs. */
@@ -23,7 +21,6 @@ export async function openLocalStore(options: DatabaseOptions): Promise<LocalSto
   const database = await openDatabase(options);
   return {
     load: (filter = {}) => database.read((sql) => loadRecords(sql, filter)),
-    deletedIds: (teamId, types) => database.read((sql) => loadDeletedIds(sql, teamId, types)),
     write: (edits) => database.transact((transaction) => writeEdits(database, transaction, edits)),
     forgetTeam: (teamId) => database.transact((transaction) => dropTeam(transaction, teamId)),
     subscribe: database.subscribe,
