@@ -25,7 +25,7 @@ export function PitchBackdrop({ id, top = 0 }: { id: string; top?: number }): Re
         pointerEvents: "none",
       }}
     >
-      <Svg width="100%" height="100%" viewBox="0 0 390 250" preserveAspectRatio="xMidYMin slice">
+      <Svg width="100%" height="100%" viewBox="0 0 390 250" preserveAspectRatio="none">
         <Defs>
           <RadialGradient id={`${id}-glow`}>
             <Stop offset="0" stopColor={colors.accent} stopOpacity={dark ? 0.42 : 0.3} />

@@ -45,7 +45,7 @@ export function Page({
   return (
     <Frame behavior="padding" style={[styles.page, { paddingTop: insets.top }]}>
       {header && <View style={[styles.column, { paddingTop: 12, paddingBottom: layout.gap }]}>{header}</View>}
-      <PageBody>
+      <PageBody hasHeader={Boolean(header)}>
         {scroll ? (
           <ScrollView
             tabIndex={0}

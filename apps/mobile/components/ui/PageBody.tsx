@@ -13,8 +13,8 @@ const motion = css.create({
 });
 
 /** Follows its screen's header by a frame and fades up, so that opening even a long screen answers at once. */
-export function PageBody({ children }: { children: ReactNode }): ReactElement {
-  const ready = useDeferredValue(true, false);
+export function PageBody({ children, hasHeader }: { children: ReactNode; hasHeader: boolean }): ReactElement {
+  const ready = useDeferredValue(true, !hasHeader);
   const still = useReducedMotion();
   if (!ready || still) return <View style={styles.fill}>{ready && children}</View>;
   return <Animated.View style={[styles.fill, motion.fadeUp]}>{children}</Animated.View>;
