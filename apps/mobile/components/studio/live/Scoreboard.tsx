@@ -11,6 +11,8 @@ import { joinFacts } from "@/services/calendar/eventTexts";
 import { KickMarks } from "./KickMarks";
 import { type MatchSides, scoreText } from "./sides";
 
+const CREST_SIZE = 56;
+
 interface ScoreboardProps {
   state: MatchState;
   sides: MatchSides;
@@ -21,13 +23,14 @@ interface ScoreboardProps {
 export function Scoreboard({ state, sides, phase }: ScoreboardProps): ReactElement {
   const { t } = useTranslation();
   const { whistle, score, halfTime, penalties, kicks } = state;
-  const [home, away] = sides.homeFirst;
+  const written = scoreText(sides, score);
   const notes = joinFacts([
     halfTime && whistle !== "halfTime" && t("graphics.halfTime", { score: scoreText(sides, halfTime) }),
     penalties && t("graphics.penalties", { score: scoreText(sides, penalties) }),
   ]);
   const club = (side: Side): ReactElement => (
     <Stack key={side} grow center gap={4}>
+      <Crest club={sides.clubs[side]} size={CREST_SIZE} />
       <Text variant="label" center style={{ alignSelf: "stretch" }}>
         {sides.names[side]}
       </Text>
@@ -37,15 +40,25 @@ export function Scoreboard({ state, sides, phase }: ScoreboardProps): ReactEleme
   return (
     <Card style={{ alignItems: "center", padding: 12, gap: 4 }}>
       <Pill tone={whistle && whistle !== "fullTime" ? "accent" : "neutral"} label={phase} />
-      <Row gap={0} style={{ alignSelf: "stretch", justifyContent: "space-around" }}>
-        <Crest club={sides.clubs[home]} size={56} />
-        <Text testID="live-score" aria-live="polite" variant="hero" style={{ fontSize: 56, lineHeight: 64 }}>
-          {scoreText(sides, score)}
-        </Text>
-        <Crest club={sides.clubs[away]} size={56} />
-      </Row>
       <Row align="flex-start" gap={36} style={{ alignSelf: "stretch" }}>
         {sides.homeFirst.map(club)}
+        <Text
+          testID="live-score"
+          aria-live="polite"
+          variant="hero"
+          center
+          maxFontSizeMultiplier={1}
+          // Between the crests, and smaller once it has more digits.
+          style={{
+            position: "absolute",
+            left: 0,
+            right: 0,
+            fontSize: written.length > 3 ? 36 : 54,
+            lineHeight: CREST_SIZE,
+          }}
+        >
+          {written}
+        </Text>
       </Row>
       {notes ? (
         <Text variant="label" color="secondary" center>
