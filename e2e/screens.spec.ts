@@ -7,8 +7,6 @@ import { expect, test } from "./support/test";
 
 const { common, onboarding } = i18nOptions.resources.de.translation;
 const DEAD_ENDS = [common.crash.title, common.gone.title, common.errors.unknownLink];
-/** Faults that are known and not yet fixed. */
-const KNOWN = /label-content-name-mismatch/;
 
 async function faultsOf(page, name) {
   const texts = await shownTexts(page);
@@ -45,23 +43,25 @@ test("check 12: every screen is German, fits a small phone and has no serious ac
       faults.push(...(await faultsOf(page, address)));
     });
   }
-  expect(faults.filter((fault) => process.env.STRICT || !KNOWN.test(fault))).toEqual([]);
+  expect(faults).toEqual([]);
 });
 
 test("the tour's checks find what they look for", async ({ page }) => {
   await page.setContent(`<html lang="de"><title>Probe</title><body>
     <div role="button" aria-label="Save" style="width: 30px; height: 30px"></div>
-    <p>Sunday 17 January</p><p>lab.reason.thin</p><p>Anwesenheit nach Position</p><p lang="en">Save changes</p>
+    <p style="color: #ccc">Blass</p><p>Sunday 17 January</p><p>lab.reason.thin</p><p>Anwesenheit nach Position</p><p lang="en">Save changes</p>
     <p style="width: 50px; overflow-wrap: break-word">Vereinsübersicht</p><p style="width: 500px">Breit</p>`);
-  expect(await faultsOf(page, "")).toEqual(
-    [
-      'English: "Save"',
-      'English: "Sunday 17 January"',
-      'raw key or value: "lab.reason.thin"',
-      'small target (30×30): "Save"',
-      'broken word: "Vereinsübersicht"',
-      'beyond the screen: "Breit"',
-      "the page scrolls sideways",
-    ].map((fault) => `/app/ – ${fault}`),
-  );
+  const expected = [
+    'English: "Save"',
+    'English: "Sunday 17 January"',
+    'raw key or value: "lab.reason.thin"',
+    'small target (30×30): "Save"',
+    'broken word: "Vereinsübersicht"',
+    'beyond the screen: "Breit"',
+    "the page scrolls sideways",
+  ].map((fault) => `/app/ – ${fault}`);
+  // Twice, since the second run reuses axe.
+  for (let run = 0; run < 2; run++) {
+    expect(await faultsOf(page, "")).toEqual([...expected, expect.stringContaining("color-contrast")]);
+  }
 });

@@ -74,10 +74,15 @@ export function layoutFaults(page: Page): Promise<string[]> {
 }
 
 export async function accessFaults(page: Page): Promise<string[]> {
+  // Loading axe takes longer than running it, so a page that has it gets an empty script.
+  const axeSource = (await page.evaluate(() => "axe" in window)) ? ";" : undefined;
   // The app has no frames, so axe needs no page of its own to gather them.
-  const { violations } = await new AxeBuilder({ page })
+  const { violations } = await new AxeBuilder({ page, axeSource })
     .setLegacyMode()
-    .options({ resultTypes: ["violations"], rules: { "label-content-name-mismatch": { enabled: true } } })
+    .options({
+      resultTypes: ["violations"],
+      rules: { "label-content-name-mismatch": { enabled: true }, region: { enabled: false } },
+    })
     .analyze();
   return violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")

@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
 import { Stack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
+import { useLargeText } from "@/hooks/useLargeText";
 
 /** A big numeral over its name, sharing a row with others. */
 export function Figure({ value, label }: { value: string | number; label: string }): ReactElement {
   return (
-    <Stack accessible gap={0} style={{ flexGrow: 1, flexBasis: 78 }}>
+    <Stack accessible gap={0} style={{ flexGrow: 1, flexBasis: useLargeText() ? 124 : 78 }}>
       <Text variant="stat">{value}</Text>
       <Text variant="small" color="secondary">
         {label}

@@ -13,6 +13,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { useToday } from "@/hooks/useClock";
 import { useFormat } from "@/hooks/useFormat";
 import { useTeam } from "@/hooks/useTeam";
+import { breakable } from "@/lib/breakable";
 import { PitchBackdrop } from "./PitchBackdrop";
 import { TeamSwitcher } from "./TeamSwitcher";
 
@@ -44,7 +45,7 @@ export function HomeHeader(): ReactElement {
         <Row>
           <Crest club={team} size={66} />
           <Stack gap={0} grow>
-            <Text variant={team.name.length > 18 ? "stat" : "title"}>{team.name}</Text>
+            <Text variant={team.name.length > 18 ? "stat" : "title"}>{breakable(team.name)}</Text>
             {team.slogan ? <Text>{team.slogan}</Text> : null}
           </Stack>
           <View role="img" aria-label={t("home.switchTeam")}>

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { breakable } from "@/lib/breakable";
 import { goBack } from "@/navigation/actions";
 import { Card } from "./Card";
 import { IconButton } from "./IconButton";
@@ -27,7 +28,7 @@ export function Screen({ title, subtitle, actions, ...page }: ScreenProps): Reac
           variant={title.length > (actions ? 9 : 16) ? "heading" : "stat"}
           numberOfLines={2}
         >
-          {title}
+          {breakable(title)}
         </Text>
         {subtitle ? (
           <Text variant="small" color="secondary" numberOfLines={2}>

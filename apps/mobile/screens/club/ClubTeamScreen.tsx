@@ -15,7 +15,6 @@ import { SectionTitle } from "@/components/ui/SectionTitle";
 import { useToday } from "@/hooks/useClock";
 import { usePremium } from "@/hooks/usePremium";
 import { useRecords, useTeam } from "@/hooks/useTeam";
-import { breakable } from "@/lib/breakable";
 import { goHome } from "@/navigation/actions";
 import type { ScreenProps } from "@/navigation/types";
 import { switchTeam } from "@/store/teams";
@@ -37,7 +36,7 @@ export function ClubTeamScreen({ route, navigation }: ScreenProps<"ClubTeam">): 
   }
 
   return (
-    <Screen title={breakable(team.name)} footer={premium && <ScheduleButton />}>
+    <Screen title={team.name} footer={premium && <ScheduleButton />}>
       <PremiumGate pitch={t("club.pitch")}>
         <Card style={{ gap: 8 }}>
           <TeamFigures teamId={teamId} />
