@@ -1,12 +1,12 @@
 import { i18nOptions } from "../packages/i18n/src";
-import { button, row, setClock } from "./support/app";
+import { row, setClock } from "./support/app";
 import { screenAddresses } from "./support/screens/addresses";
 import { accessFaults, layoutFaults, shownTexts, visit } from "./support/screens/inspect";
 import { wordingFaults } from "./support/screens/wording";
 import { expect, test } from "./support/test";
 
 const { common, onboarding } = i18nOptions.resources.de.translation;
-const DEAD_ENDS = [common.crash.title, common.gone.title, common.errors.unknownLink];
+const DEAD_ENDS = [common.crash.title, common.premium.title, common.gone.title, common.errors.unknownLink];
 
 async function faultsOf(page, name) {
   const texts = await shownTexts(page);
@@ -27,14 +27,13 @@ test("check 12: every screen is German, fits a small phone and has no serious ac
   const { addresses, unvisited } = screenAddresses();
   expect.soft(unvisited, "paths that need a sample in support/screens/addresses.ts").toEqual([]);
 
+  // Not by the button, whose fading toast would be judged for its contrast.
+  await page.addInitScript(() => localStorage.setItem("billing.premium", "true"));
   await setClock(page);
   await page.goto("/app/");
   await expect(row(page, onboarding.demo)).toBeVisible();
   const faults = await faultsOf(page, "welcome");
   await row(page, onboarding.demo).click();
-  await expect(page.getByRole("tab", { name: common.tabs.Home })).toBeVisible();
-  await visit(page, "subscription");
-  await button(page, common.premium.unlock).click();
   await expect(page.getByRole("tab", { name: common.tabs.Home })).toBeVisible();
 
   for (const address of addresses) {

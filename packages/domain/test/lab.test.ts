@@ -47,7 +47,6 @@ test("closing archives the season under its label, and the next starts from noth
   const records = smallSquad();
   const [archive, ...rest] = closeSeason(records, team, {
     today: TODAY,
-    closedAt: TODAY,
     ageGroup: "U13",
     leaverIds: ["a"],
   });
@@ -87,7 +86,7 @@ test("a cup final between two seasons counts for the one that is being closed, a
   records.event.m.day = "2027-06-12";
   const today = "2027-06-15";
   expect(canClose(currentSeason(records), today)).toBe(true);
-  const [archive] = closeSeason(records, team, { today, closedAt: today, ageGroup: "U12", leaverIds: [] });
+  const [archive] = closeSeason(records, team, { today, ageGroup: "U12", leaverIds: [] });
   expect(archive.set.stats.wins).toBe(1);
 
   records.seasonArchive[archive.id] = archive.set;

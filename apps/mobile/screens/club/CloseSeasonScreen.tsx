@@ -39,7 +39,7 @@ export function CloseSeasonScreen(): ReactElement {
 
   async function close(): Promise<void> {
     setBusy(true);
-    const edits = closeSeason(records, team, { today, closedAt: new Date().toISOString(), ageGroup, leaverIds });
+    const edits = closeSeason(records, team, { today, ageGroup, leaverIds });
     if (await save(edits, { undoable: t("seasons.closed", { label }) })) goBack();
     else setBusy(false);
   }

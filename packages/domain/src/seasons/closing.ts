@@ -16,16 +16,18 @@ export function nextAgeGroup(group: AgeGroup): AgeGroup {
 
 interface Closing {
   today: Day;
-  closedAt: string;
   ageGroup: AgeGroup;
   leaverIds: string[];
 }
 
-/** The archive's id is the season's label, so two devices that close the same season make one archive. */
+/**
+ * The archive's id is the season's label, so two devices that close the same season make one archive. It holds no time
+ * of day, or sync would report a conflict between two archives with the same figures.
+ */
 export function closeSeason(records: TeamRecords, team: Team, closing: Closing): Edit[] {
-  const { today, closedAt, ageGroup, leaverIds } = closing;
+  const { today, ageGroup, leaverIds } = closing;
   const { label } = currentSeason(records);
-  const archive = { season: label, closedOn: today, closedAt, stats: seasonStats(records, today) };
+  const archive = { season: label, closedOn: today, closedAt: today, stats: seasonStats(records, today) };
   return [
     setRecord(team.id, "seasonArchive", label, archive, { ifAbsent: true }),
     ...(ageGroup === team.ageGroup ? [] : [setRecord(team.id, "team", team.id, { ageGroup })]),
