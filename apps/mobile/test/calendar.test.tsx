@@ -1,7 +1,7 @@
 import { wallClockAt } from "@coach/domain";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { App } from "@/App";
-import { navigationRef } from "@/navigation/actions";
+import { navigationRef, openTab } from "@/navigation/actions";
 import { store } from "@/store";
 import { selectActiveTeam } from "@/store/selectors";
 import { preferenceChanged } from "@/store/slices/settings";
@@ -11,7 +11,7 @@ const PATIENT = { timeout: 60_000 };
 const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }, PATIENT));
 const reminders = () => [...scheduled].filter(([id]) => id.startsWith("event:")).map(([, reminder]) => reminder);
 
-test("a new event gets a reminder, which opens it and goes when it is cancelled", async () => {
+test("a new event gets a reminder, which opens it and goes when it is cancelled, and all views draw", async () => {
   render(<App />);
   fireEvent.changeText(await screen.findByLabelText("Team name", {}, PATIENT), "SV Testhausen");
   await press("Start coaching");
@@ -32,4 +32,11 @@ test("a new event gets a reminder, which opens it and goes when it is cancelled"
   await press(/Cancel event/);
   await press("Cancel event");
   await waitFor(() => expect(reminders()).toEqual([]), PATIENT);
+
+  act(() => openTab("Calendar", { day }));
+  await press(/Parents' evening \(Cancelled\)$/);
+  fireEvent.press(screen.getByRole("radio", { name: "Week" }));
+  expect(await screen.findByTestId("event", {}, PATIENT)).toHaveTextContent(/Parents' evening/);
+  fireEvent.press(screen.getByRole("radio", { name: "Season" }));
+  await screen.findByText("Minutes per focus", {}, PATIENT);
 });

@@ -1,22 +1,10 @@
-import { addDays, type ClockTime, type Day, type EventType, type HomeAway, instantOf, type Team } from "@coach/domain";
+import { addDays, type EventType, instantOf, type Team } from "@coach/domain";
+import type { CalendarEvent, EventFacts } from "@coach/domain/calendar";
 import ICAL from "ical.js";
 import { eventUid, OWN_FIELDS } from "./ownFields";
 
 /** Whatever is given is written, so a caller that must hide a field leaves it out. A `CalendarEvent` fits. */
-export interface EventToWrite {
-  id: string;
-  type: EventType;
-  day: Day;
-  time?: ClockTime;
-  durationMin: number;
-  status: "planned" | "done" | "cancelled";
-  title?: string;
-  place?: string;
-  meetTime?: ClockTime;
-  opponent?: string;
-  homeAway?: HomeAway;
-  competition?: string;
-}
+export type EventToWrite = EventFacts & Pick<CalendarEvent, "id" | "status">;
 
 /** In the reader's language. `meet` stands before the meeting time. */
 export type CalendarLabels = Record<EventType | "cancelled" | "meet", string>;

@@ -1,4 +1,5 @@
-import type { ClockTime, Day, EventType, HomeAway, Position } from "@coach/domain";
+import type { ClockTime, Day, Position } from "@coach/domain";
+import type { EventFacts } from "@coach/domain/calendar";
 
 interface Item {
   /** Unique within one reading of a file. */
@@ -6,18 +7,9 @@ interface Item {
 }
 
 /** Days and times are wall-clock in the team's zone. A field that the file does not give is left out. */
-export interface ImportedEvent extends Item {
+export interface ImportedEvent extends Item, Omit<EventFacts, "durationMin"> {
   kind: "event";
-  type: EventType;
-  day: Day;
-  time?: ClockTime;
   durationMin?: number;
-  title?: string;
-  place?: string;
-  meetTime?: ClockTime;
-  opponent?: string;
-  homeAway?: HomeAway;
-  competition?: string;
   cancelled?: boolean;
   scoreFor?: number;
   scoreAgainst?: number;

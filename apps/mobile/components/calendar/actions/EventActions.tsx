@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Row";
 import { Sheet } from "@/components/ui/Sheet";
-import { useToday } from "@/hooks/useClock";
+import { useNow, useToday } from "@/hooks/useClock";
 import { useRecords } from "@/hooks/useTeam";
 import type { TextKey } from "@/lib/i18n";
 import { goBack, navigationRef } from "@/navigation/actions";
@@ -34,6 +34,7 @@ export function EventActions({ event }: { event: CalendarEvent }): ReactElement 
   const { t } = useTranslation();
   const records = useRecords();
   const today = useToday();
+  const now = useNow();
   const [step, setStep] = useState<ActionStep>();
   const close = (): void => setStep(undefined);
 
@@ -55,12 +56,18 @@ export function EventActions({ event }: { event: CalendarEvent }): ReactElement 
   };
 
   const shared = { event, onDone: close };
+  const hasBegun = `${event.day}T${event.time ?? "00:00"}` <= now;
   const needsScore =
     event.type === "match" && event.status !== "cancelled" && event.day <= today && !records.result[event.id];
   return (
     <>
       {needsScore && (
-        <Button icon="football-outline" label={t("calendar.score.enter")} onPress={() => begin("score")} />
+        <Button
+          variant={hasBegun ? "primary" : "neutral"}
+          icon="football-outline"
+          label={t("calendar.score.enter")}
+          onPress={() => begin("score")}
+        />
       )}
       {awaitsNewDay(event) && (
         <Button icon="calendar-outline" label={t("calendar.actions.setNewDay")} onPress={() => begin("postpone")} />

@@ -84,7 +84,7 @@ export function MonthView({
         <Swipeable onTurn={onTurn} drag={gesture} pageWidth={width}>
           <View style={{ height }}>{pages}</View>
         </Swipeable>
-        <MonthLegend />
+        <MonthLegend {...(listed ?? shown)} />
       </Card>
       {listed && <ChosenDay {...listed} />}
       {listed && children}
