@@ -182,3 +182,18 @@ test("a restore between two parcels of one long push is noticed, and nothing is 
   expect(Object.keys(await playersOf(ann))).toHaveLength(1201);
   expect((await statusOf(ben)).waiting).toBe(0);
 });
+
+test("an unsent stamp from the future, copied to another phone, hides no later edit of the original", async () => {
+  const { time, server, ben, settle } = await createClub();
+  Object.assign(ben, { online: false, skewMs: 3_600_000 });
+  await set(ben, "p", { skill: 1 }).then(settle);
+  const copy = await createPhone("copy", time, server, ben);
+  copy.online = false;
+  await set(ben, "p", { number: 9 });
+  ben.online = true;
+  await settle();
+  await set(copy, "p", { lastName: "Berg" });
+  copy.online = true;
+  await settle();
+  expect((await statusOf(ben)).replaced).toMatchObject([{ fields: ["number"] }]);
+});

@@ -44,7 +44,7 @@ async function commitResults(context: SessionContext, link: Link, parcel: Parcel
     if (result.status === "stale" || result.status === "rejected") refusals.push({ ...row, result });
     else accepted.push(row);
   });
-  const mend = (row: Row): Row | undefined => mendStamp(row, database.clockOffset, reply.serverTime);
+  const mend = (row: Row): Row | undefined => mendStamp(row, database, reply.serverTime);
   await commitReply(context, link, async (transaction, current) => {
     await markAccepted(transaction.sql, accepted);
     const batch = await openBatch(transaction, { teamId, device: database.device }, refusals);

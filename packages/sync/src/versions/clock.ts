@@ -18,7 +18,7 @@ export async function learnClockOffset(database: Database, serverTime: string): 
  * A version that the server refused as too far ahead, stamped anew, or nothing if no earlier stamp is allowed.
  * `own` keeps its stamps from the future until the server has this version, so that nothing seems to have seen it.
  */
-export function mendStamp(row: Row, clockOffset: number, serverTime: string): Row | undefined {
+export function mendStamp(row: Row, { device, clockOffset }: Database, serverTime: string): Row | undefined {
   const corrected = earlierStamp(new Date(Date.parse(row.updatedAt) + clockOffset).toISOString(), serverTime);
   // An ancestor whose reply was lost, or whose request is still on its way, must not end up outranking this version.
   const latestAcceptable = new Date(Date.parse(serverTime) + LIMITS.clockAheadMs).toISOString();
@@ -26,7 +26,9 @@ export function mendStamp(row: Row, clockOffset: number, serverTime: string): Ro
   const floor = ancestors[ancestors.length - 1];
   const updatedAt = laterStamp(corrected, stampAfter(floor));
   if (updatedAt >= row.updatedAt) return undefined;
-  const { [row.device]: ownSeen, ...seen } = row.seen;
-  if (ownSeen && floor) seen[row.device] = earlierStamp(ownSeen, floor);
-  return { ...row, updatedAt, deletedAt: row.deletedAt && updatedAt, seen, ancestors };
+  // On a copied phone, the original's stamps may be from the future too, and would cover all that it writes until then.
+  const { [device]: ownSeen, ...others } = row.seen;
+  const seen = Object.fromEntries(Object.entries(others).filter(([, stamp]) => stamp <= latestAcceptable));
+  if (ownSeen && floor) seen[device] = earlierStamp(ownSeen, floor);
+  return { ...row, updatedAt, device, deletedAt: row.deletedAt && updatedAt, seen, ancestors };
 }
