@@ -120,11 +120,12 @@ test("a picture goes to the share sheet where there is one, else it is downloade
   const name = expect.stringMatching(/^SV.Grünwald.09.Announcement.2027-01-17\.png$/);
 
   await test.step("the browser draws nothing, or gives no PNG", async () => {
-    for (const broken of ["drawImage", "toBlob"]) {
+    for (const broken of ["drawImage", "toDataURL"]) {
       await offerShareSheet(page);
       await page.evaluate((method) => {
-        const owner = method === "toBlob" ? HTMLCanvasElement.prototype : CanvasRenderingContext2D.prototype;
-        Reflect.set(owner, method, (answer: unknown) => typeof answer === "function" && answer(null));
+        const owner = method === "toDataURL" ? HTMLCanvasElement.prototype : CanvasRenderingContext2D.prototype;
+        // This is what a canvas gives when it is out of memory.
+        Reflect.set(owner, method, () => "data:,");
       }, broken);
       await post.click();
       await expect(text(page, /could not be made/)).toBeVisible();

@@ -1,5 +1,5 @@
 import type { Drawing } from "@coach/graphics";
-import { fromByteArray } from "base64-js";
+import { fromByteArray, toByteArray } from "base64-js";
 import { looksBlank } from "./blank";
 import { picturesIn } from "./scene";
 
@@ -16,12 +16,12 @@ async function withPicturesInline(svg: string): Promise<string> {
   return inlined;
 }
 
-/** Waits for the load, since `decode()` would also wait for the page's next frame. */
+/** A blob would take a trip through the browser's main process, and `decode()` would wait for the next frame. */
 function imageOf(svg: string): Promise<HTMLImageElement> {
-  const src = URL.createObjectURL(new Blob([svg], { type: "image/svg+xml" }));
-  return new Promise<HTMLImageElement>((resolve, onerror) => {
+  const src = `data:image/svg+xml;base64,${fromByteArray(new TextEncoder().encode(svg))}`;
+  return new Promise((resolve, onerror) => {
     const image: HTMLImageElement = Object.assign(new Image(), { onload: () => resolve(image), onerror, src });
-  }).finally(() => URL.revokeObjectURL(src));
+  });
 }
 
 function drawOn(source: CanvasImageSource, width: number, height: number): CanvasRenderingContext2D {
@@ -39,9 +39,10 @@ export async function rasterize({ svg, width, height }: Drawing): Promise<Uint8A
   try {
     const sample = drawOn(canvas, SAMPLE_SIDE, SAMPLE_SIDE).getImageData(0, 0, SAMPLE_SIDE, SAMPLE_SIDE);
     if (looksBlank(sample.data)) throw new Error("The canvas is blank");
-    const png = await new Promise<Blob | null>((resolve) => canvas.toBlob(resolve, "image/png"));
+    // `toBlob` encodes only while the page is idle, which it is not with a spinner turning.
+    const [, png] = canvas.toDataURL("image/png").split(",");
     if (!png) throw new Error("The canvas gave no PNG");
-    return new Uint8Array(await png.arrayBuffer());
+    return toByteArray(png);
   } finally {
     // Safari counts a canvas against its limit until it is emptied.
     canvas.width = 0;
