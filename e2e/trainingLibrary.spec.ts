@@ -1,6 +1,6 @@
 import { button, input, onboard, openFromMore, radio, row, text } from "./support/app";
 import { expect, test } from "./support/test";
-import { pitch, tapPitch } from "./support/training";
+import { pitch, scrollDownTo, tapPitch } from "./support/training";
 
 const A_BUILT_IN_DRILL = "The extra friend";
 const FROM_A_DESCRIPTION = "Make your first touch a shooting touch";
@@ -29,6 +29,13 @@ test("Home shows the drill of the day without the library, and a failed load of 
 test("search and filters narrow the library, and a copy becomes the coach's own", async ({ page }) => {
   await onboard(page);
   await openFromMore(page, "Drill library");
+  await expect(row(page, "Passing gates")).toBeVisible();
+  await scrollDownTo(row(page, A_BUILT_IN_DRILL));
+  await row(page, A_BUILT_IN_DRILL).click();
+  await expect(button(page, "Edit a copy")).toBeVisible();
+  await button(page, "Back").click();
+  await expect(row(page, A_BUILT_IN_DRILL)).toBeInViewport();
+
   await input(page, "Search drills").fill(A_BUILT_IN_DRILL);
   await expect(row(page, A_BUILT_IN_DRILL)).toContainText("+4 progressions");
   await radio(page, "1v1").click();

@@ -1,4 +1,4 @@
-import type { Locator, Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
 import { button, input, radio } from "./app";
 
 type Share = [x: number, y: number];
@@ -40,6 +40,16 @@ export async function swipeLeft(target: Locator): Promise<void> {
     await devtools.send("Input.dispatchTouchEvent", { type: "touchMove", touchPoints: [{ x, y }] });
   }
   await devtools.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+}
+
+/** A long list has no row for what is far below. */
+export async function scrollDownTo(target: Locator): Promise<void> {
+  const { mouse } = target.page();
+  await mouse.move(200, 700);
+  await expect(async () => {
+    if ((await target.count()) === 0) await mouse.wheel(0, 400);
+    await target.scrollIntoViewIfNeeded({ timeout: 500 });
+  }).toPass({ intervals: [50], timeout: 60_000 });
 }
 
 /** From the creator, and ends on the new drill's page. */

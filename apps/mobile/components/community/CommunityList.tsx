@@ -1,6 +1,5 @@
 import { DRILL_VIEWS, type DrillView } from "@coach/domain/api";
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { FilteredListProps } from "@/components/training/drills/DrillList";
@@ -8,6 +7,7 @@ import { DrillRow } from "@/components/training/drills/DrillRow";
 import { Button } from "@/components/ui/Button";
 import { ChipGroup } from "@/components/ui/ChipGroup";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { LongList } from "@/components/ui/LongList";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { Stack } from "@/components/ui/Stack";
 import { useCommunityList } from "@/hooks/community/useCommunityList";
@@ -45,15 +45,11 @@ export function CommunityList({ filter, onClearFilter, onShowOwn }: CommunityLis
   );
 
   return (
-    <FlashList
-      // A new query starts at the top, and a list that was emptied behind another screen would stay blank.
-      key={`${name} ${drills.length > 0}`}
+    <LongList
+      // A new query starts at the top.
+      key={name}
       data={drills}
       keyExtractor={({ id }) => id}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      showsVerticalScrollIndicator={false}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <Stack style={{ paddingBottom: 4 }}>
           <ChipGroup
@@ -68,7 +64,7 @@ export function CommunityList({ filter, onClearFilter, onShowOwn }: CommunityLis
           <FetchFailure failure={failure} cached={drills.length > 0} onRetry={retry} />
         </Stack>
       }
-      ListEmptyComponent={loading ? <Skeleton /> : failure ? null : nothing}
+      ListEmptyComponent={loading ? <Skeleton /> : failure ? undefined : nothing}
       ListFooterComponent={
         loadMore && (
           <Button

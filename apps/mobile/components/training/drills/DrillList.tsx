@@ -1,10 +1,10 @@
 import { type Drill, type DrillFilter, filterDrills, groupByExercise } from "@coach/domain/training";
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { LongList } from "@/components/ui/LongList";
 import { Text } from "@/components/ui/Text";
 import { ageText, factsText, kindText } from "@/services/training/drillWords";
 import { DrillRow } from "./DrillRow";
@@ -42,14 +42,11 @@ export function DrillList({ drills, filter, onClearFilter }: FilteredListProps &
     filter.players && t("drills.players", { range: filter.players }),
   ];
   return (
-    <FlashList
+    <LongList
       // A new filter starts at the top.
       key={JSON.stringify(filter)}
       data={groups}
       keyExtractor={({ lead }) => lead.id}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      showsVerticalScrollIndicator={false}
       ListHeaderComponent={
         <Text variant="label" color="secondary" aria-live="polite">
           {summary.filter(Boolean).join(" · ")}
