@@ -1,4 +1,4 @@
-import { addDays, addYears } from "@coach/domain";
+import { addDays, addYears, recordSchemas } from "@coach/domain";
 import { RECENT_DAYS } from "@coach/domain/attendance";
 import { earlier } from "@coach/domain/calendar";
 import { currentSeason } from "@coach/domain/seasons";
@@ -19,6 +19,7 @@ import { recordsChanged } from "./slices/records";
 import { settingsChanged, settingsSchema } from "./slices/settings";
 
 const SETTINGS_KEY = "settings";
+const TYPES_AT_START = Object.keys(recordSchemas).filter((type) => type !== "attendance");
 
 export async function startSettings(): Promise<void> {
   store.dispatch(settingsChanged(settingsSchema.parse(JSON.parse((await AsyncStorage.getItem(SETTINGS_KEY)) ?? "{}"))));
@@ -54,7 +55,7 @@ async function loadCurrentSeason(teamId: string): Promise<void> {
 export async function startStore(): Promise<void> {
   const [records] = await Promise.all([openRecords(), readDevice()]);
   records.subscribe((change) => store.dispatch(recordsChanged(change)));
-  store.dispatch(recordsChanged({ records: await records.load({ exceptTypes: ["attendance"] }) }));
+  store.dispatch(recordsChanged({ records: await records.load({ types: TYPES_AT_START }) }));
   await Promise.all(selectTeams(store.getState()).map(({ id }) => loadCurrentSeason(id)));
   await startSync();
 

@@ -8,7 +8,7 @@ import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { layout } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
-import { type ToastMessage, toasts } from "@/services/toast";
+import { sheetOpened, type ToastMessage, toasts } from "@/services/toast";
 
 export function ToastHost(): ReactElement {
   const { colors } = useTheme();
@@ -31,6 +31,8 @@ export function ToastHost(): ReactElement {
     [],
   );
 
+  useEffect(() => sheetOpened.listen(() => container.current?.hideAll()), []);
+
   const draw = ({ text, tone, action }: ToastMessage, hide: () => void): ReactElement => (
     <Row
       role="status"
@@ -39,6 +41,8 @@ export function ToastHost(): ReactElement {
         paddingHorizontal: 16,
         borderRadius: 20,
         backgroundColor: tone ? colors.danger : colors.text,
+        // A mere confirmation must not cost the tap on a button beneath it.
+        pointerEvents: action || tone ? "auto" : "none",
       }}
     >
       <Text variant="label" color="page" style={{ flex: 1, paddingVertical: 14 }}>

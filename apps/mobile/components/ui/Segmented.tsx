@@ -47,7 +47,7 @@ export function Segmented<Value>({ label, options, value, onChange }: SegmentedP
             style={[styles.segment, selected && styles.selected]}
           >
             {option.icon && <Icon name={option.icon} size={15} color={ink} />}
-            <Text variant="label" color={ink} center>
+            <Text variant="label" color={ink} center maxFontSizeMultiplier={options.length > 2 ? 1.25 : undefined}>
               {option.label}
             </Text>
           </Touchable>

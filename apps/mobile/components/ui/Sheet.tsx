@@ -5,6 +5,7 @@ import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, useWindowDimens
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { layout } from "@/constants/theme";
 import { makeStyles } from "@/hooks/useTheme";
+import { sheetOpened } from "@/services/toast";
 import { IconButton } from "./IconButton";
 import { Row } from "./Row";
 import { Text } from "./Text";
@@ -35,6 +36,7 @@ function OpenSheet({ title, onClose, children }: Omit<SheetProps, "open">): Reac
   useEffect(() => {
     // It would rise behind a keyboard that a field of the screen has left open.
     Keyboard.dismiss();
+    sheetOpened.emit();
     modal.current?.present();
     const back =
       Platform.OS === "android"

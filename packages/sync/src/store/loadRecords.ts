@@ -4,7 +4,6 @@ import { type SqlDriver, selectJson } from "./driver";
 export interface LoadFilter {
   teamId?: string;
   types?: readonly string[];
-  exceptTypes?: readonly string[];
   /** With `teamId` and `types`, each prefix is one range of the index. */
   idPrefixes?: readonly string[];
   /** The deleted records instead of the live ones, each with its undo copy for as long as that is kept. */
@@ -12,6 +11,12 @@ export interface LoadFilter {
 }
 
 const RECORD_JSON = "'[' || json_array(team_id, records.type, records.id, updated_at) || ',' || data || ']'";
+
+/** Hops through the index from team to team. With the teams named, SQLite skips the rows of other types unread. */
+const EVERY_TEAM = `WITH RECURSIVE teams(id) AS (
+  SELECT min(team_id) FROM records
+  UNION ALL SELECT (SELECT min(team_id) FROM records WHERE team_id > teams.id) FROM teams WHERE id IS NOT NULL
+) SELECT id FROM teams`;
 
 /** Drops a prefix that a shorter one covers, which would give its records twice. */
 function distinctPrefixes(prefixes: readonly string[]): string[] {
@@ -24,7 +29,7 @@ function distinctPrefixes(prefixes: readonly string[]): string[] {
 }
 
 export async function loadRecords(sql: SqlDriver, filter: LoadFilter): Promise<StoredRecord[]> {
-  const { teamId, types, exceptTypes, idPrefixes, deleted } = filter;
+  const { teamId, types, idPrefixes, deleted } = filter;
   const conditions = [deleted ? "deleted_at IS NOT NULL" : "deleted_at IS NULL"];
   const params: string[] = [];
   function where(condition: string, param: string): void {
@@ -38,8 +43,8 @@ export async function loadRecords(sql: SqlDriver, filter: LoadFilter): Promise<S
     );
   }
   if (teamId !== undefined) where("team_id = ?", teamId);
+  else conditions.push(`team_id IN (${EVERY_TEAM})`);
   if (types) where("records.type IN (SELECT value FROM json_each(?))", JSON.stringify(types));
-  if (exceptTypes) where("records.type NOT IN (SELECT value FROM json_each(?))", JSON.stringify(exceptTypes));
 
   const source = `${idPrefixes ? "json_each(?) AS prefix CROSS JOIN " : ""}records WHERE ${conditions.join(" AND ")}`;
   const items = await selectJson<[[string, string, string, string], unknown]>(sql, RECORD_JSON, source, params);

@@ -58,7 +58,7 @@ export function Generator({ library, event, instant = false }: GeneratorProps): 
 
   if (!draft) {
     return (
-      <Screen {...frame} footer={generateButton}>
+      <Screen key="settings" {...frame} footer={generateButton}>
         <Card>{fields}</Card>
         <Card list>
           <ListRow
@@ -108,7 +108,7 @@ export function Generator({ library, event, instant = false }: GeneratorProps): 
     </Row>
   );
   return (
-    <Screen {...frame} footer={footer}>
+    <Screen key="draft" {...frame} footer={footer}>
       <Row spread>
         <Stack gap={0} grow>
           <Text variant="stat">{t("common.minutes", { count: totalMinutes(parts) })}</Text>

@@ -1,7 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from "react";
-import { Row } from "@/components/ui/Row";
-import { Stack } from "@/components/ui/Stack";
 import { useLargeText } from "@/hooks/useLargeText";
+import { Row } from "./Row";
+import { Stack } from "./Stack";
 
 /** Buttons of equal width side by side, or one below the other where text is large. */
 export function ButtonPair({ children }: { children: ReactNode }): ReactElement {
