@@ -73,7 +73,7 @@ test("each type has one free template, and Premium unlocks the previewed one, wh
     await expect(radio(page, type)).toBeInViewport();
     if (type === "Line-up") {
       await button(page, "Set the line-up").click();
-      await button(page, "Start from it").click();
+      await button(page, "As last time").click();
       await button(page, "Back").click();
     }
     await expect(button(page, "Share")).toBeVisible();

@@ -12,6 +12,7 @@ import { Row } from "@/components/ui/Row";
 import { Stack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import { useEventState } from "@/hooks/calendar/useEventState";
 import { useToday } from "@/hooks/useClock";
 import { useFormat } from "@/hooks/useFormat";
 import { useRecords } from "@/hooks/useTeam";
@@ -21,8 +22,10 @@ export function NextEventCard({ event }: { event: CalendarEvent }): ReactElement
   const { t } = useTranslation();
   const format = useFormat();
   const records = useRecords();
+  const state = useEventState(event, records);
   const days = daysBetween(useToday(), event.day);
   const when = days === 0 ? t("home.today") : days === 1 ? t("home.tomorrow") : t("home.inDays", { count: days });
+  const pill = state ?? (event.homeAway && { tone: "accent" as const, label: t(`common.homeAway.${event.homeAway}`) });
   const facts = [
     format.day(event.day),
     event.time && format.time(event.time),
@@ -31,9 +34,9 @@ export function NextEventCard({ event }: { event: CalendarEvent }): ReactElement
   return (
     <Card>
       <Touchable onPress={() => openEvent(event)} style={{ gap: 8 }}>
-        <Row spread>
+        <Row spread wrap gap={6}>
           <Eyebrow label={`${t(`home.next.${event.type}`)} · ${when}`} />
-          {event.homeAway && <Pill tone="accent" label={t(`common.homeAway.${event.homeAway}`)} />}
+          {pill && <Pill {...pill} />}
         </Row>
         <Row>
           {event.opponent ? (

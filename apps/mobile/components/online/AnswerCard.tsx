@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Eyebrow } from "@/components/ui/Eyebrow";
-import { Text } from "@/components/ui/Text";
 import type { LastAnswer } from "@/hooks/online/useAssistant";
 import { shareText } from "@/services/files";
+import { AnswerSource } from "./AnswerSource";
 import { AnswerText } from "./AnswerText";
 import { SaveAnswerButton } from "./SaveAnswerButton";
 
@@ -17,10 +17,8 @@ export function AnswerCard({ last, match }: { last: LastAnswer; match?: Calendar
     <Card testID="answer">
       <Eyebrow icon="sparkles" label={t(`assistant.kinds.${answer.kind}`)} />
       <AnswerText text={answer.text} />
-      <Text variant="small" color="secondary">
-        {t(source === "rules" ? "assistant.ruleBased" : "assistant.modelWritten")}
-      </Text>
-      {match && <SaveAnswerButton event={match} answer={answer} />}
+      <AnswerSource source={source} />
+      {match && <SaveAnswerButton event={match} answer={{ ...answer, source }} />}
       <Button
         variant="neutral"
         icon="share-outline"

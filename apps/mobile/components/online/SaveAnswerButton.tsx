@@ -1,14 +1,15 @@
 import type { CalendarEvent } from "@coach/domain/calendar";
+import type { Answer } from "@coach/domain/match";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
-import { type Answer, useSavedAnswers } from "@/hooks/online/useSavedAnswers";
+import { useSavedAnswers } from "@/hooks/online/useSavedAnswers";
 import { useFormat } from "@/hooks/useFormat";
 import { useCanEdit } from "@/hooks/useTeam";
 import { matchLabel } from "@/services/online/matchLabel";
 
-/** More could make the match plan too large to sync. */
+/** More could make their record too large to sync. */
 const MAX_SAVED = 10;
 
 export function SaveAnswerButton({ event, answer }: { event: CalendarEvent; answer: Answer }): ReactElement | null {

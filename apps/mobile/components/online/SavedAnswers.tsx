@@ -7,6 +7,7 @@ import { Eyebrow } from "@/components/ui/Eyebrow";
 import { SectionTitle } from "@/components/ui/SectionTitle";
 import { useSavedAnswers } from "@/hooks/online/useSavedAnswers";
 import { useCanEdit } from "@/hooks/useTeam";
+import { AnswerSource } from "./AnswerSource";
 import { AnswerText } from "./AnswerText";
 
 export function SavedAnswers({ event, aside }: { event: CalendarEvent; aside?: string }): ReactElement | null {
@@ -21,6 +22,7 @@ export function SavedAnswers({ event, aside }: { event: CalendarEvent; aside?: s
         <Card key={answer.createdAt} testID="saved-answer">
           <Eyebrow icon="sparkles" label={t(`assistant.kinds.${answer.kind}`)} />
           <AnswerText text={answer.text} />
+          {answer.source ? <AnswerSource source={answer.source} /> : null}
           {canEdit && (
             <Button
               variant="neutral"

@@ -1,10 +1,10 @@
+import type { Answer } from "@coach/domain/match";
 import { type AdviceRequest, adviceSchema } from "@coach/domain/api";
 import { useState } from "react";
 import { usePreference } from "@/hooks/usePreference";
 import { useTeam } from "@/hooks/useTeam";
 import { callApi, messageOf } from "@/services/sync/apiClient";
 import { useAppSelector } from "@/store/hooks";
-import type { Answer } from "./useSavedAnswers";
 
 const TIMEOUT_MS = 20_000;
 

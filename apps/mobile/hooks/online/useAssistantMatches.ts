@@ -1,5 +1,6 @@
 import { addYears } from "@coach/domain";
 import { type CalendarEvent, eventById, eventsBetween } from "@coach/domain/calendar";
+import { answersOf } from "@coach/domain/match";
 import { useMemo } from "react";
 import { useToday } from "@/hooks/useClock";
 import { useRecords } from "@/hooks/useTeam";
@@ -16,8 +17,8 @@ export function useAssistantMatches(): Record<"upcoming" | "answered", CalendarE
       upcoming: eventsBetween(records, { start: today, end: addYears(today, 1) })
         .filter(({ type, status }) => type === "match" && status !== "cancelled")
         .slice(0, MATCHES_OFFERED),
-      answered: Object.values(records.matchPlan)
-        .flatMap(({ id, aiAnswers }) => (aiAnswers.length > 0 && eventById(records, id)) || [])
+      answered: Object.keys({ ...records.matchPlan, ...records.savedAnswers })
+        .flatMap((id) => (answersOf(records, id).length > 0 && eventById(records, id)) || [])
         .sort((a, b) => b.day.localeCompare(a.day))
         .slice(0, ANSWERED_SHOWN),
     }),

@@ -1,6 +1,7 @@
 import type { TeamRecords } from "@coach/domain";
 import { ADVICE_KINDS, ADVICE_LIMITS } from "@coach/domain/api";
 import type { CalendarEvent } from "@coach/domain/calendar";
+import { analysisOf } from "@coach/domain/match";
 import { notesOn } from "@coach/domain/training";
 import { z } from "zod";
 import { type AppForm, useAppForm } from "@/hooks/useAppForm";
@@ -28,7 +29,7 @@ function knownOf(
 ): Pick<Question, "opponent" | "formation" | "ownFormation"> {
   const plan = match && records.matchPlan[match.id];
   const opponent = match?.opponent ?? "";
-  const notes = [plan?.opponentNotes, ...notesOn(records, opponent).map(({ text }) => text)].join("\n");
+  const notes = [match && analysisOf(records, match.id), ...notesOn(records, opponent).map(({ text }) => text)].join("\n");
   return { opponent, formation: FORMATION.exec(notes)?.[0] ?? "", ownFormation: plan?.formation ?? "" };
 }
 

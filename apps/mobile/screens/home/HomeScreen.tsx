@@ -17,6 +17,7 @@ import { Page } from "@/components/ui/Page";
 import { Row } from "@/components/ui/Row";
 import { layout } from "@/constants/theme";
 import { useToday } from "@/hooks/useClock";
+import { useLargeText } from "@/hooks/useLargeText";
 import { useCanEdit, useRecords, useTeam } from "@/hooks/useTeam";
 import { navigationRef, openTab } from "@/navigation/actions";
 import { eraseTeam } from "@/store/teams";
@@ -28,6 +29,13 @@ export function HomeScreen(): ReactElement {
   const canEdit = useCanEdit();
   const today = useToday();
   const season = currentSeason(records);
+  const largeText = useLargeText();
+  const tiles = (
+    <>
+      <AttendanceTile />
+      <CurrentFocusTile />
+    </>
+  );
   return (
     <Page clearance={layout.tabBarHeight + 8}>
       <HomeHeader />
@@ -59,10 +67,7 @@ export function HomeScreen(): ReactElement {
       )}
       <StudioHomeCards />
       <UpcomingEvents />
-      <Row align="stretch">
-        <AttendanceTile />
-        <CurrentFocusTile />
-      </Row>
+      {largeText ? tiles : <Row align="stretch">{tiles}</Row>}
       <OpenTasks />
       <TrainingHomeCards />
       <HomeNews />

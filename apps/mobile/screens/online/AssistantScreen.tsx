@@ -1,3 +1,4 @@
+import { answersOf } from "@coach/domain/match";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AnswerCard } from "@/components/online/AnswerCard";
@@ -35,7 +36,7 @@ export function AssistantScreen({ route }: ScreenProps<"Assistant">): ReactEleme
   const [openedWith] = useState(last);
   const lastMatch = useEvent(last?.eventId);
   const fresh = last !== openedWith;
-  const kept = useRecords().matchPlan[last?.eventId ?? ""]?.aiAnswers.some(({ text }) => text === last?.answer.text);
+  const kept = answersOf(useRecords(), last?.eventId ?? "").some(({ text }) => text === last?.answer.text);
   const shown = fresh || (!kept && (!givenId || givenId === last?.eventId));
 
   const answer = last && shown && <AnswerCard last={last} match={lastMatch} />;

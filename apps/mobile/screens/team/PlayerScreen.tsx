@@ -3,6 +3,7 @@ import { fullName } from "@coach/domain/squad";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlipCard } from "@/components/team/FlipCard";
+import { PlayerSeasonCard } from "@/components/team/PlayerSeasonCard";
 import { Button } from "@/components/ui/Button";
 import { Gone } from "@/components/ui/Gone";
 import { IconButton } from "@/components/ui/IconButton";
@@ -53,6 +54,7 @@ export function PlayerScreen({ route, navigation }: ScreenProps<"Player">): Reac
       <Text variant="small" color="secondary" center>
         {t("squad.flip")}
       </Text>
+      {canEdit && <PlayerSeasonCard player={player} />}
       <Button
         icon="sparkles-outline"
         label={t("squad.makeCard")}

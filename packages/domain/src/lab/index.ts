@@ -4,6 +4,8 @@ import { SKILLS } from "../records/team";
 import { attendanceOf, seasonTrainings } from "../seasons";
 import { squadOn } from "../squad";
 
+export * from "./signing";
+
 export type Position = (typeof POSITIONS)[number];
 
 const SHOWN_TRAININGS = 4;

@@ -7,3 +7,4 @@ export * from "./lineup";
 export * from "./live";
 export * from "./moment";
 export * from "./steps";
+export * from "./preparation";

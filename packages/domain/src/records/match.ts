@@ -55,6 +55,14 @@ export const opponentSchema = z.object({
   crestUri: mediaUriSchema.optional(),
 });
 
+const answerSchema = z.object({
+  kind: z.enum(["tactics", "speech"]),
+  text: z.string(),
+  createdAt: z.string(),
+  /** "rules" or "model". */
+  source: z.string().optional(),
+});
+
 /** Its id is the event's. */
 export const matchPlanSchema = z.object({
   formation: z.string().optional(),
@@ -62,11 +70,14 @@ export const matchPlanSchema = z.object({
   lineup: z.array(idSchema.nullable()).default([]),
   bench: z.array(idSchema).default([]),
   captainId: idSchema.optional(),
+  /** These two stand until the match has an `opponentAnalysis` or `savedAnswers`. */
   opponentNotes: z.string().default(""),
-  aiAnswers: z
-    .array(z.object({ kind: z.enum(["tactics", "speech"]), text: z.string(), createdAt: z.string() }))
-    .default([]),
+  aiAnswers: z.array(answerSchema).default([]),
 });
+
+// Each stands alone under the event's id, so that one coach's line-up never erases what another wrote meanwhile.
+export const opponentAnalysisSchema = z.object({ text: z.string() });
+export const savedAnswersSchema = z.object({ answers: z.array(answerSchema) });
 
 export const scoutingNoteSchema = z.object({
   opponent: z.string(),
@@ -92,5 +103,7 @@ export const matchSchemas = {
   clubKit: clubKitSchema,
   opponent: opponentSchema,
   matchPlan: matchPlanSchema,
+  opponentAnalysis: opponentAnalysisSchema,
+  savedAnswers: savedAnswersSchema,
   scoutingNote: scoutingNoteSchema,
 };

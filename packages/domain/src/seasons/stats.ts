@@ -30,12 +30,34 @@ function topScorers(records: TeamRecords, eventIds: Set<string>): SeasonStats["t
   return [...scorers.values()].sort((a, b) => b.goals - a.goals || a.name.localeCompare(b.name));
 }
 
-/** The current season up to today. A shoot-out counts as a draw. */
-export function seasonStats(records: TeamRecords, today: Day): SeasonStats {
+function eventsHeld(records: TeamRecords, today: Day): CalendarEvent[] {
   const { countsFrom, countsUntil } = currentSeason(records);
-  const played = eventsBetween(records, { start: countsFrom, end: countsUntil }).filter(
+  return eventsBetween(records, { start: countsFrom, end: countsUntil }).filter(
     ({ day, status }) => day <= today && status !== "cancelled",
   );
+}
+
+export interface PlayerSeason {
+  attendance?: number;
+  /** In the line-up of a match that has a result. */
+  starts: number;
+  goals: number;
+}
+
+export function playerSeason(records: TeamRecords, player: Player, today: Day): PlayerSeason {
+  const held = new Set(eventsHeld(records, today).map(({ id }) => id));
+  return {
+    attendance: attendanceOf(records, [player], seasonTrainings(records, today)),
+    starts: [...held].filter((id) => records.result[id] && records.matchPlan[id]?.lineup.includes(player.id)).length,
+    goals: Object.values(records.goal).filter(
+      ({ eventId, side, ownGoal, scorerId }) => scorerId === player.id && side === "us" && !ownGoal && held.has(eventId),
+    ).length,
+  };
+}
+
+/** The current season up to today. A shoot-out counts as a draw. */
+export function seasonStats(records: TeamRecords, today: Day): SeasonStats {
+  const played = eventsHeld(records, today);
   const results = played.flatMap(({ id }) => records.result[id] ?? []);
   const trainings = seasonTrainings(records, today);
   const attendance = sortedPlayers(records).flatMap((player) => {

@@ -7,15 +7,16 @@ import {
   TRANSFER_STATUSES,
   transferSchema,
 } from "@coach/domain";
-import type { Position } from "@coach/domain/lab";
-import type { ReactElement } from "react";
+import { addToSquad, isInSquad, type Position } from "@coach/domain/lab";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { ChipGroup } from "@/components/ui/ChipGroup";
 import { Stack } from "@/components/ui/Stack";
+import { SwitchRow } from "@/components/ui/SwitchRow";
 import { TextField } from "@/components/ui/TextField";
 import { useAppForm } from "@/hooks/useAppForm";
-import { useTeam } from "@/hooks/useTeam";
+import { useRecords, useTeam } from "@/hooks/useTeam";
 import { requiredText } from "@/lib/formFields";
 import { newId } from "@/services/ids";
 import { save } from "@/store/save";
@@ -31,12 +32,20 @@ export interface TransferDraft {
 export function TransferForm({ target, position = "MID", onDone }: TransferDraft & { onDone(): void }): ReactElement {
   const { t } = useTranslation();
   const team = useTeam();
-  const { field, submit, saving } = useAppForm(schema, target ?? { name: "", position, status: "watch" });
-  const store = submit(async (values) => {
-    if (await save([setRecord(team.id, "transfer", target?.id ?? newId(), changedFields(target ?? {}, values))]))
-      onDone();
+  const { field, submit, saving, values } = useAppForm(schema, target ?? { name: "", position, status: "watch" });
+  const records = useRecords();
+  const [id] = useState(() => target?.id ?? newId());
+  const [joins, setJoins] = useState(target?.status !== "signed");
+  const canJoin = values.status === "signed" && !isInSquad(records, id, values.name);
+  const store = submit(async (checked) => {
+    const edit = setRecord(team.id, "transfer", id, changedFields(target ?? {}, checked));
+    const saved =
+      canJoin && joins
+        ? save([edit, addToSquad(team.id, id, checked)], { undoable: t("squad.added", { name: checked.name }) })
+        : save([edit]);
+    if (await saved) onDone();
   });
-  async function remove(id: string): Promise<void> {
+  async function remove(): Promise<void> {
     if (await save([removeRecord(team.id, "transfer", id)], { undoable: t("lab.transfers.deleted") })) onDone();
   }
   return (
@@ -52,8 +61,9 @@ export function TransferForm({ target, position = "MID", onDone }: TransferDraft
         options={TRANSFER_STATUSES.map((value) => ({ value, label: t(`lab.status.${value}`) }))}
         {...field("status")}
       />
+      {canJoin && <SwitchRow label={t("lab.transfers.joins")} value={joins} onChange={setJoins} />}
       <Button label={t("common.save")} busy={saving} onPress={store} />
-      {target && <Button variant="danger" label={t("common.delete")} onPress={() => remove(target.id)} />}
+      {target && <Button variant="danger" label={t("common.delete")} onPress={remove} />}
     </Stack>
   );
 }

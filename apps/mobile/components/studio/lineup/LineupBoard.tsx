@@ -64,18 +64,15 @@ export function LineupBoard({ event }: { event: CalendarEvent }): ReactElement {
     />
   );
 
+  // In the header, since on a small phone anything above the pitch pushes the goalkeeper out of sight.
+  const shortcut = previous && isEmpty && lineup.bench.length === 0 && (
+    <Button size="small" variant="soft" label={t("lineup.usePrevious")} onPress={() => change(() => previous)} />
+  );
+
   return (
     <>
-      <Screen title={t("lineup.title")} subtitle={eventName(event)} actions={graphic} footer={footer} scroll={false}>
+      <Screen title={t("lineup.title")} subtitle={eventName(event)} actions={shortcut || graphic} footer={footer} scroll={false}>
         <ScrollView scrollEnabled={!drag.dragged} contentContainerStyle={{ flexGrow: 1, gap: layout.gap }}>
-          {previous && isEmpty && lineup.bench.length === 0 && (
-            <Banner
-              tone="accent"
-              icon="time-outline"
-              text={t("lineup.previous")}
-              action={{ label: t("lineup.usePrevious"), onPress: () => change(() => previous) }}
-            />
-          )}
           {missing.length > 0 && (
             <Banner
               tone="warning"

@@ -1,4 +1,5 @@
 import { removeRecord, setRecord } from "@coach/domain";
+import { isDone } from "@coach/domain/attendance";
 import type { CalendarEvent } from "@coach/domain/calendar";
 import { totalMinutes } from "@coach/domain/training";
 import { useNavigation } from "@react-navigation/native";
@@ -17,6 +18,7 @@ import { Screen } from "@/components/ui/Screen";
 import { SectionTitle } from "@/components/ui/SectionTitle";
 import { useAutosavedText } from "@/hooks/training/useAutosavedText";
 import { useDrillLibrary } from "@/hooks/training/useDrillLibrary";
+import { useToday } from "@/hooks/useClock";
 import { useFormat } from "@/hooks/useFormat";
 import { useCanEdit, useRecords, useTeam } from "@/hooks/useTeam";
 import { showToast } from "@/services/toast";
@@ -35,6 +37,11 @@ export function SessionView({ event }: { event: CalendarEvent }): ReactElement {
   const { library } = useDrillLibrary();
   const [exporting, setExporting] = useState(false);
   const session = records.session[event.id];
+  const today = useToday();
+  // Held from the opening, so that the list never moves under the thumb.
+  const [attendanceFirst] = useState(
+    () => Boolean(session) && canEdit && event.status === "planned" && event.day <= today && !isDone(event, records, today),
+  );
   const rules = useAutosavedText(session?.finalGameRules ?? "", async (finalGameRules) =>
     // Writing to a session that has just been removed would bring it back.
     session ? save([setRecord(team.id, "session", event.id, { finalGameRules })]) : true,
@@ -67,6 +74,7 @@ export function SessionView({ event }: { event: CalendarEvent }): ReactElement {
   return (
     <Screen title={t("sessions.title")} footer={footer}>
       <EventHeader event={event} />
+      {attendanceFirst && <AttendanceChecklist event={event} />}
       {session ? (
         <>
           <SectionTitle title={t("sessions.drills")} aside={t("common.minutes", { count: totalMinutes(parts) })} />
@@ -101,7 +109,7 @@ export function SessionView({ event }: { event: CalendarEvent }): ReactElement {
           />
         </Card>
       )}
-      <AttendanceChecklist event={event} />
+      {!attendanceFirst && <AttendanceChecklist event={event} />}
     </Screen>
   );
 }
