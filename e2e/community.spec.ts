@@ -195,3 +195,22 @@ test("another coach's markup stays text, and a drill can be reported and an auth
   await button(page, "Show again").click();
   await expect(button(page, new RegExp(word))).toHaveText([/Second/, /First/]);
 });
+
+test("the name shown is remembered for its own account, and offered to nobody else", async ({ page }) => {
+  await joinCommunity(page);
+  await page.goto("/app/drill-creator");
+  await createFromTemplate(page, ownWord());
+  await button(page, "Publish").click();
+  await expect(page).toHaveURL(/publish/);
+  const publishing = page.url();
+  await input(page, "Name shown (optional)").fill("Coach Maren");
+  await button(page, "Publish drill").click();
+  await button(page, "Publish changes").click();
+  await expect(input(page, "Name shown (optional)")).toHaveValue("Coach Maren");
+  await page.goto("/app/account");
+  await row(page, "Sign out").click();
+  await confirmWith(page, "Sign out");
+  await expect(row(page, "Change password")).toBeHidden();
+  await page.goto(publishing);
+  await expect(input(page, "Name shown (optional)")).toHaveValue("");
+});

@@ -1,5 +1,5 @@
 import { button, input, onboard, openTab, radio, row, setClock, startDemo, text } from "./support/app";
-import { addMatch } from "./support/calendar";
+import { addMatch, chooseAction, eventCard, openEventForm, saveForm } from "./support/calendar";
 import { chooseFile, openImport } from "./support/exchange";
 import { choosePicture, dragOnto, expectDrawn, post, preview } from "./support/studio";
 import { joinTeam, shareTeam } from "./support/sync";
@@ -162,4 +162,30 @@ test("a view-only representative posts the club's weekend in its own kit", async
   page.on("download", (download) => names.push(download.suggestedFilename()));
   await button(page, "Save all pictures to photos").click();
   await expect.poll(() => new Set(names).size).toBe(2);
+});
+
+test("a result without a score, a cancellation and a tournament each have one free template too", async ({ page }) => {
+  const expectOneFree = async (words: RegExp): Promise<void> => {
+    await button(page, "Edit the graphic").click();
+    await expectDrawn(page, words);
+    await expect(button(page, "Share")).toBeVisible();
+    await expect(
+      page.getByRole("radiogroup", { name: "Template" }).getByRole("radio", { name: /(?<!Premium)$/ }),
+    ).toHaveCount(1);
+    await page.goto("/app/");
+  };
+  await onboard(page, { ageGroup: "U9" });
+  await addMatch(page, "FC Gestern", { day: "2027-01-12", time: "10:00" });
+  await eventCard(page, "FC Gestern").click();
+  await expectOneFree(/gestern/i);
+  await addMatch(page, "FC Regen", { day: "2027-01-16", time: "10:00" });
+  await eventCard(page, "FC Regen").click();
+  await chooseAction(page, "Cancel event");
+  await button(page.getByRole("dialog"), "Cancel event").click();
+  await expectOneFree(/regen/i);
+  await openEventForm(page, "Tournament", { day: "2027-01-23", time: "10:00" });
+  await input(page, "Title").fill("Hallencup");
+  await saveForm(page);
+  await eventCard(page, "Hallencup").click();
+  await expectOneFree(/hallencup/i);
 });

@@ -1,6 +1,6 @@
 import { emptyTeamRecords } from "../src";
-import { labFigures, recommendations } from "../src/lab";
-import { canClose, closeSeason, currentSeason, seasonStats } from "../src/seasons";
+import { isInSquad, labFigures, recommendations } from "../src/lab";
+import { canClose, closeSeason, currentSeason, playerSeason, seasonStats } from "../src/seasons";
 
 const TODAY = "2027-01-13";
 const team = { id: "t", ageGroup: "U12", seasonStart: "2026-07-01", seasonEnd: "2027-06-30" };
@@ -92,4 +92,17 @@ test("a cup final between two seasons counts for the one that is being closed, a
   records.seasonArchive[archive.id] = archive.set;
   expect(seasonStats(records, "2027-08-01").wins).toBe(0);
   expect(["2027-07-31", "2027-08-01"].map((day) => canClose(currentSeason(records), day))).toEqual([false, true]);
+});
+
+test("a player's season counts their marks, starts and goals, and no own goal", () => {
+  const records = smallSquad();
+  records.matchPlan.m = { lineup: ["a", null] };
+  expect(playerSeason(records, records.player.a, TODAY)).toEqual({ attendance: 1, starts: 1, goals: 0 });
+  expect(playerSeason(records, records.player.b, TODAY)).toEqual({ attendance: 0, starts: 0, goals: 1 });
+});
+
+test("a signing is not offered to the squad twice", () => {
+  expect(isInSquad(smallSquad(), "a", "Renamed")).toBe(true);
+  expect(isInSquad(smallSquad(), "target", " B ")).toBe(true);
+  expect(isInSquad(smallSquad(), "target", "Noel")).toBe(false);
 });

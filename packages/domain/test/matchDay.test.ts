@@ -2,6 +2,8 @@ import fc from "fast-check";
 import { findFormation, formationsFor } from "../src/formations";
 import {
   addGoal,
+  analysisOf,
+  answersOf,
   blowWhistle,
   changeFormation,
   fittingGraphic,
@@ -13,6 +15,7 @@ import {
   mayGoToPenalties,
   minuteAt,
   movePlayer,
+  recount,
   removeGoal,
   setClock,
   storeLineup,
@@ -160,4 +163,30 @@ test("children go by their first name and adults by their last, unless two share
   const called = (ageGroup) => Object.values(player).map((each) => touchlineNames({ ageGroup }, { player }, each)[0]);
   expect(called("adult")).toEqual(["Mia", "Max", "Pohl", "Kim"]);
   expect(called("U11")).toEqual(["Mia", "Sommer", "Pohl", "Kim"]);
+});
+
+test("a recount adds the goals that came in after full time, and never lowers a typed result", () => {
+  const { phone, ask, act, goal, blow } = matchDay();
+  blow("kickOff", 0);
+  blow("halfTime", 45);
+  blow("secondHalf", 60);
+  goal("us", 70);
+  expect(ask(recount)).toEqual([]);
+  blow("fullTime", 105);
+  expect(ask(recount)).toEqual([]);
+  phone.set("result", "match", { scoreFor: 3 });
+  phone.set("goal", "late", { eventId: "match", side: "them", minute: 20, enteredAt: at(20) });
+  act(recount);
+  expect(ask(matchState)).toMatchObject({ score: { us: 3, them: 1 }, halfTime: { us: 0, them: 1 } });
+  expect(ask(recount)).toEqual([]);
+});
+
+test("an analysis and answers stored in the match plan show until they are changed", () => {
+  const answer = { kind: "speech", text: "Go on", createdAt: "2027-01-10T10:00:00.000Z" };
+  const { phone } = matchDay();
+  const shown = () => [analysisOf(phone.records, "match"), answersOf(phone.records, "match")];
+  phone.set("matchPlan", "match", { opponentNotes: "Tall", aiAnswers: [answer] });
+  expect(shown()).toEqual(["Tall", [answer]]);
+  phone.set("opponentAnalysis", "match", { text: "" }).set("savedAnswers", "match", { answers: [] });
+  expect(shown()).toEqual(["", []]);
 });

@@ -5,7 +5,7 @@ import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
 import { navigationRef } from "@/navigation/actions";
 
-/** Greets a calendar that has neither a series nor a focus period. */
+/** Greets a calendar with neither a series nor a focus period ahead, so each new season too. */
 export const PlanInvitation = memo(function PlanInvitation(): ReactElement {
   const { t } = useTranslation();
   return (

@@ -24,14 +24,14 @@ export function HomeHeader(): ReactElement {
   const team = useTeam();
   const today = useToday();
   const [switching, setSwitching] = useState(false);
-  // On a short phone the picture gives way to the next event.
+  // On a short phone the picture gives way to the next event, and a long date would run into its goal.
   const cut = useWindowDimensions().height < 700 ? 28 : 0;
   return (
     <View style={{ paddingTop: 12, paddingBottom: 8, gap: 104 - cut }}>
       <PitchBackdrop id="home" top={-cut} />
       <Row gap={8}>
         <Text variant="label" style={{ flex: 1 }}>
-          {format.day(today, "long")}
+          {cut ? format.day(today) : format.day(today, "long")}
         </Text>
         <SyncStatusButton />
         <IconButton

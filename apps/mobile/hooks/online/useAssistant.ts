@@ -1,5 +1,5 @@
-import type { Answer } from "@coach/domain/match";
 import { type AdviceRequest, adviceSchema } from "@coach/domain/api";
+import type { Answer } from "@coach/domain/match";
 import { useState } from "react";
 import { usePreference } from "@/hooks/usePreference";
 import { useTeam } from "@/hooks/useTeam";

@@ -29,7 +29,9 @@ function knownOf(
 ): Pick<Question, "opponent" | "formation" | "ownFormation"> {
   const plan = match && records.matchPlan[match.id];
   const opponent = match?.opponent ?? "";
-  const notes = [match && analysisOf(records, match.id), ...notesOn(records, opponent).map(({ text }) => text)].join("\n");
+  const notes = [match && analysisOf(records, match.id), ...notesOn(records, opponent).map(({ text }) => text)].join(
+    "\n",
+  );
   return { opponent, formation: FORMATION.exec(notes)?.[0] ?? "", ownFormation: plan?.formation ?? "" };
 }
 

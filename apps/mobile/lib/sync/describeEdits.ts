@@ -17,7 +17,7 @@ type Subject = Pick<ReplacedEdit, "type" | "id" | "data">;
 
 const LONGEST_VALUE = 60;
 const MOST_SPELLED_OUT = 3;
-const EVENT_ID_TYPES = ["note", "result", "session", "matchPlan"];
+const EVENT_ID_TYPES = ["note", "result", "session", "matchPlan", "opponentAnalysis", "savedAnswers", "liveMatch"];
 /** Where the words for a field's choices are. */
 const CHOICE_WORDS: Record<string, string> = {
   position: "common.position",

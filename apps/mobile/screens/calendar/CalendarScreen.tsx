@@ -18,6 +18,7 @@ import { Banner } from "@/components/ui/Banner";
 import { Sheet } from "@/components/ui/Sheet";
 import { TabScreen } from "@/components/ui/TabScreen";
 import { type CalendarView, useCalendarPosition } from "@/hooks/calendar/useCalendarPosition";
+import { useToday } from "@/hooks/useClock";
 import { useFormat } from "@/hooks/useFormat";
 import { useCanEdit, useRecords } from "@/hooks/useTeam";
 import type { Format } from "@/lib/format";
@@ -36,6 +37,7 @@ export function CalendarScreen({ route }: TabProps<"Calendar">): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const records = useRecords();
+  const today = useToday();
   const canEdit = useCanEdit();
   const { view, day, setView, setDay, turn } = useCalendarPosition(route.params);
   const [type, setType] = useState<EventType>();
@@ -44,7 +46,8 @@ export function CalendarScreen({ route }: TabProps<"Calendar">): ReactElement {
   const openTools = useCallback(() => setSheet("tools"), []);
   const close = (): void => setSheet(undefined);
 
-  const isUnplanned = canEdit && Object.keys(records.series).length + Object.keys(records.focusPeriod).length === 0;
+  const plans = [...Object.values(records.series), ...Object.values(records.focusPeriod)];
+  const isUnplanned = canEdit && plans.every(({ end }) => end < today);
   const shared = { records, day, type, onChoose: setDay, onTurn: turn };
   const openMonth = (first: Day): void => {
     setDay(first);

@@ -3,6 +3,7 @@ import { fullName, squadOn } from "@coach/domain/squad";
 import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { SeasonCard } from "@/components/club/seasons/SeasonCard";
+import { UnscoredMatches } from "@/components/club/seasons/UnscoredMatches";
 import { AgeGroupField } from "@/components/team/AgeGroupField";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
@@ -82,6 +83,7 @@ export function CloseSeasonScreen(): ReactElement {
       {today < season.end && (
         <Banner tone="warning" text={t("seasons.early", { day: format.day(season.end, "date") })} />
       )}
+      <UnscoredMatches />
       <Text>{t("seasons.explain")}</Text>
       <SeasonCard title={t("seasons.season", { label })} stats={stats} />
       <SectionTitle title={t("seasons.next")} />

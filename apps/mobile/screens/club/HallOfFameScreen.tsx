@@ -26,7 +26,9 @@ export function HallOfFameScreen({ navigation }: ScreenProps<"HallOfFame">): Rea
   const archives = Object.values(records.seasonArchive).sort((a, b) => b.season.localeCompare(a.season));
   const begun = canClose(season, today);
   const hasFigures = running.trainings + running.wins + running.draws + running.losses > 0;
-  const footer = canEdit && begun && (
+  // Straight after a late closing, the same button would offer to archive an empty season.
+  const isFresh = archives.length > 0 && !hasFigures && today <= season.end;
+  const footer = canEdit && begun && !isFresh && (
     <Button
       size="large"
       icon="trophy-outline"

@@ -16,14 +16,19 @@ import { publishingFault } from "@/lib/publishingFault";
 import type { ScreenProps } from "@/navigation/types";
 import { sendWhenOnline } from "@/services/community/outbox";
 import { requireAccount } from "@/services/sync/requireAccount";
+import { store } from "@/store";
+import { selectUser } from "@/store/slices/sync";
+
+const signedInId = (): string | undefined => selectUser(store.getState())?.id;
 
 /** Shows exactly what will be public, before it is. */
 export function PublishDrillScreen({ route, navigation }: ScreenProps<"PublishDrill">): ReactElement {
   const { t } = useTranslation();
   const { drillId } = route.params;
   const drill = useRecords(PERSONAL).drill[drillId];
-  const [lastName, keepName] = usePreference("community.author", "");
-  const [name, setName] = useState(lastName);
+  // Kept with its account, so that whoever signs in here next is not offered another coach's name.
+  const [last, keep] = usePreference<{ name: string; userId?: string }>("community.lastAuthor", { name: "" });
+  const [name, setName] = useState(last.userId === signedInId() ? last.name : "");
   if (drill?.source !== "mine") return <Gone />;
 
   const content = drillContentSchema.safeParse(drill);
@@ -31,7 +36,7 @@ export function PublishDrillScreen({ route, navigation }: ScreenProps<"PublishDr
 
   const publish = async (): Promise<void> => {
     if (!content.success || !author.success || !(await requireAccount())) return;
-    keepName(author.data);
+    keep({ name: author.data, userId: signedInId() });
     await sendWhenOnline({ kind: "publish", target: drillId, drill: { ...content.data, author: author.data } });
     navigation.popTo("Drill", { drillId });
   };

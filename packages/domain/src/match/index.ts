@@ -6,5 +6,6 @@ export * from "./goals";
 export * from "./lineup";
 export * from "./live";
 export * from "./moment";
-export * from "./steps";
 export * from "./preparation";
+export * from "./recount";
+export * from "./steps";

@@ -37,7 +37,12 @@ function eventsHeld(records: TeamRecords, today: Day): CalendarEvent[] {
   );
 }
 
-export interface PlayerSeason {
+/** The matches that the season's figures leave out. */
+export function unscoredMatches(records: TeamRecords, today: Day): CalendarEvent[] {
+  return eventsHeld(records, today).filter(({ id, type }) => type === "match" && !records.result[id]);
+}
+
+interface PlayerSeason {
   attendance?: number;
   /** In the line-up of a match that has a result. */
   starts: number;
@@ -50,7 +55,8 @@ export function playerSeason(records: TeamRecords, player: Player, today: Day): 
     attendance: attendanceOf(records, [player], seasonTrainings(records, today)),
     starts: [...held].filter((id) => records.result[id] && records.matchPlan[id]?.lineup.includes(player.id)).length,
     goals: Object.values(records.goal).filter(
-      ({ eventId, side, ownGoal, scorerId }) => scorerId === player.id && side === "us" && !ownGoal && held.has(eventId),
+      ({ eventId, side, ownGoal, scorerId }) =>
+        scorerId === player.id && side === "us" && !ownGoal && held.has(eventId),
     ).length,
   };
 }

@@ -31,6 +31,8 @@ export const lineup = defineMessages({
     remove: "Remove",
     live: {
       title: "Live score",
+      uncounted: "The list has goals that the result does not count.",
+      recount: "Count them",
       invitation: "Goals, scorers and minutes as they come",
       phases: {
         before: "Before kick-off",
@@ -105,6 +107,8 @@ export const lineup = defineMessages({
     remove: "Entfernen",
     live: {
       title: "Liveticker",
+      uncounted: "In der Liste stehen Tore, die im Ergebnis fehlen.",
+      recount: "Mitzählen",
       invitation: "Tore, Schützen und Minuten, wie sie fallen",
       phases: {
         before: "Vor dem Anpfiff",

@@ -24,6 +24,9 @@ export const seasons = defineMessages({
     close: "Close season",
     confirm: "Close {{label}}",
     early: "This season runs until {{day}}. Whatever is played from tomorrow would count for the next.",
+    unscored_one: "{{count}} match has no score and will not count.",
+    unscored_other: "{{count}} matches have no score and will not count.",
+    openUnscored: "Fill in",
     explain:
       "These figures go into the Hall of Fame for good, and the Lab starts the next season from nothing. Your squad and past events stay.",
     next: "Next season",
@@ -57,6 +60,9 @@ export const seasons = defineMessages({
     close: "Saison abschließen",
     confirm: "{{label}} abschließen",
     early: "Diese Saison läuft noch bis zum {{day}}. Was ab morgen gespielt wird, würde zur nächsten zählen.",
+    unscored_one: "{{count}} Spiel hat kein Ergebnis und zählt nicht mit.",
+    unscored_other: "{{count}} Spiele haben kein Ergebnis und zählen nicht mit.",
+    openUnscored: "Nachtragen",
     explain:
       "Diese Zahlen kommen für immer in die Ruhmeshalle, und das Labor beginnt die nächste Saison bei null. Kader und vergangene Termine bleiben.",
     next: "Nächste Saison",

@@ -11,6 +11,7 @@ import { Screen } from "@/components/ui/Screen";
 import { layout } from "@/constants/theme";
 import { useLineup } from "@/hooks/studio/useLineup";
 import { useLineupDrag } from "@/hooks/studio/useLineupDrag";
+import { useLargeText } from "@/hooks/useLargeText";
 import { useRecords } from "@/hooks/useTeam";
 import { navigationRef } from "@/navigation/actions";
 import { eventName } from "@/services/calendar/eventTexts";
@@ -26,6 +27,7 @@ import { SquadTray } from "./SquadTray";
 export function LineupBoard({ event }: { event: CalendarEvent }): ReactElement {
   const { t } = useTranslation();
   const records = useRecords();
+  const largeText = useLargeText();
   const editor = useLineup(event);
   const { lineup, selectedId, change } = editor;
   const drag = useLineupDrag(lineup, editor.move);
@@ -65,13 +67,22 @@ export function LineupBoard({ event }: { event: CalendarEvent }): ReactElement {
   );
 
   // In the header, since on a small phone anything above the pitch pushes the goalkeeper out of sight.
-  const shortcut = previous && isEmpty && lineup.bench.length === 0 && (
-    <Button size="small" variant="soft" label={t("lineup.usePrevious")} onPress={() => change(() => previous)} />
-  );
+  const reuse = previous &&
+    isEmpty &&
+    lineup.bench.length === 0 && { label: t("lineup.usePrevious"), onPress: () => change(() => previous) };
+  const shortcut =
+    reuse &&
+    (largeText ? <IconButton icon="time-outline" {...reuse} /> : <Button size="small" variant="soft" {...reuse} />);
 
   return (
     <>
-      <Screen title={t("lineup.title")} subtitle={eventName(event)} actions={shortcut || graphic} footer={footer} scroll={false}>
+      <Screen
+        title={t("lineup.title")}
+        subtitle={eventName(event)}
+        actions={shortcut || graphic}
+        footer={footer}
+        scroll={false}
+      >
         <ScrollView scrollEnabled={!drag.dragged} contentContainerStyle={{ flexGrow: 1, gap: layout.gap }}>
           {missing.length > 0 && (
             <Banner

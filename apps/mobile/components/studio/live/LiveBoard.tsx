@@ -5,6 +5,7 @@ import {
   goalsToName,
   matchState,
   publishesScores,
+  recount,
   type Side,
   takeKick,
 } from "@coach/domain/match";
@@ -43,6 +44,7 @@ export function LiveBoard({ event }: { event: CalendarEvent }): ReactElement {
   const over = whistle === "fullTime";
   const sides = sidesOf(team, records, event);
   const doubled = doubledGoal(goals);
+  const uncounted = !doubled && recount(records, event).length > 0;
   const unnamed = goalsToName(records, event);
   const openGoal = goals.find(({ id }) => id === openGoalId);
 
@@ -75,6 +77,17 @@ export function LiveBoard({ event }: { event: CalendarEvent }): ReactElement {
     <Screen title={t("lineup.live.title")} subtitle={event.competition} actions={clock} footer={footer}>
       <Scoreboard state={state} sides={sides} phase={phaseText(records, event, instant)} />
       {doubled && <DoubledGoalCard doubled={doubled} sides={sides} />}
+      {uncounted && (
+        <Banner
+          tone="warning"
+          icon="alert-circle-outline"
+          text={t("lineup.live.uncounted")}
+          action={{
+            label: t("lineup.live.recount"),
+            onPress: () => changeMatch(team.id, (current) => recount(current, event)),
+          }}
+        />
+      )}
       {!over && (!whistle || publishesScores(team)) && post}
       {!publishesScores(team) && <Banner icon="shield-checkmark-outline" text={t("lineup.live.youngTeam")} />}
       {!whistle && (

@@ -40,7 +40,8 @@ export function SessionView({ event }: { event: CalendarEvent }): ReactElement {
   const today = useToday();
   // Held from the opening, so that the list never moves under the thumb.
   const [attendanceFirst] = useState(
-    () => Boolean(session) && canEdit && event.status === "planned" && event.day <= today && !isDone(event, records, today),
+    () =>
+      Boolean(session) && canEdit && event.status === "planned" && event.day <= today && !isDone(event, records, today),
   );
   const rules = useAutosavedText(session?.finalGameRules ?? "", async (finalGameRules) =>
     // Writing to a session that has just been removed would bring it back.

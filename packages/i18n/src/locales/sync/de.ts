@@ -147,6 +147,7 @@ export const syncDe = {
     event: "Termin", series: "Serie", break: "Pause", focusPeriod: "Schwerpunkt", attendance: "Anwesenheit",
     note: "Trainernotizen", result: "Ergebnis", goal: "Tor", opponent: "Gegner", matchPlan: "Matchplan",
     scoutingNote: "Scouting-Notiz", drill: "Übung", session: "Einheit", tacticPlay: "Spielzug", cancellation: "Absage", other: "Eintrag",
+    opponentAnalysis: "Gegneranalyse", savedAnswers: "Gespeicherte Antworten", liveMatch: "Liveticker",
   },
   // biome-ignore format: a list of words
   fields: {

@@ -143,6 +143,7 @@ export const syncEn = {
     series: "Series", break: "Break", focusPeriod: "Focus period", attendance: "Attendance", note: "Staff notes",
     result: "Result", goal: "Goal", opponent: "Opponent", matchPlan: "Match plan", scoutingNote: "Scouting note",
     drill: "Drill", session: "Session", tacticPlay: "Play", cancellation: "Cancellation", other: "Entry",
+    opponentAnalysis: "Opponent analysis", savedAnswers: "Saved answers", liveMatch: "Live score",
   },
   // biome-ignore format: a list of words
   fields: {
