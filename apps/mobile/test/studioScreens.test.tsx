@@ -95,13 +95,13 @@ test("a phone picks a line-up, and scores a match through to its result", async 
   await act(() => save([setRecord(teamId, "event", "match", match), setRecord(teamId, "player", "tim", tim)]));
 
   act(() => navigationRef.navigate("Lineup", { eventId: "match" }));
-  await press("7 Pohl, Tim");
-  await screen.findByRole("button", { name: "7 Pohl, Tim, Goalkeeper" }, PATIENT);
+  await press("7 Tim, Pohl");
+  await screen.findByRole("button", { name: "7 Tim, Pohl, Goalkeeper" }, PATIENT);
   await press("Back");
   act(() => navigationRef.navigate("LiveScore", { eventId: "match" }));
   await press("Kick-off");
   await press("Goal SV Testhausen");
-  await press("7 Pohl, Tim");
+  await press("7 Tim, Pohl");
   await press("Full time");
   await screen.findByRole("button", { name: "Undo: Full time" }, PATIENT);
   const { result, goal } = selectRecords(store.getState());

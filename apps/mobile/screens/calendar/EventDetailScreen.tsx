@@ -33,7 +33,9 @@ export function EventDetailScreen({ route, navigation }: ScreenProps<"EventDetai
   return (
     <Screen title={eventName(event)} subtitle={event.title && t(`common.eventType.${event.type}`)}>
       <EventHeader event={event} />
-      {(event.type === "tournament" || event.status === "cancelled") && <MatchGraphicButton event={event} editable={event.type === "tournament"} />}
+      {(event.type === "tournament" || event.status === "cancelled") && (
+        <MatchGraphicButton event={event} editable={event.type === "tournament"} />
+      )}
       <AttendanceChecklist event={event} />
     </Screen>
   );
