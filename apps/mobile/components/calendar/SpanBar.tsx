@@ -6,6 +6,7 @@ import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { layout } from "@/constants/theme";
 import { useFormat } from "@/hooks/useFormat";
+import { useLargeText } from "@/hooks/useLargeText";
 import { useCanEdit } from "@/hooks/useTeam";
 import { makeStyles, useTheme } from "@/hooks/useTheme";
 import { i18n } from "@/lib/i18n";
@@ -14,6 +15,7 @@ import { joinFacts, spanText } from "@/services/calendar/eventTexts";
 
 const useStyles = makeStyles(({ colors }) => ({
   bar: { flexDirection: "row", alignItems: "center", gap: 8, paddingHorizontal: 16, overflow: "hidden" },
+  stacked: { flexDirection: "column", alignItems: "stretch", gap: 0, paddingBottom: 8 },
   rounded: { borderRadius: layout.innerRadius },
   pause: { backgroundColor: colors.inset },
   name: { flexGrow: 1, paddingVertical: 6 },
@@ -33,6 +35,7 @@ export function SpanBar({ span, day, flush }: SpanBarProps): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
   const canEdit = useCanEdit();
+  const largeText = useLargeText();
   const isFocus = "focus" in span;
   const ink = isFocus ? "onFocus" : "text";
   const name = isFocus
@@ -50,11 +53,12 @@ export function SpanBar({ span, day, flush }: SpanBarProps): ReactElement {
       onPress={open}
       style={[
         styles.bar,
+        largeText && styles.stacked,
         !flush && styles.rounded,
         isFocus ? { backgroundColor: theme.focus[span.focus] } : styles.pause,
       ]}
     >
-      <Icon name={isFocus ? "locate" : "pause"} size={16} color={ink} />
+      {!largeText && <Icon name={isFocus ? "locate" : "pause"} size={16} color={ink} />}
       <Text variant="label" color={ink} style={styles.name}>
         {name}
       </Text>

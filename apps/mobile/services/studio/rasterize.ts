@@ -8,8 +8,8 @@ import { type Staging, stagings } from "./stage";
 
 type Views = Parameters<Staging["onLayout"]>[0];
 
-/** Pictures are local files. One that has not reported by then is taken to be there, or never to come. */
-const PICTURES_MS = 3000;
+/** Pictures are local files. One that has not reported by then would be missing from the post. */
+const PICTURES_MS = 5000;
 const NATIVE_CALL_MS = 10_000;
 
 /** Some native calls report a failure by never answering. */
@@ -40,6 +40,7 @@ async function layOut(svg: string, size: Staging["size"]): Promise<Views> {
   const views = await within(NATIVE_CALL_MS, staged);
   if (!views) throw new Error("The drawing was not laid out");
   await within(PICTURES_MS, loaded);
+  if (awaited.size > 0) throw new Error("A picture did not load");
   // A picture reports its load a frame before it is drawn.
   await nextFrame();
   await nextFrame();
@@ -70,7 +71,7 @@ async function capture({ svg, width, height }: Drawing): Promise<Uint8Array> {
 
 let lastCapture: Promise<unknown> = Promise.resolve();
 
-/** The drawing as a PNG of its own size. It fails rather than give a blank one. */
+/** The drawing as a PNG of its own size. It fails rather than give a blank one, or one that lacks a picture. */
 export function rasterize(drawing: Drawing): Promise<Uint8Array> {
   // There is one stage.
   const png = lastCapture.then(() => capture(drawing));

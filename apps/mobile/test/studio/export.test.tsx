@@ -122,6 +122,14 @@ test("the capture waits for the crest and the photo", async () => {
   expect(shareFile).toHaveBeenCalled();
 });
 
+test("a picture that never loads stops the export, and the coach is told", async () => {
+  jest.spyOn(Image, "queryCache").mockResolvedValue({});
+
+  expect(await publish(shareGraphic, { ...post, brand: { ...sampleBrand, crest: "file:///crest" } })).toBe(false);
+  expect(shareFile).not.toHaveBeenCalled();
+  expect(told).toEqual([{ text: expect.stringContaining("could not be made"), tone: "danger" }]);
+});
+
 test.each([...Object.keys(BLANKS), "refused"])(
   "a capture that is %s gives way to the SVG's own export",
   async (fault) => {

@@ -2,7 +2,7 @@ import { awaitsNewDay, type CalendarEvent, deleteEvent, deleteSeries, type Serie
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
-import { Row } from "@/components/ui/Row";
+import { ButtonPair } from "@/components/ui/ButtonPair";
 import { Sheet } from "@/components/ui/Sheet";
 import { useNow, useToday } from "@/hooks/useClock";
 import { useRecords } from "@/hooks/useTeam";
@@ -72,9 +72,8 @@ export function EventActions({ event }: { event: CalendarEvent }): ReactElement 
       {awaitsNewDay(event) && (
         <Button icon="calendar-outline" label={t("calendar.actions.setNewDay")} onPress={() => begin("postpone")} />
       )}
-      <Row gap={6}>
+      <ButtonPair>
         <Button
-          grow
           size="small"
           variant="neutral"
           icon="create-outline"
@@ -82,7 +81,6 @@ export function EventActions({ event }: { event: CalendarEvent }): ReactElement 
           onPress={() => begin("edit")}
         />
         <Button
-          grow
           size="small"
           variant="neutral"
           icon="ellipsis-horizontal"
@@ -90,7 +88,7 @@ export function EventActions({ event }: { event: CalendarEvent }): ReactElement 
           accessibilityLabel={t("calendar.actions.title")}
           onPress={() => begin("menu")}
         />
-      </Row>
+      </ButtonPair>
       <Sheet title={step ? String(t(TITLES[step])) : ""} open={step !== undefined} onClose={close}>
         {step === "menu" && <ActionMenu {...shared} onStep={begin} />}
         {step === "edit" && <ScopeMenu deletes={false} onChoose={edit} />}
