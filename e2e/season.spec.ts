@@ -110,6 +110,7 @@ test("a men's coach and an assistant play a season on two phones, and start the 
     await button(coach, "Full time").tap();
     await assistant.context().setOffline(false);
     await button(coach, "Count them").tap({ timeout: 60_000 });
+    await expect(button(coach, "Count them")).toBeHidden();
     await expect(text(assistant, "2–1").first()).toBeVisible();
     const { caption } = await post(coach, "Post result");
     expect(caption).toMatch(/Marsh Rovers 2–1 Clapton Athletic.*Alfie T\./s);

@@ -59,11 +59,12 @@ test("after a restore the owner confirms a held member, and after a total loss s
   await expect(row(page, "Ben Roth")).toBeVisible();
 
   await loseEverything();
-  await openTeamSync(page);
   for (const [device, account] of [
     [page, owner],
     [other, member],
   ] as const) {
+    // A real restore would end the polls that were let in before it.
+    await device.goto("/app/sync");
     await button(device, "Sign in").click();
     await register(device, account);
     await expect(text(device, /The server no longer knows this team/)).toBeVisible();
