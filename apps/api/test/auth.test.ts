@@ -1,4 +1,5 @@
 import { signedInSchema } from "@coach/domain/api";
+import { jest } from "@jest/globals";
 import { SignJWT, UnsecuredJWT } from "jose";
 import { sessions, users } from "../src/db/schema";
 import { TokenSigner } from "../src/lib/TokenSigner";
@@ -77,6 +78,16 @@ test("an expired, forged or unsigned access token is refused", async () => {
   ]) {
     expect(await withToken(token)).toBe("401 unauthorized");
   }
+});
+
+test("an access token that has been accepted is refused once it expires", async () => {
+  const signer = new TokenSigner(TOKEN_SECRET, 60);
+  const caller = { userId: "user", sessionId: "session" };
+  const token = await signer.signAccessToken(caller);
+  expect(await signer.readAccessToken(token)).toEqual(caller);
+  const clock = jest.spyOn(Date, "now").mockReturnValue(Date.now() + 61_000);
+  const late = await signer.readAccessToken(token).finally(() => clock.mockRestore());
+  expect(late).toBeUndefined();
 });
 
 test("signing out ends that device's access at once, and no other's", async () => {

@@ -1,15 +1,25 @@
 import { createHmac, webcrypto } from "node:crypto";
 import { jwtVerify, SignJWT } from "jose";
+import { LRUCache } from "lru-cache";
 
 const ALGORITHM = "HS256";
+const REMEMBERED_TOKENS = 10_000;
 
 export interface Caller {
   userId: string;
   sessionId: string;
 }
 
+interface Claims {
+  sub: string;
+  sid: string;
+  exp: number;
+}
+
 export class TokenSigner {
   private readonly key: Promise<webcrypto.CryptoKey>;
+  /** A phone sends the same token every few seconds, and each check of a signature waits for another thread. */
+  private readonly verified = new LRUCache<string, Claims>({ max: REMEMBERED_TOKENS });
 
   constructor(
     private readonly secret: string,
@@ -30,11 +40,14 @@ export class TokenSigner {
 
   /** Gives nothing for a token that is forged, damaged or expired. */
   async readAccessToken(token: string): Promise<Caller | undefined> {
-    const key = await this.key;
-    const verified = await jwtVerify<{ sub: string; sid: string }>(token, key, { algorithms: [ALGORITHM] }).catch(
-      () => undefined,
-    );
-    return verified && { userId: verified.payload.sub, sessionId: verified.payload.sid };
+    const claims = this.verified.get(token) ?? (await this.verify(token));
+    return claims && claims.exp * 1000 > Date.now() ? { userId: claims.sub, sessionId: claims.sid } : undefined;
+  }
+
+  private async verify(token: string): Promise<Claims | undefined> {
+    const checked = await jwtVerify<Claims>(token, await this.key, { algorithms: [ALGORITHM] }).catch(() => undefined);
+    if (checked) this.verified.set(token, checked.payload);
+    return checked?.payload;
   }
 
   /** Derived and not drawn, so that a retried refresh gets the same token although only its hash is stored. */

@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import { compareVersions, LIMITS, type PushResponse, type PushResult, type RejectionCode } from "@coach/domain/api";
 import { sql } from "drizzle-orm";
 import type { Context } from "../context";
@@ -109,6 +110,8 @@ export async function pushRecords(
 
   // Beside other servers, a removal may not have been heard of yet, so there each poll asks the database.
   if (push.bodies.length > 0) signals.announce(teamId, peers ? undefined : push);
+  // Waiting polls are answered first: the sender's screen shows the edit already.
+  await setImmediate();
   return {
     results,
     mark: writeMark(push.head),
