@@ -1,7 +1,8 @@
 import type { Receipt } from "./cursors";
 
-/** A push that has just been committed: what it stored, and the team's head before and after it. */
+/** A push that has just been committed: who sent it, what it stored, and the team's head before and after it. */
 export interface FreshPush {
+  userId: string;
   before: Receipt;
   head: Receipt;
   bodies: string[];

@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import { type Role, VIEWER_TYPES } from "@coach/domain/api";
 import { sql } from "drizzle-orm";
 import type { Context } from "../context";
@@ -60,7 +61,11 @@ export function readChanges({ db, signals }: Context, seat: Seat, query: PageQue
   return signals.readUntilNews(
     [seat.teamId],
     wait,
-    async (empty, push) => (empty && push && pageFromPush(empty, push, query.limit)) ?? readPage(db, seat, query),
+    async (empty, push) => {
+      // Colleagues are served first: the sender has the edit already.
+      if (push?.userId === seat.userId) await setImmediate();
+      return (empty && push && pageFromPush(empty, push, query.limit)) ?? readPage(db, seat, query);
+    },
     ({ recordsJson }) => recordsJson !== "",
   );
 }

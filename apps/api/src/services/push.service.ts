@@ -85,7 +85,7 @@ export async function pushRecords(
   seat: Seat,
   { records, device, ...standing }: Push,
 ): Promise<PushResponse> {
-  const { teamId } = seat;
+  const { teamId, userId } = seat;
   const latestStamp = new Date(Date.now() + LIMITS.clockAheadMs).toISOString();
   const offers = records.map((record) => readOffer(record, latestStamp));
   const candidates = latestOfEachKey(offers);
@@ -104,7 +104,7 @@ export async function pushRecords(
       const status = results[index]?.status;
       return typeof offer === "string" || status === "stale" || status === "rejected" ? [] : offer.mediaIds;
     });
-    const push = { before: access.head, head, bodies: [...applied].map(({ body }) => body) };
+    const push = { userId, before: access.head, head, bodies: [...applied].map(({ body }) => body) };
     return { results, push, missingMedia: await notePicturesInUse(tx, seat, mediaIds) };
   });
 
