@@ -6,29 +6,23 @@ import { AttendanceChecklist } from "@/components/team/AttendanceChecklist";
 import { Gone } from "@/components/ui/Gone";
 import { Screen } from "@/components/ui/Screen";
 import { useEvent } from "@/hooks/useEvent";
+import { useLinkedTeam } from "@/hooks/useLinkedTeam";
 import type { ScreenProps } from "@/navigation/types";
 import { eventName } from "@/services/calendar/eventTexts";
-import { useAppSelector } from "@/store/hooks";
-import { selectActiveTeam, selectTeams } from "@/store/selectors";
-import { switchTeam } from "@/store/teams";
 
 /** A tournament or other event. Trainings and matches have screens of their own, to which it leads on. */
 export function EventDetailScreen({ route, navigation }: ScreenProps<"EventDetail">): ReactElement | null {
   const { t } = useTranslation();
   const { eventId, teamId } = route.params;
   const event = useEvent(eventId);
-  // A reminder may be for another of the coach's teams.
-  const otherTeamId = useAppSelector((state) =>
-    selectActiveTeam(state)?.id === teamId ? undefined : selectTeams(state).find(({ id }) => id === teamId)?.id,
-  );
+  const switching = useLinkedTeam(teamId);
   const ownScreen = event?.type === "training" ? "Session" : event?.type === "match" ? "MatchPlan" : undefined;
 
   useEffect(() => {
-    if (otherTeamId) switchTeam(otherTeamId);
-    else if (ownScreen) navigation.replace(ownScreen, { eventId });
-  }, [otherTeamId, ownScreen, eventId, navigation]);
+    if (!switching && ownScreen) navigation.replace(ownScreen, { eventId });
+  }, [switching, ownScreen, eventId, navigation]);
 
-  if (otherTeamId || ownScreen) return null;
+  if (switching || ownScreen) return null;
   if (!event) return <Gone />;
   return (
     <Screen title={eventName(event)} subtitle={event.title && t(`common.eventType.${event.type}`)}>

@@ -38,6 +38,7 @@ export const common = defineMessages({
       keep: "Keep editing",
     },
     errors: {
+      otherTeam: "That reminder is for {{team}}. Finish here first, then switch teams on Home.",
       required: "Fill this in.",
       invalid: "This is not a valid value.",
       tooLong: "This is too long.",
@@ -113,6 +114,7 @@ export const common = defineMessages({
       keep: "Weiter bearbeiten",
     },
     errors: {
+      otherTeam: "Die Erinnerung gilt für {{team}}. Mach erst hier fertig und wechsle dann unter „Start“ das Team.",
       required: "Bitte ausfüllen.",
       invalid: "Dieser Wert ist ungültig.",
       tooLong: "Das ist zu lang.",
