@@ -83,6 +83,19 @@ test("loading again replaces the season, a backup carries it, and it can be remo
   expect(await on("2027-01-13")).toEqual(before);
 });
 
+test("a match day is worked out once, and again after each load or removal", async () => {
+  const cup = { name: "Cup", matches: [match({ date: "2027-01-13" })] };
+  const count = async () => (await on("2027-01-13")).fixtures.length;
+  await load(LEAGUE);
+  const first = await on("2027-01-13");
+  await context.db.update(fixtures).set({ time: "00:00" });
+  expect(await on("2027-01-13")).toEqual(first);
+  await load(cup, LEAGUE);
+  expect(await count()).toBe(3);
+  await run(removeFixtures, "Cup");
+  expect(await count()).toBe(2);
+});
+
 test("files are read as people save them", async () => {
   await load(LEAGUE);
   const expected = await on("2027-01-13");

@@ -1,11 +1,13 @@
 import type { PlayedMatch } from "@coach/domain/predictions";
 import { and, eq, isNotNull, type SQL } from "drizzle-orm";
 import type { Db } from "../db/database";
-import { fixtures } from "../db/schema";
+import { fixtures, settings } from "../db/schema";
 import { OperatorError } from "../lib/errors";
+import { randomToken } from "../lib/secrets";
 import type { Competition } from "./fixtureFile";
 
 const ROWS_AT_ONCE = 500;
+const EDITION = "fixturesEdition";
 
 /** "Deutsche Bundesliga 2025/26" and "Deutsche Bundesliga 2024-25" are one league. */
 export function leagueOf(competition: string): string {
@@ -24,7 +26,20 @@ export async function replaceCompetitions(db: Db, competitions: Competition[]): 
 }
 
 export async function removeCompetition(db: Db, name: string): Promise<void> {
-  await db.delete(fixtures).where(eq(fixtures.competition, name));
+  const value = randomToken(12);
+  await db.transaction(async (tx) => {
+    await tx
+      .insert(settings)
+      .values({ name: EDITION, value })
+      .onConflictDoUpdate({ target: settings.name, set: { value } });
+    await tx.delete(fixtures).where(eq(fixtures.competition, name));
+  });
+}
+
+/** Changes with the fixtures. It stands in the database, since the operator's commands run in a process of their own. */
+export async function fixturesEdition(db: Db): Promise<string | undefined> {
+  const [edition] = await db.select().from(settings).where(eq(settings.name, EDITION));
+  return edition?.value;
 }
 
 export async function requireCompetition(db: Db, name: string): Promise<void> {
