@@ -2,6 +2,7 @@ import { adviceRequestSchema } from "@coach/domain/api";
 import { formationsFor } from "@coach/domain/formations";
 import fc from "fast-check";
 import { advise } from "../src/assistant";
+import { readNotes } from "../src/assistant/notes";
 
 const ask = (request) => advise(adviceRequestSchema.parse({ kind: "tactics", ...request }));
 const section = (text, title) => text.split("\n\n").find((block) => block.startsWith(title)) ?? "";
@@ -118,4 +119,25 @@ test("any text gets an answer", () => {
     fc.property(request, (each) => points(ask(each)).length > 0 && !/undefined|NaN/.test(ask(each))),
     { seed: 1 },
   );
+});
+
+test.each([
+  [
+    "Lost 2-1 there. They play 4-3-3, dangerous corners but slow defenders.",
+    "4-3-3",
+    "dangerous corners",
+    "slow defenders",
+  ],
+  [
+    "Their left back pushes high and is slow to return. Play our fast winger.",
+    "",
+    "",
+    "Their left back pushes high and is slow to return",
+  ],
+  ["Nr. 9 ist schnell und der Torwart unsicher", "", "Nr. 9 ist schnell", "der Torwart unsicher"],
+  ["Stärken: Konter, Ecken\nSchwächen: linke Seite\nKunstrasen", "", "Konter, Ecken", "linke Seite"],
+  ["Not quick; never tire; trouble against fast wingers", "", "never tire", "Not quick, trouble against fast wingers"],
+  [`${"very ".repeat(100)}fast. Tall. Tall.`, "", "Tall", ""],
+])("notes %# fill the question", (notes, formation, strengths, weaknesses) => {
+  expect(readNotes(notes)).toEqual({ formation, strengths, weaknesses });
 });

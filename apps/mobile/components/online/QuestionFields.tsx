@@ -4,10 +4,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Segmented } from "@/components/ui/Segmented";
 import { TextField } from "@/components/ui/TextField";
-import type { useQuestionForm } from "@/hooks/online/useQuestionForm";
+import { isRemarks, QUESTION_TEXTS, type useQuestionForm } from "@/hooks/online/useQuestionForm";
 import { useTeam } from "@/hooks/useTeam";
-
-const TEXTS = ["opponent", "formation", "strengths", "weaknesses", "ownFormation"] as const;
 
 export function QuestionFields({ field }: Pick<ReturnType<typeof useQuestionForm>, "field">): ReactElement {
   const { t } = useTranslation();
@@ -26,9 +24,9 @@ export function QuestionFields({ field }: Pick<ReturnType<typeof useQuestionForm
         options={ADVICE_KINDS.map((value) => ({ value, label: t(`assistant.kinds.${value}`) }))}
         {...field("kind")}
       />
-      {TEXTS.map((name) => {
+      {QUESTION_TEXTS.map((name) => {
         const { error, ...input } = field(name);
-        const long = name === "strengths" || name === "weaknesses";
+        const long = isRemarks(name);
         return (
           <TextField
             key={name}

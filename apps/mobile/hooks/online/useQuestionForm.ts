@@ -1,8 +1,10 @@
+import { readNotes } from "@coach/content/assistant/notes";
 import type { TeamRecords } from "@coach/domain";
 import { ADVICE_KINDS, ADVICE_LIMITS } from "@coach/domain/api";
 import type { CalendarEvent } from "@coach/domain/calendar";
 import { analysisOf } from "@coach/domain/match";
 import { notesOn } from "@coach/domain/training";
+import { useEffect, useMemo, useRef } from "react";
 import { z } from "zod";
 import { type AppForm, useAppForm } from "@/hooks/useAppForm";
 import { useRecords } from "@/hooks/useTeam";
@@ -20,31 +22,37 @@ const questionSchema = z.object({
 });
 type Question = z.infer<typeof questionSchema>;
 
-/** Three lines or more, since "2-1" in a note is a score. */
-const FORMATION = /\b[1-5](-[1-5]){2,4}\b/;
+export const QUESTION_TEXTS = ["opponent", "formation", "strengths", "weaknesses", "ownFormation"] as const;
 
-function knownOf(
-  records: TeamRecords,
-  match?: CalendarEvent,
-): Pick<Question, "opponent" | "formation" | "ownFormation"> {
-  const plan = match && records.matchPlan[match.id];
-  const opponent = match?.opponent ?? "";
-  const notes = [match && analysisOf(records, match.id), ...notesOn(records, opponent).map(({ text }) => text)].join(
-    "\n",
-  );
-  return { opponent, formation: FORMATION.exec(notes)?.[0] ?? "", ownFormation: plan?.formation ?? "" };
+export function isRemarks(name: keyof Question): boolean {
+  return name === "strengths" || name === "weaknesses";
 }
 
-/** Starts with what the match plan and the scouting notes know. `fillFrom` does the same for another match. */
-export function useQuestionForm(
-  match: CalendarEvent | undefined,
-): AppForm<Question, Question> & { fillFrom(match: CalendarEvent | undefined): void } {
+function knownOf(records: TeamRecords, match?: CalendarEvent): Omit<Question, "kind"> {
+  const plan = match && records.matchPlan[match.id];
+  const opponent = match?.opponent ?? "";
+  const notes = [match && analysisOf(records, match.id), ...notesOn(records, opponent).map(({ text }) => text)];
+  return { opponent, ownFormation: plan?.formation ?? "", ...readNotes(notes.join("\n")) };
+}
+
+/**
+ * Follows what the match plan and the scouting notes know, since a note may be saved just after the screen opens.
+ * What the coach has typed stays, except that another match brings its own opponent and formations.
+ */
+export function useQuestionForm(match: CalendarEvent | undefined): AppForm<Question, Question> {
   const records = useRecords();
-  const form = useAppForm<Question, Question>(questionSchema, {
-    kind: "tactics",
-    strengths: "",
-    weaknesses: "",
-    ...knownOf(records, match),
-  });
-  return { ...form, fillFrom: (other) => form.form.reset({ ...form.values, ...knownOf(records, other) }) };
+  const known = useMemo(() => knownOf(records, match), [records, match]);
+  const question = useAppForm<Question, Question>(questionSchema, { kind: "tactics", ...known });
+  const { getValues, setValue } = question.form;
+  const matchId = match?.id;
+  const last = useRef({ known, matchId });
+  useEffect(() => {
+    for (const name of QUESTION_TEXTS) {
+      const isUntouched = getValues(name) === last.current.known[name];
+      const isOutdated = matchId !== last.current.matchId && !(isRemarks(name) && getValues(name));
+      if ((isUntouched || isOutdated) && getValues(name) !== known[name]) setValue(name, known[name]);
+    }
+    last.current = { known, matchId };
+  }, [known, matchId, getValues, setValue]);
+  return question;
 }

@@ -31,7 +31,7 @@ export function AssistantScreen({ route }: ScreenProps<"Assistant">): ReactEleme
   const givenId = route.params?.eventId;
   const [matchId, setMatchId] = useState(givenId ?? upcoming[0]?.id);
   const match = useEvent(matchId);
-  const { field, submit, saving, fillFrom } = useQuestionForm(match);
+  const { field, submit, saving } = useQuestionForm(match);
   const { last, error, ask } = useAssistant();
   const [openedWith] = useState(last);
   const lastMatch = useEvent(last?.eventId);
@@ -56,10 +56,7 @@ export function AssistantScreen({ route }: ScreenProps<"Assistant">): ReactEleme
               { value: undefined, label: t("assistant.noMatch") },
             ]}
             value={matchId}
-            onChange={(id) => {
-              setMatchId(id);
-              fillFrom(upcoming.find((event) => event.id === id));
-            }}
+            onChange={setMatchId}
           />
         )}
         <QuestionFields field={field} />

@@ -26,3 +26,11 @@ export function verdictOn({ folded, negated, contrasting }: Phrase, field: Verdi
   if (field === "strong") return bad && !BAD_ONLY_IN_LOOKS.test(folded) && !GOOD.test(folded) ? "weak" : "strong";
   return contrasting && !bad && GOOD.test(folded) && !WHAT_THEY_FACE.test(folded) ? "strong" : "weak";
 }
+
+/** What a phrase's own words say, where no field decides. Nothing if they say neither, or both. */
+export function statedVerdict({ folded, negated }: Phrase): Verdict | undefined {
+  const bad = BAD.test(folded) && !BAD_ONLY_IN_LOOKS.test(folded);
+  const good = GOOD.test(folded) && !(bad && WHAT_THEY_FACE.test(folded));
+  if (bad === good) return undefined;
+  return good === negated ? "weak" : "strong";
+}
