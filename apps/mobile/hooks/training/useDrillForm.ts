@@ -5,9 +5,10 @@ import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { type AppForm, useAppForm } from "@/hooks/useAppForm";
-import { useCanEdit, useRecords, useTeam } from "@/hooks/useTeam";
 import { newId } from "@/services/ids";
+import { store } from "@/store";
 import { save } from "@/store/save";
+import { selectCanEdit, selectRecords, selectTeams } from "@/store/selectors";
 
 export const BUILDERS = ["field", "template", "quick"] as const;
 type Builder = (typeof BUILDERS)[number];
@@ -55,12 +56,17 @@ export interface DrillForm extends AppForm<Values, Values> {
   saveThen(next: (drillId: string) => void): () => Promise<void>;
 }
 
+/** An edit must reach the staff of every team whose sessions use the drill, whichever team is active. */
+function teamsWithCopyOf(drillId: string): string[] {
+  const state = store.getState();
+  return selectTeams(state)
+    .map(({ id }) => id)
+    .filter((teamId) => selectCanEdit(state, teamId) && selectRecords(state, teamId).drill[drillId]);
+}
+
 /** Edits `original` in place if it is the coach's own, and otherwise makes a new drill that starts from it. */
 export function useDrillForm(original: Drill | undefined, own: boolean): DrillForm {
   const { t } = useTranslation();
-  const team = useTeam();
-  const records = useRecords();
-  const canEdit = useCanEdit();
   const [start] = useState(original);
   const form = useAppForm(schema, start ? anyTexts.parse(start) : NEW_DRILL);
   const { values, field } = form;
@@ -111,7 +117,7 @@ export function useDrillForm(original: Drill | undefined, own: boolean): DrillFo
         const kept = checked.durationMin === start?.durationMin ? start : undefined;
         const source = own && start ? start.source : "mine";
         const fields = { ...checked, diagram, source, shortestMin: kept?.shortestMin, longestMin: kept?.longestMin };
-        const owners = canEdit && records.drill[id] ? [PERSONAL, team.id] : [PERSONAL];
+        const owners = [PERSONAL, ...teamsWithCopyOf(id)];
         if (await save(owners.map((owner) => setRecord(owner, "drill", id, fields)))) next(id);
       }),
   };
