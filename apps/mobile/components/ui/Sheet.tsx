@@ -1,10 +1,11 @@
 import { BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { type ReactElement, type ReactNode, useCallback, useEffect, useLayoutEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Keyboard, Platform, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { layout } from "@/constants/theme";
 import { makeStyles } from "@/hooks/useTheme";
+import { closeByKey, takeFocus } from "@/services/sheetKeys";
 import { sheetOpened } from "@/services/toast";
 import { IconButton } from "./IconButton";
 import { Row } from "./Row";
@@ -38,15 +39,9 @@ function OpenSheet({ title, onClose, children }: Omit<SheetProps, "open">): Reac
     Keyboard.dismiss();
     sheetOpened.emit();
     modal.current?.present();
-    const back =
-      Platform.OS === "android"
-        ? BackHandler.addEventListener("hardwareBackPress", () => {
-            close.current();
-            return true;
-          })
-        : undefined;
+    const releaseKey = closeByKey(() => close.current());
     return () => {
-      back?.remove();
+      releaseKey?.();
       // The library reports the dismissal that unmounting causes, which is not the coach's.
       close.current = () => {};
     };
@@ -86,6 +81,7 @@ function OpenSheet({ title, onClose, children }: Omit<SheetProps, "open">): Reac
     >
       <BottomSheetScrollView style={styles.content} keyboardShouldPersistTaps="handled">
         <View
+          ref={takeFocus}
           role="dialog"
           aria-modal
           aria-label={title}
