@@ -8,6 +8,7 @@ export interface PickedFile {
   name: string;
   /** In bytes. Check it before reading. */
   size: number;
+  /** Works once. */
   read(): Promise<Uint8Array>;
 }
 
@@ -18,10 +19,11 @@ export interface OutgoingFile {
 }
 
 export async function pickFile(): Promise<PickedFile | undefined> {
-  const picked = (await getDocumentAsync()).assets?.[0];
+  const picked = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
   if (!picked) return undefined;
   const file = new File(picked.uri);
-  return { name: picked.name, size: file.size, read: () => file.bytes() };
+  // A federation's squad list holds addresses and pass numbers, which the app must not keep.
+  return { name: picked.name, size: file.size, read: () => file.bytes().finally(() => discardCopy(picked.uri)) };
 }
 
 /** Erases a copy that a picker or an image tool left in the cache. */
