@@ -11,8 +11,9 @@ import {
   readBackupFile,
   writeBackupFile,
 } from "../src";
-import { createClub, playersOf, remove, set } from "./support/club";
+import { createClub, playersOf, remove, set, statusOf } from "./support/club";
 import { createMemoryDriver } from "./support/memoryDriver";
+import { createPhone } from "./support/phone";
 import { createVirtualTime } from "./support/virtualTime";
 
 const fixture = (name) => readFileSync(`${__dirname}/fixtures/${name}`, "utf8");
@@ -76,4 +77,14 @@ test("an old backup undoes no newer edit, and revives what was deleted only in a
   await time.until(ann.engine.stopSharing("a"));
   await importRecords(ann.store, teams);
   expect(await playersOf(ann)).toEqual({ p: { firstName: "Pia", number: 5 }, q: { number: 2 } });
+});
+
+test("a viewer who restores a backup on a new phone and signs in has nothing unsent, pictures included", async () => {
+  const { time, server, ann, ben, settle } = await createClub();
+  await set(ann, "p", { photoUri: "/media/photo-0001" }).then(settle);
+  server.setRole("a", "ben", "viewer");
+  const newPhone = await createPhone("new", time, server);
+  await importRecords(newPhone.store, await exportRecords(ben.store));
+  await newPhone.signIn("ben").then(settle);
+  expect(await statusOf(newPhone)).toMatchObject({ role: "viewer", unsentEdits: 0, rejected: [] });
 });

@@ -27,8 +27,9 @@ async function commitPage(context: SessionContext, link: Link, page: Page): Prom
       if (batch.merge(record)) continue;
       const local = batch.get(record);
       if (!local?.unsent || compareVersions(record, local) !== 0) continue;
-      // Only the reply to a push tells whether the server has the pictures too.
-      if (mentionedMediaIds(JSON.stringify(record.data)).length === 0) accepted.push(local);
+      // Only the reply to a push tells whether the server has the pictures too, and a viewer never pushes.
+      if (current.role === "viewer" || mentionedMediaIds(JSON.stringify(record.data)).length === 0)
+        accepted.push(local);
     }
     await batch.save();
     await markAccepted(transaction.sql, accepted);
