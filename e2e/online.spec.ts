@@ -46,12 +46,15 @@ test.describe("on the real server", () => {
     await button(page, /Scouting · /i).click();
     await button(page, "Ask AI").click();
     await expect(input(page, "Opponent")).not.toHaveValue("");
+    await expect(input(page, "Their weaknesses")).toHaveValue("Their left back pushes high and is slow to return");
     await input(page, "Their formation").fill("3-5-2");
     await input(page, "Your formation").fill("4-4-2");
     await input(page, "Their weaknesses").fill("x".repeat(501));
     await button(page, "Ask").click();
     await expect(text(page, "Too long: 501 characters, and 500 fit.")).toBeVisible();
     await input(page, "Their weaknesses").fill("langsame Abwehr, purple socks");
+    await button(page, "Back").click();
+    await button(page, "Keep editing").click();
     await button(page, "Ask").click();
     await expect(shown(page, "answer")).toContainText(/in behind.*back three.*2 against 3.*purple socks.*rule-based/);
     await button(page, "Save to match").click();
@@ -75,6 +78,13 @@ test.describe("on the real server", () => {
     await expect(shown(page, "saved-answer")).toHaveCount(1);
     await context.setOffline(false);
     await expect(button(page, "Ask")).toBeEnabled();
+
+    const keptOnDevice = () => page.evaluate(() => JSON.stringify(localStorage));
+    expect(await keptOnDevice()).toContain("Come in close");
+    await button(page, "Back").click();
+    await openTab(page, "Home");
+    await button(page, "Remove demo").click();
+    await expect.poll(keptOnDevice).not.toContain("Come in close");
   });
 
   test("news, predictions and books are read online, and then offline", async ({ page, context, real }) => {

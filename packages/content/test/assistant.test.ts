@@ -134,6 +134,7 @@ test.each([
     "",
     "Their left back pushes high and is slow to return",
   ],
+  ["Spielen 3-5-2. In der 2. Halbzeit müde.", "3-5-2", "", "In der 2. Halbzeit müde"],
   ["Nr. 9 ist schnell und der Torwart unsicher", "", "Nr. 9 ist schnell", "der Torwart unsicher"],
   ["Stärken: Konter, Ecken\nSchwächen: linke Seite\nKunstrasen", "", "Konter, Ecken", "linke Seite"],
   ["Not quick; never tire; trouble against fast wingers", "", "never tire", "Not quick, trouble against fast wingers"],

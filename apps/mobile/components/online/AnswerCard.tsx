@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Eyebrow } from "@/components/ui/Eyebrow";
-import type { LastAnswer } from "@/hooks/online/useAssistant";
+import type { LastAnswer } from "@/hooks/online/useLastAnswer";
 import { shareText } from "@/services/files";
 import { AnswerSource } from "./AnswerSource";
 import { AnswerText } from "./AnswerText";

@@ -20,12 +20,17 @@ const questionSchema = z.object({
   strengths: typed("strengths"),
   weaknesses: typed("weaknesses"),
 });
-type Question = z.infer<typeof questionSchema>;
+export type Question = z.infer<typeof questionSchema>;
 
 export const QUESTION_TEXTS = ["opponent", "formation", "strengths", "weaknesses", "ownFormation"] as const;
 
 export function isRemarks(name: keyof Question): boolean {
   return name === "strengths" || name === "weaknesses";
+}
+
+interface QuestionForm extends AppForm<Question, Question> {
+  /** Whether strengths or weaknesses were typed that are neither in the notes nor in this question. */
+  hasRemarksBeyond(asked: Question | undefined): boolean;
 }
 
 function knownOf(records: TeamRecords, match?: CalendarEvent): Omit<Question, "kind"> {
@@ -39,7 +44,7 @@ function knownOf(records: TeamRecords, match?: CalendarEvent): Omit<Question, "k
  * Follows what the match plan and the scouting notes know, since a note may be saved just after the screen opens.
  * What the coach has typed stays, except that another match brings its own opponent and formations.
  */
-export function useQuestionForm(match: CalendarEvent | undefined): AppForm<Question, Question> {
+export function useQuestionForm(match: CalendarEvent | undefined): QuestionForm {
   const records = useRecords();
   const known = useMemo(() => knownOf(records, match), [records, match]);
   const question = useAppForm<Question, Question>(questionSchema, { kind: "tactics", ...known });
@@ -54,5 +59,9 @@ export function useQuestionForm(match: CalendarEvent | undefined): AppForm<Quest
     }
     last.current = { known, matchId };
   }, [known, matchId, getValues, setValue]);
-  return question;
+  const hasRemarksBeyond: QuestionForm["hasRemarksBeyond"] = (asked) =>
+    QUESTION_TEXTS.filter(isRemarks).some(
+      (name) => !["", known[name], asked?.[name]].includes(question.values[name].trim()),
+    );
+  return { ...question, hasRemarksBeyond };
 }

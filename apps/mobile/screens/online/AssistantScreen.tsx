@@ -13,9 +13,10 @@ import { PremiumGate } from "@/components/ui/PremiumGate";
 import { Screen } from "@/components/ui/Screen";
 import { useAssistant } from "@/hooks/online/useAssistant";
 import { useAssistantMatches } from "@/hooks/online/useAssistantMatches";
-import { useQuestionForm } from "@/hooks/online/useQuestionForm";
+import { type Question, useQuestionForm } from "@/hooks/online/useQuestionForm";
 import { useEvent } from "@/hooks/useEvent";
 import { useFormat } from "@/hooks/useFormat";
+import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useOnline } from "@/hooks/useOnline";
 import { usePremium } from "@/hooks/usePremium";
 import { useRecords } from "@/hooks/useTeam";
@@ -31,7 +32,9 @@ export function AssistantScreen({ route }: ScreenProps<"Assistant">): ReactEleme
   const givenId = route.params?.eventId;
   const [matchId, setMatchId] = useState(givenId ?? upcoming[0]?.id);
   const match = useEvent(matchId);
-  const { field, submit, saving } = useQuestionForm(match);
+  const { field, submit, saving, hasRemarksBeyond } = useQuestionForm(match);
+  const [asked, setAsked] = useState<Question>();
+  useLeaveGuard(hasRemarksBeyond(asked));
   const { last, error, ask } = useAssistant();
   const [openedWith] = useState(last);
   const lastMatch = useEvent(last?.eventId);
@@ -72,7 +75,7 @@ export function AssistantScreen({ route }: ScreenProps<"Assistant">): ReactEleme
         label={t(online && error ? "common.tryAgain" : "assistant.ask")}
         busy={saving}
         disabled={!online}
-        onPress={submit((values) => ask(values, match?.id))}
+        onPress={submit(async (values) => (await ask(values, match?.id)) && setAsked(values))}
       />
     </>
   );

@@ -1,3 +1,4 @@
+import { ForgetLastAnswer } from "@/components/online/ForgetLastAnswer";
 import type { Feature } from "@/navigation/feature";
 
 export type OnlineParams = {
@@ -24,4 +25,5 @@ export const onlineFeature: Feature<OnlineParams> = {
     { group: "reading", screen: "Bookshelf", label: "reading.shelf", icon: "book-outline" },
     { group: "reading", screen: "Predictions", label: "predictions.title", icon: "football-outline" },
   ],
+  Background: ForgetLastAnswer,
 };

@@ -5,7 +5,8 @@ import { statedVerdict, type Verdict } from "../traits/verdict";
 
 /** Three lines or more, since "2-1" in a note is a score. */
 const FORMATION = /\b[1-5](-[1-5]){2,4}\b/;
-const SENTENCE_END = /[\n!?]|(?<!\b(?:no|nr|\d+))\.(?!\d)/i;
+/** Not the full stop in "Nr. 9" or "in der 2. Halbzeit". */
+const SENTENCE_END = /[\n!?]|(?<!\b(?:no|nr|(?:der|die|den|beim?) \d+))\.(?!\d)/i;
 const CLAUSE_END = /[,;•]|\s[-–]\s|\b(?:but|aber|jedoch)\b/i;
 const LABEL = /^\W*(?:(strengths?|st(?:ä|ae)rken?)|weakness(?:es)?|schw(?:ä|ae)chen?)\s*:(.*)/i;
 const ABOUT_US = /\b(we|our|us|wir|uns|unser\w*)\b/;
