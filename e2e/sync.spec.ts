@@ -57,7 +57,7 @@ test("two devices edit offline and converge, and the loser restores only its own
 
   await syncStatus(other, "Needs attention").click();
   await expect(text(other, "Number: your 9 was replaced by 1.")).toBeVisible();
-  await expect(text(other, "The later edit is by Maren Holt.")).toBeVisible();
+  await expect(text(other, "The other edit is by Maren Holt.")).toBeVisible();
   await button(other, /^Restore: Mia/).click();
   await expect(text(other, "All changes saved")).toBeVisible();
   await button(other, "Back").click();

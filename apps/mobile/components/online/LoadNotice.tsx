@@ -7,19 +7,18 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { Skeleton } from "@/components/ui/Skeleton";
 import type { Loaded } from "@/hooks/online/useSavedReply";
 import { useFormat } from "@/hooks/useFormat";
-import { useTeam } from "@/hooks/useTeam";
 import { messageOf } from "@/services/sync/apiClient";
+import { deviceTimeZone } from "@/services/timeZone";
 import { MissingServer } from "./MissingServer";
 
 /** Says that the server has not answered: above the device's copy, or in its place if there is none. */
 export function LoadNotice({ copy, failure, loading, retry }: Loaded<unknown>): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const { timeZone } = useTeam();
   const action = { label: t("common.tryAgain"), onPress: retry };
   if (copy) {
     if (!failure) return null;
-    const day = format.day(wallClockAt(copy.savedAt, timeZone).slice(0, 10), "dayMonth");
+    const day = format.day(wallClockAt(copy.savedAt, deviceTimeZone()).slice(0, 10), "dayMonth");
     return (
       <Banner tone="warning" icon="cloud-offline-outline" text={t("reading.savedCopy", { day })} action={action} />
     );

@@ -15,7 +15,7 @@ export function PredictionCard({ fixture }: { fixture: Prediction }): ReactEleme
   const format = useFormat();
   const { home, away, time, forecast } = fixture;
   return (
-    <Card testID="prediction">
+    <Card testID="prediction" style={{ gap: 16 }}>
       <Stack gap={2}>
         <Text role="heading" aria-level={3} variant="cardTitle">
           {`${home} –\n${away}`}

@@ -19,7 +19,7 @@ export function Initials({ name, strong }: { name: string; strong?: boolean }): 
         backgroundColor: strong ? colors.accent : colors.inset,
       }}
     >
-      <Text variant="label" color={strong ? "onAccent" : "text"}>
+      <Text variant="label" allowFontScaling={false} color={strong ? "onAccent" : "text"}>
         {letters.join("").toUpperCase()}
       </Text>
     </View>

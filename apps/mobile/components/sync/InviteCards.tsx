@@ -13,6 +13,7 @@ import { Sheet } from "@/components/ui/Sheet";
 import { Stack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import { breakable } from "@/lib/breakable";
 import { hostOf, inviteLink, reachOf, spaced } from "@/lib/sync/addresses";
 import { shareText } from "@/services/files";
 import { showToast } from "@/services/toast";
@@ -58,10 +59,15 @@ export function InviteCards({ server, teamName, syncId, viewId }: InviteCardsPro
               onPress={() => copy(syncId)}
             />
           </ButtonPair>
-          <Sheet title={teamName} open={enlarged} onClose={() => setEnlarged(false)}>
+          <Sheet title={t("sync.invite.send")} open={enlarged} onClose={() => setEnlarged(false)}>
             <Stack center>
               <QrCode text={inviteLink({ server, syncId })} size={270} />
-              <Text color="secondary">{t("sync.invite.scan")}</Text>
+              <Text variant="cardTitle" center>
+                {breakable(teamName)}
+              </Text>
+              <Text color="secondary" center>
+                {t("sync.invite.scan")}
+              </Text>
             </Stack>
           </Sheet>
         </Card>

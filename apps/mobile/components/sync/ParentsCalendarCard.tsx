@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
+import { ButtonPair } from "@/components/ui/ButtonPair";
 import { Card } from "@/components/ui/Card";
-import { Row } from "@/components/ui/Row";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { Text } from "@/components/ui/Text";
 import type { ParentsCalendar } from "@/hooks/sync/useParentsCalendar";
@@ -43,22 +43,20 @@ export function ParentsCalendarCard({
           <Text testID="calendar-link" selectable variant="small" color="secondary" numberOfLines={1}>
             {link}
           </Text>
-          <Row>
+          <ButtonPair>
             <Button
               label={t("sync.calendar.send")}
               variant="soft"
-              grow
               onPress={() => shareText(t("sync.calendar.message", { team: teamName, link }))}
             />
             {isOwner && (
               <Button
                 label={t("sync.calendar.renew")}
                 variant="neutral"
-                grow
                 onPress={() => calendar.offerNewAddress(t("sync.calendar.title"))}
               />
             )}
-          </Row>
+          </ButtonPair>
         </>
       )}
     </Card>

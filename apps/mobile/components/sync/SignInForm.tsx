@@ -68,6 +68,13 @@ export function SignInForm({ startAs, onSignedIn }: { startAs: SignInMode; onSig
           autoCorrect={false}
           {...field("email")}
         />
+        {server && (
+          <Banner
+            tone={sendsInClear(server) ? "warning" : "neutral"}
+            icon={sendsInClear(server) ? "lock-open-outline" : "lock-closed-outline"}
+            text={t(sendsInClear(server) ? "account.unencrypted" : "account.goesTo", { server: hostOf(server) })}
+          />
+        )}
         <PasswordField
           label={t("account.password")}
           isNew={mode === "register"}
@@ -80,13 +87,6 @@ export function SignInForm({ startAs, onSignedIn }: { startAs: SignInMode; onSig
           </Text>
         )}
       </Card>
-      {server && (
-        <Banner
-          tone={sendsInClear(server) ? "warning" : "neutral"}
-          icon={sendsInClear(server) ? "lock-open-outline" : "lock-closed-outline"}
-          text={t(sendsInClear(server) ? "account.unencrypted" : "account.goesTo", { server: hostOf(server) })}
-        />
-      )}
       <Card list>
         <ServerRow />
       </Card>

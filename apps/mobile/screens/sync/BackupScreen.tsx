@@ -1,3 +1,4 @@
+import { wallClockAt } from "@coach/domain";
 import { BackupError, MAX_BACKUP_BYTES, NewerFormatError } from "@coach/sync";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -12,6 +13,7 @@ import { goHome } from "@/navigation/actions";
 import { confirm } from "@/services/dialog";
 import { pickFile } from "@/services/files";
 import { exportBackup, importBackup, openBackup } from "@/services/sync/backup";
+import { deviceTimeZone } from "@/services/timeZone";
 import { showToast } from "@/services/toast";
 import { useAppSelector } from "@/store/hooks";
 import { selectTeams } from "@/store/selectors";
@@ -46,8 +48,9 @@ export function BackupScreen(): ReactElement {
       const names = Object.values(backup.teams).flatMap((records) =>
         records.flatMap(({ type, data }) => (type === "team" && typeof data.name === "string" ? data.name : [])),
       );
+      const day = wallClockAt(Date.parse(backup.exportedAt), deviceTimeZone()).slice(0, 10);
       const agreed = await confirm({
-        title: t("sync.backup.question", { date: format.day(backup.exportedAt.slice(0, 10), "date") }),
+        title: t("sync.backup.question", { date: format.day(day, "date") }),
         message: t("sync.backup.contents", { teams: names.join(", "), pictures: Object.keys(backup.media).length }),
         confirmLabel: t("sync.backup.confirm"),
       });

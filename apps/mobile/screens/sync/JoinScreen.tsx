@@ -12,6 +12,7 @@ import { Text } from "@/components/ui/Text";
 import { TextField } from "@/components/ui/TextField";
 import { fonts } from "@/constants/theme";
 import { useJoin } from "@/hooks/sync/useJoin";
+import { useLargeText } from "@/hooks/useLargeText";
 import { appInviteLink, hostOf } from "@/lib/sync/addresses";
 import { goBack, goHome } from "@/navigation/actions";
 import type { ScreenProps } from "@/navigation/types";
@@ -22,6 +23,8 @@ import { switchTeam } from "@/store/teams";
 export function JoinScreen({ route: { params = {} } }: ScreenProps<"Join">): ReactElement {
   const { t } = useTranslation();
   const { typed, type, otherServer, error, busy, join, joined } = useJoin(params);
+  // Large text is enlarged further, and the widest ID must still fit a small phone.
+  const letters = useLargeText() ? { fontSize: 19, letterSpacing: 1 } : { fontSize: 28, letterSpacing: 4 };
   const asViewer = params.role === "viewer";
   const title = t(asViewer ? "sync.join.viewerTitle" : "sync.join.title");
 
@@ -54,7 +57,7 @@ export function JoinScreen({ route: { params = {} } }: ScreenProps<"Join">): Rea
           autoCorrect={false}
           enterKeyHint="go"
           onSubmitEditing={join}
-          style={{ minHeight: 68, fontFamily: fonts.bold, fontSize: 28, letterSpacing: 4, textAlign: "center" }}
+          style={{ minHeight: 68, fontFamily: fonts.bold, textAlign: "center", ...letters }}
         />
       </Card>
       {otherServer && (

@@ -44,7 +44,7 @@ test.each([
   [{ meetTime: "13:30" }, { meetTime: "13:45" }, "Meeting time: your 13:30 was replaced by 13:45."],
   [{ state: "absent" }, { state: "present" }, "Mark: your “Absent” was replaced by “Present”."],
   [{ lineup: ["p"] }, { lineup: [] }, "Your changes to Line-up were replaced."],
-  [{ fromNewerApp: 1 }, {}, "Your changes were replaced by a later edit."],
+  [{ fromNewerApp: 1 }, {}, "Your changes were replaced by another edit."],
   [{ number: 9 }, undefined, "Someone deleted this without seeing your edit."],
 ])("says in plain words that %j became %j", (data, current, sentence) => {
   expect(describeReplaced(wording, { fields: Object.keys(data), data, current })).toBe(sentence);

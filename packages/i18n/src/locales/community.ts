@@ -92,8 +92,8 @@ export const community = defineMessages({
     gone: "Diese Übung ist nicht mehr in der Community",
     by: "Von {{author}}",
     yours: "Deine Übung",
-    likes_one: "{{count}} Like",
-    likes_other: "{{count}} Likes",
+    likes_one: "{{count}}\u00a0Like",
+    likes_other: "{{count}}\u00a0Likes",
     like: "Gefällt mir",
     liked: "Diese Übung gefällt dir",
     likeWaits: "Dein Like wird gesendet, sobald der Server antwortet.",
@@ -109,7 +109,7 @@ export const community = defineMessages({
     publish: {
       action: "Veröffentlichen",
       update: "Änderungen veröffentlichen",
-      confirm: "Übung veröffentlichen",
+      confirm: "Veröffentlichen",
       notice:
         "Alle mit einem Konto auf deinem Server können die Übung unten sehen und kopieren. Deine E-Mail-Adresse und dein Team bleiben privat. Nenne keine Spielernamen.",
       author: "Angezeigter Name (freiwillig)",
