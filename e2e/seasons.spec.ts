@@ -27,7 +27,7 @@ test("check 11: a closed season is in the Hall of Fame for good, and the Lab sta
   await expect(text(page, "Fill this in.")).toBeVisible();
   await input(page, "Name").fill("Noa Brandt");
   await radio(page, "Contacted").tap();
-  await button(page, "Save").tap();
+  await button(page, "Close").tap();
   await expect(row(page, "Noa Brandt")).toHaveText(/Defender.*Contacted/);
   await button(page, "Back").tap();
 

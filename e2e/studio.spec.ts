@@ -1,7 +1,8 @@
 import { button, input, onboard, openTab, radio, row, setClock, startDemo, text } from "./support/app";
 import { addMatch, chooseAction, eventCard, openEventForm, saveForm } from "./support/calendar";
 import { chooseFile, openImport } from "./support/exchange";
-import { choosePicture, dragOnto, expectDrawn, post, preview } from "./support/studio";
+import { visit } from "./support/screens/inspect";
+import { choosePicture, dragOnto, expectDrawn, post, preview, spreadFingersOn } from "./support/studio";
 import { joinTeam, shareTeam } from "./support/sync";
 import { expect, test } from "./support/test";
 
@@ -19,12 +20,19 @@ test("texts, caption, format and photo are edited, and captions follow language 
   await button(page, "Done").click();
   await expectDrawn(page, /derby.*<&>/i);
   await expect(preview(page)).not.toHaveAccessibleName(/Forst/i);
+  const asksBeforeClosing = () => page.evaluate(() => !dispatchEvent(new Event("beforeunload", { cancelable: true })));
+  expect(await asksBeforeClosing()).toBe(true);
+  await visit(page, "graphic/announcement");
+  await expectDrawn(page, /derby/i);
+  await button(page, "Back").click();
+  await openTab(page, "Studio");
   await radio(page, "Birthday").click();
   await expectDrawn(page, /birthday/i);
   await radio(page, "Announcement").click();
   await expectDrawn(page, /derby/i);
   await radio(page, "Story 9:16").click();
   expect(await post(page, "Share")).toEqual({ size: [1080, 1920], caption: "All to the forest!" });
+  await expect.poll(asksBeforeClosing).toBe(false);
   await button(page, "Edit details").click();
   await button(page, "Reset texts").click();
   await button(page, "Done").click();
@@ -42,6 +50,10 @@ test("texts, caption, format and photo are edited, and captions follow language 
   await expect.poll(() => number("x")).toBeLessThan(left);
   await dragOnto(page, preview(page), button(page, "Zoom in"));
   await expect.poll(() => number("x")).toBeGreaterThan(left);
+  const zoomed = await number("width");
+  await spreadFingersOn(page, preview(page));
+  await expect.poll(() => number("width")).toBeGreaterThan(zoomed);
+  expect(await asksBeforeClosing()).toBe(true);
   await button(page, "Remove picture").click();
   await expect(photo).toHaveCount(0);
 
@@ -180,9 +192,14 @@ test("a result without a score, a cancellation and a tournament each have one fr
   await expectOneFree(/gestern/i);
   await addMatch(page, "FC Regen", { day: "2027-01-16", time: "10:00" });
   await eventCard(page, "FC Regen").click();
+  await button(page, "Edit the graphic").click();
+  await button(page, "Edit details").click();
+  await input(page, "Headline").fill("Be there");
+  await button(page, "Close").click();
+  await button(page, "Back").click();
   await chooseAction(page, "Cancel event");
   await button(page.getByRole("dialog"), "Cancel event").click();
-  await expectOneFree(/regen/i);
+  await expectOneFree(/called.*off.*regen/i);
   await openEventForm(page, "Tournament", { day: "2027-01-23", time: "10:00" });
   await input(page, "Title").fill("Hallencup");
   await saveForm(page);

@@ -44,14 +44,33 @@ async function centreOf(target: Locator): Promise<{ x: number; y: number }> {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
+async function touch(page: Page, [first, ...moves]: { x: number; y: number }[][]): Promise<void> {
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: first ?? [] });
+  for (const touchPoints of moves) await devtools.send("Input.dispatchTouchEvent", { type: "touchMove", touchPoints });
+  await devtools.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+}
+
+export async function spreadFingersOn(page: Page, target: Locator): Promise<void> {
+  const { x, y } = await centreOf(target);
+  await touch(
+    page,
+    [30, 40, 50, 60, 70, 80, 90].map((gap) => [
+      { x: x - gap, y },
+      { x: x + gap, y },
+    ]),
+  );
+}
+
 /** With a real touch, so that the browser's own scrolling competes for it. */
 export async function dragOnto(page: Page, dragged: Locator, target: Locator): Promise<void> {
   const [from, to] = [await centreOf(dragged), await centreOf(target)];
-  const devtools = await page.context().newCDPSession(page);
-  const send = (type: "touchStart" | "touchMove" | "touchEnd", touchPoints: (typeof from)[]): Promise<unknown> =>
-    devtools.send("Input.dispatchTouchEvent", { type, touchPoints });
-  await send("touchStart", [from]);
-  for (const share of [0.1, 0.25, 0.5, 0.75, 1])
-    await send("touchMove", [{ x: from.x + share * (to.x - from.x), y: from.y + share * (to.y - from.y) }]);
-  await send("touchEnd", []);
+  const along = (share: number): typeof from => ({
+    x: from.x + share * (to.x - from.x),
+    y: from.y + share * (to.y - from.y),
+  });
+  await touch(
+    page,
+    [0, 0.1, 0.25, 0.5, 0.75, 1].map((share) => [along(share)]),
+  );
 }

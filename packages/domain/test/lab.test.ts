@@ -1,6 +1,6 @@
 import { emptyTeamRecords } from "../src";
 import { isInSquad, labFigures, recommendations } from "../src/lab";
-import { canClose, closeSeason, currentSeason, playerSeason, seasonStats } from "../src/seasons";
+import { canClose, closeSeason, currentSeason, playerSeason, renamedFor, seasonStats } from "../src/seasons";
 
 const TODAY = "2027-01-13";
 const team = { id: "t", ageGroup: "U12", seasonStart: "2026-07-01", seasonEnd: "2027-06-30" };
@@ -72,6 +72,14 @@ test("leavers and players with no position stay out of the figures, and unmarked
   expect(unplaced).toBe(1);
   expect(positions[1]).toMatchObject({ players: 3, rating: 3, attendance: 0.5 });
   expect(positions[0]).toMatchObject({ players: 0, rating: undefined, attendance: undefined });
+});
+
+test("a name moves up with its age group, and no other number does", () => {
+  const named = { ...team, name: "TuS 12 U-12 II", shortName: "TuS" };
+  const [, moved] = closeSeason(smallSquad(), named, { today: TODAY, ageGroup: "U13", leaverIds: [] });
+  expect(moved.set).toEqual({ ageGroup: "U13", name: "TuS 12 U-13 II" });
+  expect(renamedFor({ ...named, name: "U120", shortName: "U12" }, "U14")).toEqual({ shortName: "U14" });
+  expect(renamedFor(named, "adult")).toEqual({});
 });
 
 test("a figure that is shown as the threshold is not called weak", () => {

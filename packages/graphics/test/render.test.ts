@@ -57,9 +57,14 @@ test("markup, emoji and other scripts come out as typed, and stay text", () => {
   const brand = { ...sampleBrand, crest: 'x"/><script>' };
   const drawing = draw(poster, { brand, facts: sampleFacts("announcement", "<b>&\u0000 نادي الهلال 👨‍👩‍👧") });
   expect(wordsOn(drawing)).toContain("<B>& نادي الهلال 👨‍👩‍👧");
-  expect(drawing.svg).toContain(">نادي الهلال </text>");
+  expect(drawing.svg).toContain(">\u200fنادي الهلال\u200f</text>");
   expect(drawing.svg).not.toMatch(/<b>|<script/i);
   expect(rasterize(drawing.svg, 54).width).toBe(54);
+});
+
+test("numbers and brackets stay with a name in another script, and the next name stands apart", () => {
+  const { svg } = draw(poster, { edits: { place: "ملعب 3 (ب) · Щёлково-2" } });
+  expect(svg.match(/[^>]+(?=<\/text>)/g)).toEqual(["\u200fملعب 3 (ب)\u200f", "ЩЁЛКОВО-2"]);
 });
 
 test("each emoji stands whole in a place of its own", () => {

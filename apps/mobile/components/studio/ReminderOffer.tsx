@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
+import { ButtonPair } from "@/components/ui/ButtonPair";
 import { Card } from "@/components/ui/Card";
 import { Eyebrow } from "@/components/ui/Eyebrow";
-import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { usePreference } from "@/hooks/usePreference";
 import { notifier } from "@/services/notifier";
@@ -32,10 +32,10 @@ export function ReminderOffer(): ReactElement | null {
     <Card>
       <Eyebrow icon="gift-outline" label={t("common.reminders")} />
       <Text>{t("studio.birthday.offer")}</Text>
-      <Row>
-        <Button grow variant="neutral" label={t("studio.birthday.notNow")} onPress={() => setAnswered(true)} />
-        <Button grow variant="soft" label={t("studio.birthday.remindMe")} onPress={accept} />
-      </Row>
+      <ButtonPair>
+        <Button variant="neutral" label={t("studio.birthday.notNow")} onPress={() => setAnswered(true)} />
+        <Button variant="soft" label={t("studio.birthday.remindMe")} onPress={accept} />
+      </ButtonPair>
     </Card>
   );
 }

@@ -14,7 +14,8 @@ export function useClub(team: Team): Club {
       .flatMap((records) => Object.values(records.team).map((each) => ({ team: each, records })))
       .sort((a, b) => a.team.name.localeCompare(b.team.name));
     const real = every.filter((each) => !each.team.demo);
-    const lender = team.demo ? (real[0]?.team ?? team) : team;
-    return { kit: clubKitOf(personal, lender), teams: real.length > 0 ? real : every };
+    const teams = real.length > 0 ? real : every;
+    const [first = team, ...others] = teams.map((each) => each.team);
+    return { kit: clubKitOf(personal, [first, ...others]), teams };
   }, [all, personal, team]);
 }

@@ -1,27 +1,14 @@
-import type { Team } from "@coach/domain";
+import { PERSONAL, type Team } from "@coach/domain";
 import { lacksConsent, matchState, publishesScores } from "@coach/domain/match";
-import type { GraphicType, TextEdits } from "@coach/graphics";
-import { useMemo, useState } from "react";
+import type { GraphicType } from "@coach/graphics";
+import { useMemo, useState, useSyncExternalStore } from "react";
 import { useFormat } from "@/hooks/useFormat";
+import { type Changes, changeDraft, draftChanges, onDraftChanged } from "@/services/studio/drafts";
 import type { Content, Missing, Source } from "@/services/studio/facts";
-import { type Crop, choosePhoto, WHOLE_PHOTO } from "@/services/studio/photos";
+import { choosePhoto, WHOLE_PHOTO } from "@/services/studio/photos";
 import { type Setting, type Subject, subjectsFor } from "@/services/studio/subjects";
 import { useClub } from "./useClub";
 import { useSource } from "./useSource";
-
-/** What the coach has changed on one graphic. */
-interface Changes {
-  edits?: TextEdits;
-  caption?: string;
-  /** Null takes away a player's own portrait. */
-  photoUri?: string | null;
-  crop: Crop;
-  page: number;
-  withScore?: boolean;
-  /** The coach goes on without the parents' consent, and so without photo and surname. */
-  anonymous?: boolean;
-  published?: boolean;
-}
 
 export interface Draft extends Changes {
   type: GraphicType;
@@ -30,14 +17,20 @@ export interface Draft extends Changes {
   subject?: Subject;
   content: Content | Missing | "consent";
   withScore: boolean;
-  /** Words were typed, and no picture has been made with them. */
-  unsaved: boolean;
   choose(subject: Subject): void;
   change(changes: Partial<Changes>): void;
   addPhoto(): Promise<boolean>;
 }
 
-const UNCHANGED: Changes = { crop: WHOLE_PHOTO, page: 0 };
+/** Words typed for one score, kick-off or consent must not go out with the next. */
+function affairsOf(source: Source, type: GraphicType, { event, player }: Partial<Subject> = {}): string {
+  const standing = event && (type === "score" || type === "result") && matchState(source.records, event);
+  return JSON.stringify([
+    event && [event.day, event.time, event.status === "cancelled"],
+    standing && [standing.whistle, standing.score],
+    player && lacksConsent(source, player),
+  ]);
+}
 
 /** The graphic being made. Each type and subject keeps its own changes, so that looking around loses nothing. */
 export function useDraft(team: Team, type: GraphicType, { eventId, playerId, scope }: Setting["opened"]): Draft {
@@ -46,7 +39,6 @@ export function useDraft(team: Team, type: GraphicType, { eventId, playerId, sco
   const format = useFormat();
   // The latest choice first. A match stays chosen from its announcement to its result, and a player likewise.
   const [chosenIds, setChosenIds] = useState<string[]>([]);
-  const [allChanges, setAllChanges] = useState<Record<string, Changes>>({});
   const { subjects, ifNone } = useMemo(
     () => subjectsFor(type, { source, club, format, opened: { eventId, playerId, scope } }),
     [type, source, club, format, eventId, playerId, scope],
@@ -55,12 +47,12 @@ export function useDraft(team: Team, type: GraphicType, { eventId, playerId, sco
   const subject =
     [...chosenIds, eventId, playerId].map((wanted) => subjects.find(({ id }) => id === wanted)).find(Boolean) ??
     subjects[0];
-  // Words typed for one score must not go out with the next.
-  const standing = type === "score" && subject?.event && matchState(source.records, subject.event);
-  const key = JSON.stringify([type, subject?.id, standing && [standing.whistle, standing.score]]);
-  const changes = allChanges[key] ?? UNCHANGED;
-  const change = (changed: Partial<Changes>): void =>
-    setAllChanges((all) => ({ ...all, [key]: { ...(all[key] ?? UNCHANGED), published: false, ...changed } }));
+  const key = [subject?.ofClub ? PERSONAL : team.id, type, subject?.id].join(" ");
+  const stored = useSyncExternalStore(onDraftChanged, () => draftChanges(key));
+  const typedFor = affairsOf(source, type, subject);
+  const outdated = stored.typedFor === typedFor ? {} : { edits: undefined, caption: undefined, typedFor };
+  const changes = { ...stored, ...outdated };
+  const change = (changed: Partial<Changes>): void => changeDraft(key, { ...outdated, published: false, ...changed });
 
   const withScore = changes.withScore ?? publishesScores(team);
   const unconsented = subject?.player !== undefined && lacksConsent(source, subject.player);
@@ -80,7 +72,6 @@ export function useDraft(team: Team, type: GraphicType, { eventId, playerId, sco
     subject,
     content: contentOf(),
     withScore,
-    unsaved: Object.values(allChanges).some(({ edits, caption, published }) => (edits || caption) && !published),
     choose: ({ id }) => setChosenIds([id, ...chosenIds.filter((other) => other !== id)]),
     change,
     async addPhoto() {

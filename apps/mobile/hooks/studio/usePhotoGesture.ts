@@ -26,7 +26,9 @@ export function usePhotoGesture(enabled: boolean, frame: PhotoFrame): ComposedGe
       .enabled(enabled)
       .runOnJS(true)
       .minDistance(2)
-      .onChange(({ changeX, changeY }) => {
+      .onChange(({ changeX, changeY, numberOfPointers }) => {
+        // A pan follows one of two fingers, and would pull the photo aside during a pinch.
+        if (numberOfPointers > 1) return;
         const { crop, travel, scale } = latest.current;
         const share = (points: number, pixels = 0): number => (pixels < 1 ? 0 : (points * scale) / pixels);
         apply({ offsetX: crop.offsetX + share(changeX, travel?.x), offsetY: crop.offsetY + share(changeY, travel?.y) });

@@ -1,4 +1,4 @@
-import { canClose, closeSeason, nextAgeGroup, seasonStats } from "@coach/domain/seasons";
+import { canClose, closeSeason, nextAgeGroup, renamedFor, seasonStats } from "@coach/domain/seasons";
 import { fullName, squadOn } from "@coach/domain/squad";
 import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -18,8 +18,8 @@ import { Text } from "@/components/ui/Text";
 import { useSeason } from "@/hooks/club/useSeason";
 import { useToday } from "@/hooks/useClock";
 import { useFormat } from "@/hooks/useFormat";
+import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useCanEdit, useRecords, useTeam } from "@/hooks/useTeam";
-import { goBack } from "@/navigation/actions";
 import { save } from "@/store/save";
 
 export function CloseSeasonScreen(): ReactElement {
@@ -37,11 +37,13 @@ export function CloseSeasonScreen(): ReactElement {
   const [busy, setBusy] = useState(false);
   const stats = useMemo(() => seasonStats(records, today), [records, today]);
   const squad = squadOn(records, today);
+  const { name } = renamedFor(team, ageGroup);
+  const leave = useLeaveGuard(leaverIds.length > 0 && label === season.label);
 
   async function close(): Promise<void> {
     setBusy(true);
     const edits = closeSeason(records, team, { today, ageGroup, leaverIds });
-    if (await save(edits, { undoable: t("seasons.closed", { label }) })) goBack();
+    if (await save(edits, { undoable: t("seasons.closed", { label }) })) leave();
     else setBusy(false);
   }
 
@@ -64,7 +66,7 @@ export function CloseSeasonScreen(): ReactElement {
       footer={
         <Stack gap={6}>
           {/* What was chosen may be scrolled out of sight. */}
-          <Text variant="label" color="secondary" center>
+          <Text variant="label" color="secondary" center maxFontSizeMultiplier={1.2}>
             {t("seasons.choices", {
               ageGroup: ageGroup === "adult" ? t("common.adults") : ageGroup,
               count: leaverIds.length,
@@ -89,6 +91,7 @@ export function CloseSeasonScreen(): ReactElement {
       <SectionTitle title={t("seasons.next")} />
       <Card>
         <AgeGroupField value={ageGroup} onChange={setAgeGroup} />
+        {name && <Text color="secondary">{t("seasons.renamed", { name })}</Text>}
       </Card>
       {squad.length > 0 && (
         <>

@@ -5,19 +5,20 @@ import { useTranslation } from "react-i18next";
 import { PlayerProfiles } from "@/components/club/lab/PlayerProfiles";
 import { PositionCharts } from "@/components/club/lab/PositionCharts";
 import { Recommendations } from "@/components/club/lab/Recommendations";
-import { type TransferDraft, TransferForm } from "@/components/club/lab/TransferForm";
 import { TransferList } from "@/components/club/lab/TransferList";
+import { type TransferDraft, TransferSheet } from "@/components/club/lab/TransferSheet";
 import { Banner } from "@/components/ui/Banner";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
-import { Sheet } from "@/components/ui/Sheet";
 import { useSeason } from "@/hooks/club/useSeason";
 import { useToday } from "@/hooks/useClock";
-import { useCanEdit, useRecords } from "@/hooks/useTeam";
+import { useCanEdit, useRecords, useTeam } from "@/hooks/useTeam";
 import { openTab } from "@/navigation/actions";
+import { joinFacts } from "@/services/calendar/eventTexts";
 
 export function LabScreen(): ReactElement {
   const { t } = useTranslation();
+  const team = useTeam();
   const records = useRecords();
   const today = useToday();
   const canEdit = useCanEdit();
@@ -25,11 +26,10 @@ export function LabScreen(): ReactElement {
   const figures = useMemo(() => labFigures(records, today), [records, today]);
   const squad = squadOn(records, today);
   const [draft, setDraft] = useState<TransferDraft>();
-  const close = (): void => setDraft(undefined);
   const toSquad = canEdit ? { label: t("lab.toSquad"), onPress: () => openTab("Squad") } : undefined;
 
   return (
-    <Screen title={t("lab.title")} subtitle={t("seasons.season", { label })}>
+    <Screen title={t("lab.title")} subtitle={joinFacts([team.name, label])}>
       {squad.length === 0 ? (
         <EmptyState icon="flask-outline" title={t("lab.empty")} message={t("lab.emptyHint")} action={toSquad} />
       ) : (
@@ -42,9 +42,7 @@ export function LabScreen(): ReactElement {
       )}
       {/* The server sends a viewer no transfers. */}
       {canEdit && <TransferList onEdit={setDraft} />}
-      <Sheet title={t("lab.transfers.target")} open={draft !== undefined} onClose={close}>
-        <TransferForm {...draft} onDone={close} />
-      </Sheet>
+      {draft && <TransferSheet {...draft} onDone={() => setDraft(undefined)} />}
     </Screen>
   );
 }

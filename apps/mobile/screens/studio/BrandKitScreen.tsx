@@ -7,9 +7,9 @@ import { SponsorsField } from "@/components/studio/brand/SponsorsField";
 import { ColorField } from "@/components/team/ColorField";
 import { Crest } from "@/components/team/Crest";
 import { Button } from "@/components/ui/Button";
+import { ButtonPair } from "@/components/ui/ButtonPair";
 import { Card } from "@/components/ui/Card";
 import { PictureField } from "@/components/ui/PictureField";
-import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
 import { TextField } from "@/components/ui/TextField";
 import { useBrandForm } from "@/hooks/studio/useBrandForm";
@@ -54,10 +54,10 @@ export function BrandKitScreen({ route }: ScreenProps<"BrandKit">): ReactElement
             onUse={takeColors}
           />
         )}
-        <Row align="flex-start">
-          <ColorField label={t("squad.team.primary")} {...field("primaryColor")} />
-          <ColorField label={t("squad.team.secondary")} {...field("secondaryColor")} />
-        </Row>
+        <ButtonPair>
+          <ColorField grow={false} label={t("squad.team.primary")} {...field("primaryColor")} />
+          <ColorField grow={false} label={t("squad.team.secondary")} {...field("secondaryColor")} />
+        </ButtonPair>
       </Card>
       <Card>
         <TextField

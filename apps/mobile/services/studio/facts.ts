@@ -36,7 +36,7 @@ export interface Content {
 }
 
 /** The one thing that a graphic still needs. */
-export type Missing = "match" | "opponent" | "lineup" | "score" | "youngTeam" | "player" | "fixtures";
+export type Missing = "match" | "opponent" | "lineup" | "score" | "youngTeam" | "player" | "fixtures" | "weekend";
 
 const HALF_YEAR_DAYS = 182;
 

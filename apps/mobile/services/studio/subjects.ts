@@ -123,7 +123,8 @@ function scheduleSubjects({ source, club, format, opened }: Setting): Subject[] 
 
 /** The likeliest first, or else what the team lacks for that type. */
 export function subjectsFor(type: GraphicType, setting: Setting): { subjects: Subject[]; ifNone: Missing } {
-  if (type === "schedule") return { subjects: scheduleSubjects(setting), ifNone: "fixtures" };
+  if (type === "schedule")
+    return { subjects: scheduleSubjects(setting), ifNone: setting.opened.scope === "club" ? "weekend" : "fixtures" };
   if (type === "birthday" || type === "playerCard")
     return { subjects: playerSubjects(setting, type), ifNone: "player" };
   return { subjects: eventSubjects(setting, type), ifNone: "match" };

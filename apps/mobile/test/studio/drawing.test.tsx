@@ -56,7 +56,7 @@ test("emoji and other scripts reach the system's font as typed, and Android lays
     expect.arrayContaining([
       ["⚽", false],
       ["東京", false],
-      ["الهلال", Platform.OS === "android"],
+      ["\u200fالهلال\u200f", Platform.OS === "android"],
     ]),
   );
   // react-native-svg would draw an entity letter by letter.

@@ -80,6 +80,8 @@ beforeEach(() => {
   render(<CaptureStage />);
 });
 
+afterEach(() => jest.useRealTimers());
+
 test.each([
   ["post", 1350, 2],
   ["square", 1080, 3],
@@ -124,8 +126,10 @@ test("the capture waits for the crest and the photo", async () => {
 
 test("a picture that never loads stops the export, and the coach is told", async () => {
   jest.spyOn(Image, "queryCache").mockResolvedValue({});
+  jest.useFakeTimers({ advanceTimers: true });
+  const graphic = { ...post, brand: { ...sampleBrand, crest: "file:///crest" } };
 
-  expect(await publish(shareGraphic, { ...post, brand: { ...sampleBrand, crest: "file:///crest" } })).toBe(false);
+  expect(await publish(shareGraphic, graphic, () => act(() => jest.advanceTimersByTimeAsync(5000)))).toBe(false);
   expect(shareFile).not.toHaveBeenCalled();
   expect(told).toEqual([{ text: expect.stringContaining("could not be made"), tone: "danger" }]);
 });

@@ -29,11 +29,21 @@ export function nameWithinClub({ name, ageGroup }: Pick<Team, "name" | "ageGroup
   return ageGroup === "adult" ? name : `${ageGroup} ${rest}`.trim();
 }
 
-/** Until the representative has made the club a kit, it borrows one of its teams'. */
-export function clubKitOf(personal: Pick<TeamRecords, "clubKit">, team: Team): BrandKit {
-  const { clubName, name, crestUri, primaryColor, secondaryColor, hashtags } = team;
-  const borrowed = { name: clubName || name, crestUri, primaryColor, secondaryColor, hashtags, sponsorUris: [] };
-  return personal.clubKit[CLUB_KIT_ID] ?? borrowed;
+/** "SV Eichtal U9" and "SV Eichtal Women" belong to "SV Eichtal". "SV" alone names no club. */
+function sharedName([first = "", ...others]: string[]): string | undefined {
+  const words = first.split(" ");
+  const parting = words.findIndex((word, index) => others.some((other) => other.split(" ")[index] !== word));
+  const shared = (parting < 0 ? words : words.slice(0, parting)).join(" ");
+  return tellingWords(shared).length > 0 ? shared : undefined;
+}
+
+/** Until the representative has made the club a kit, it borrows from its teams: from one with a crest, if any has. */
+export function clubKitOf(personal: Pick<TeamRecords, "clubKit">, teams: [Team, ...Team[]]): BrandKit {
+  const lender = teams.find((team) => team.crestUri) ?? teams[0];
+  const { crestUri, primaryColor, secondaryColor, hashtags } = lender;
+  const named = teams.find((team) => team.clubName)?.clubName;
+  const name = lender.clubName || named || sharedName(teams.map((team) => team.name)) || lender.name;
+  return personal.clubKit[CLUB_KIT_ID] ?? { name, crestUri, primaryColor, secondaryColor, hashtags, sponsorUris: [] };
 }
 
 /** Spelled as the event spells it. */

@@ -14,6 +14,15 @@ export function nextAgeGroup(group: AgeGroup): AgeGroup {
   return AGE_GROUPS[AGE_GROUPS.indexOf(group) + 1] ?? group;
 }
 
+/** A name that tells the age group moves up with the team: "Eichtal U9" becomes "Eichtal U10". */
+export function renamedFor(team: Team, ageGroup: AgeGroup): Partial<Pick<Team, "name" | "shortName">> {
+  if (ageGroup === team.ageGroup || ageGroup === "adult" || team.ageGroup === "adult") return {};
+  const mark = new RegExp(`\\b(U[ -]?)${team.ageGroup.slice(1)}\\b`, "i");
+  const named = (["name", "shortName"] as const).filter((field) => mark.test(team[field] ?? ""));
+  const movedUp = (name = ""): string => name.replace(mark, (_, prefix) => prefix + ageGroup.slice(1));
+  return Object.fromEntries(named.map((field) => [field, movedUp(team[field])]));
+}
+
 interface Closing {
   today: Day;
   ageGroup: AgeGroup;
@@ -30,7 +39,9 @@ export function closeSeason(records: TeamRecords, team: Team, closing: Closing):
   const archive = { season: label, closedOn: today, closedAt: today, stats: seasonStats(records, today) };
   return [
     setRecord(team.id, "seasonArchive", label, archive, { ifAbsent: true }),
-    ...(ageGroup === team.ageGroup ? [] : [setRecord(team.id, "team", team.id, { ageGroup })]),
+    ...(ageGroup === team.ageGroup
+      ? []
+      : [setRecord(team.id, "team", team.id, { ageGroup, ...renamedFor(team, ageGroup) })]),
     ...leaverIds.filter((id) => records.player[id]).map((id) => setRecord(team.id, "player", id, { leftOn: today })),
   ];
 }

@@ -20,6 +20,12 @@ export interface Shaped {
 const FALLBACKS: FontName[] = ["outfit", "anton"];
 /** The fonts have a few of these as mathematical signs, which would split a word between two faces. */
 const GREEK_OR_CYRILLIC = /[\u0370-\u052f]/;
+export const RIGHT_TO_LEFT = /[\u0590-\u08ff]/;
+/**
+ * What stays with the word before it, and so on its proper side. "·" and "–" part two names, and a phone would spell
+ * out the entities of the other five.
+ */
+const FOLLOWER = /[^\p{L}·–<>&"']/u;
 const JOINER = /\p{M}|\u200c|\u200d/u;
 /** A flag, a keycap, or a picture with its skin tone and whatever is joined to it. */
 const EMOJI =
@@ -41,12 +47,18 @@ export function cleanText(text: string): string {
 /** Generous guesses, since the system's font is unknown. */
 function systemWidth(character: string): number {
   if (JOINER.test(character)) return 0;
+  if (RIGHT_TO_LEFT.test(character)) return 600;
   if (character >= "\u1100") return 1050;
   return character === character.toLowerCase() ? 700 : 840;
 }
 
 function borrowed(fonts: Fonts, character: string): Glyph | undefined {
   return FALLBACKS.map((name) => fonts(name).glyph(character)).find(Boolean);
+}
+
+/** The plain face is the nearest to the system's, and a little narrower. */
+function signWidth(fonts: Fonts, character: string): number {
+  return (borrowed(fonts, character)?.advance ?? EM / 2) * 1.1;
 }
 
 /** Builds a letter such as "ễ" from the face's own "ê" and an accent, which looks better than another face's. */
@@ -97,10 +109,9 @@ function shape(fonts: Fonts, font: FontName, text: string, tracking: number): Sh
     const foreign = GREEK_OR_CYRILLIC.test(character);
     const own = foreign ? undefined : face.glyph(character);
     const glyph = foreign ? undefined : (own ?? withAccent(fonts, face, character) ?? borrowed(fonts, character));
-    // A space stays inside a system run, so that right-to-left words keep their order.
-    if (!glyph || (run && (character === " " || JOINER.test(character)))) {
+    if (!glyph || (run && FOLLOWER.test(character))) {
       run ??= { text: "", x: line.width, width: 0 };
-      widen(line, run, character, glyph ? glyph.advance : systemWidth(character));
+      widen(line, run, character, glyph ? signWidth(fonts, character) : systemWidth(character));
     } else {
       run = undefined;
       if (previous && own) line.width += face.kerning(previous, own);

@@ -4,7 +4,7 @@ import { type Align, type Box, boxAt, clamp, type Point, SHARES } from "../layou
 import { round } from "../layout/paths";
 import { type Fitted, fitText, type TextStyle } from "./fit";
 import { EM, type Fonts } from "./fonts";
-import { type Shaped, shapeLine } from "./shape";
+import { RIGHT_TO_LEFT, type Shaped, shapeLine } from "./shape";
 import { breakablePieces } from "./wrap";
 
 /** A line of text as it was drawn. */
@@ -37,7 +37,9 @@ function runMarkup(
   const fallbacks = system.map((run) => {
     const centre = x + (run.x + run.width / 2) * scale;
     const font = `font-size="${round(size)}" font-family="sans-serif" font-weight="700" text-anchor="middle"`;
-    return `<text x="${round(centre)}" y="${round(y)}" ${font} fill="${color}">${escapeXml(run.text)}</text>`;
+    // Between right-to-left marks, a number or a bracket at its end goes to the left.
+    const text = RIGHT_TO_LEFT.test(run.text) ? `\u200f${run.text.trim()}\u200f` : run.text;
+    return `<text x="${round(centre)}" y="${round(y)}" ${font} fill="${color}">${escapeXml(text)}</text>`;
   });
   return (outline && `<path transform="${transform}" fill="${fill}" d="${outline}"/>`) + fallbacks.join("");
 }

@@ -30,6 +30,7 @@ export const seasons = defineMessages({
     explain:
       "These figures go into the Hall of Fame for good, and the Lab starts the next season from nothing. Your squad and past events stay.",
     next: "Next season",
+    renamed: "The team will be called {{name}}.",
     choices_one: "Next season: {{ageGroup}} · 1 leaver",
     choices_other: "Next season: {{ageGroup}} · {{count}} leavers",
     leavers: "Who is leaving?",
@@ -66,6 +67,7 @@ export const seasons = defineMessages({
     explain:
       "Diese Zahlen kommen für immer in die Ruhmeshalle, und das Labor beginnt die nächste Saison bei null. Kader und vergangene Termine bleiben.",
     next: "Nächste Saison",
+    renamed: "Das Team heißt dann {{name}}.",
     choices_one: "Nächste Saison: {{ageGroup}} · 1 Abgang",
     choices_other: "Nächste Saison: {{ageGroup}} · {{count}} Abgänge",
     leavers: "Wer verlässt das Team?",

@@ -86,6 +86,11 @@ export const studio = defineMessages({
         message: "A schedule lists the matches in the calendar.",
         action: "Add a match",
       },
+      weekend: {
+        title: "No weekend with matches",
+        message: "The club's schedule shows Friday to Sunday. It is ready once any team has a match then.",
+        action: "Add a match",
+      },
       opponent: {
         title: "Who are you playing?",
         message: "This match has no opponent yet.",
@@ -227,6 +232,11 @@ export const studio = defineMessages({
       fixtures: {
         title: "Keine Spiele in Sicht",
         message: "Ein Spielplan zeigt die Spiele aus dem Kalender.",
+        action: "Spiel eintragen",
+      },
+      weekend: {
+        title: "Kein Wochenende mit Spielen",
+        message: "Der Vereinsspielplan zeigt Freitag bis Sonntag. Er ist fertig, sobald ein Team dann spielt.",
         action: "Spiel eintragen",
       },
       opponent: {

@@ -8,7 +8,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Pill } from "@/components/ui/Pill";
 import { SectionTitle } from "@/components/ui/SectionTitle";
 import { useRecords } from "@/hooks/useTeam";
-import type { TransferDraft } from "./TransferForm";
+import type { TransferDraft } from "./TransferSheet";
 
 const TONES = { watch: "neutral", contacted: "warning", signed: "accent", dropped: "danger" } as const;
 

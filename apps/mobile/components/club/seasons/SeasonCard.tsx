@@ -26,8 +26,6 @@ export function SeasonCard({ title, stats }: { title: string; stats: SeasonStats
         <Figure value={wins} label={t("seasons.wins", { count: wins })} />
         <Figure value={draws} label={t("seasons.draws")} />
         <Figure value={losses} label={t("seasons.losses", { count: losses })} />
-      </Row>
-      <Row wrap align="flex-start">
         <Figure value={`${goalsFor}:${goalsAgainst}`} label={t("seasons.goals")} />
         <Figure value={trainings} label={t("seasons.trainings", { count: trainings })} />
         <Figure value={format.percent(stats.attendanceRate)} label={t("club.attendance")} />

@@ -7,6 +7,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { SectionTitle } from "@/components/ui/SectionTitle";
 import { Text } from "@/components/ui/Text";
 import { useRecords } from "@/hooks/useTeam";
+import { breakable } from "@/lib/breakable";
 import { OpponentSheet } from "./OpponentSheet";
 
 export function OpponentList(): ReactElement | null {
@@ -25,7 +26,7 @@ export function OpponentList(): ReactElement | null {
         {opponents.map((opponent) => (
           <ListRow
             key={opponent.name}
-            title={opponent.name}
+            title={breakable(opponent.name)}
             subtitle={opponent.shortName}
             leading={<Crest club={opponent} size={40} />}
             onPress={() => setOpen(opponent)}

@@ -20,7 +20,7 @@ export function SponsorLogo({ mediaUri, removeLabel, onRemove }: SponsorLogoProp
   return (
     <Row gap={0} style={{ padding: 4, borderRadius: layout.innerRadius, backgroundColor: colors.inset }}>
       <View style={{ padding: 6, borderRadius: 12, backgroundColor: kitColors.white }}>
-        <Image source={source} alt="" contentFit="contain" style={{ width: 80, height: 36 }} />
+        <Image source={source} accessibilityLabel="" contentFit="contain" style={{ width: 80, height: 36 }} />
       </View>
       <IconButton icon="close" fill="none" label={removeLabel} onPress={onRemove} />
     </Row>

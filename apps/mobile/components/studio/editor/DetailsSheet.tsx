@@ -2,7 +2,7 @@ import { publishesScores } from "@coach/domain/match";
 import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
-import { Row } from "@/components/ui/Row";
+import { ButtonPair } from "@/components/ui/ButtonPair";
 import { Sheet } from "@/components/ui/Sheet";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { TextField } from "@/components/ui/TextField";
@@ -66,23 +66,16 @@ export function DetailsSheet({ draft, proof, onClose }: DetailsSheetProps): Reac
         value={caption}
         onChange={(typed) => draft.change({ caption: typed })}
       />
-      <Row>
+      <ButtonPair>
         <Button
-          grow
           size="small"
           variant="neutral"
           label={t("studio.details.reset")}
           disabled={!draft.edits && draft.caption === undefined}
           onPress={() => draft.change({ edits: undefined, caption: undefined })}
         />
-        <Button
-          grow
-          size="small"
-          variant="soft"
-          label={t("studio.details.copy")}
-          onPress={() => copyCaption(caption)}
-        />
-      </Row>
+        <Button size="small" variant="soft" label={t("studio.details.copy")} onPress={() => copyCaption(caption)} />
+      </ButtonPair>
       <Button label={t("common.done")} onPress={onClose} />
     </Sheet>
   );

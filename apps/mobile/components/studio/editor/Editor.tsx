@@ -94,7 +94,11 @@ export function Editor({ draft, surroundings, extra, children: frame }: EditorPr
         </Row>
         {picture()}
         {paged && (
-          <Pager page={proof.graphic.page ?? 0} pages={proof.pages} onChange={(page) => draft.change({ page })} />
+          <Pager
+            page={proof.graphic.page ?? 0}
+            pages={proof.pages}
+            onChange={(page) => draft.change({ page, published: draft.published })}
+          />
         )}
       </Card>
       {cropping && <PhotoTools draft={draft} travel={proof.drawing.photoTravel} hint={!short} onDone={closeTool} />}

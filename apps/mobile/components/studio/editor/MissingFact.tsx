@@ -22,6 +22,7 @@ export function MissingFact({ missing, draft }: { missing: Missing; draft: Draft
   const remedies: Record<Missing, [IconName, () => void]> = {
     match: ["calendar-outline", addMatch],
     fixtures: ["calendar-outline", addMatch],
+    weekend: ["calendar-outline", addMatch],
     opponent: ["shield-outline", () => navigationRef.navigate("EventForm", { eventId })],
     lineup: ["shirt-outline", () => navigationRef.navigate("Lineup", { eventId })],
     player: ["people-outline", () => navigationRef.navigate("PlayerForm")],
@@ -34,7 +35,7 @@ export function MissingFact({ missing, draft }: { missing: Missing; draft: Draft
       <EmptyState
         icon={icon}
         title={t(`studio.missing.${missing}.title`)}
-        message={t(canEdit ? `studio.missing.${missing}.message` : "studio.missing.viewer")}
+        message={t(canEdit || missing === "weekend" ? `studio.missing.${missing}.message` : "studio.missing.viewer")}
       />
       {canEdit && (
         <Button

@@ -5,7 +5,6 @@ import { useTranslation } from "react-i18next";
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { useDraft } from "@/hooks/studio/useDraft";
-import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import type { Setting } from "@/services/studio/subjects";
 import { BrandKitButton } from "./BrandKitButton";
 import { Editor } from "./Editor";
@@ -23,7 +22,6 @@ interface SingleGraphicProps {
 export function SingleGraphic({ team, type, opened }: SingleGraphicProps): ReactElement {
   const { t } = useTranslation();
   const draft = useDraft(team, type, opened);
-  useLeaveGuard(draft.unsaved);
   return (
     <Editor draft={draft} surroundings={SURROUNDINGS} extra={<BrandKitButton draft={draft} fill="none" />}>
       {(page, editDetails) => (

@@ -3,9 +3,11 @@ import type { GraphicType } from "@coach/graphics";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
+import { IconButton } from "@/components/ui/IconButton";
 import { TabScreen } from "@/components/ui/TabScreen";
 import { useDraft } from "@/hooks/studio/useDraft";
 import { useSource } from "@/hooks/studio/useSource";
+import { useLargeText } from "@/hooks/useLargeText";
 import { openingType } from "@/services/studio/subjects";
 import { BrandKitButton } from "./BrandKitButton";
 import { Editor } from "./Editor";
@@ -19,6 +21,8 @@ export function StudioTab({ team, eventId }: { team: Team; eventId?: string }): 
   const source = useSource(team);
   const [type, setType] = useState<GraphicType>(() => openingType(source, eventId));
   const draft = useDraft(team, type, { eventId });
+  const largeText = useLargeText();
+  const details = { icon: "create-outline", label: t("studio.details.title") } as const;
   return (
     <Editor draft={draft} surroundings={SURROUNDINGS}>
       {({ children, footer }, editDetails) => (
@@ -28,15 +32,12 @@ export function StudioTab({ team, eventId }: { team: Team; eventId?: string }): 
           actions={
             <>
               <BrandKitButton draft={draft} />
-              {editDetails && (
-                <Button
-                  size="small"
-                  variant="neutral"
-                  icon="create-outline"
-                  label={t("studio.details.title")}
-                  onPress={editDetails}
-                />
-              )}
+              {editDetails &&
+                (largeText ? (
+                  <IconButton {...details} onPress={editDetails} />
+                ) : (
+                  <Button size="small" variant="neutral" {...details} onPress={editDetails} />
+                ))}
             </>
           }
         >

@@ -7,6 +7,7 @@ import { Stack } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import type { Draft } from "@/hooks/studio/useDraft";
+import { breakable } from "@/lib/breakable";
 
 /** Says what the graphic is about, and offers the other matches, players or weekends. */
 export function SubjectPicker({ draft: { subject, subjects, choose } }: { draft: Draft }): ReactElement | null {
@@ -38,7 +39,7 @@ export function SubjectPicker({ draft: { subject, subjects, choose } }: { draft:
           {subjects.map((each) => (
             <ListRow
               key={each.id}
-              title={each.title}
+              title={breakable(each.title)}
               subtitle={each.detail}
               trailing={each === subject && <Icon name="checkmark" color="accent" />}
               onPress={() => {

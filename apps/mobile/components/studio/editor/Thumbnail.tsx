@@ -78,7 +78,13 @@ export const Thumbnail = memo(function Thumbnail({
           </View>
         )}
       </View>
-      <Text variant="badge" color={selected ? "accent" : "secondary"} center numberOfLines={1}>
+      <Text
+        variant="badge"
+        color={selected ? "accent" : "secondary"}
+        center
+        numberOfLines={1}
+        maxFontSizeMultiplier={1}
+      >
         {leadsStyle ? style : name}
       </Text>
     </Touchable>

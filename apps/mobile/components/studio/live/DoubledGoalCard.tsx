@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
+import { ButtonPair } from "@/components/ui/ButtonPair";
 import { Card } from "@/components/ui/Card";
-import { Row } from "@/components/ui/Row";
 import { save } from "@/store/save";
 import { dropGoal } from "./dropGoal";
 import type { MatchSides } from "./sides";
@@ -15,22 +15,20 @@ export function DoubledGoalCard({ doubled, sides }: { doubled: DoubledGoal; side
   return (
     <Card style={{ padding: 10 }}>
       <Banner tone="warning" icon="copy-outline" text={t("lineup.live.doubled", { name: sides.names[side] })} />
-      <Row>
+      <ButtonPair>
         <Button
-          grow
           size="small"
           variant="neutral"
           label={t("lineup.live.keepBoth")}
           onPress={() => save(keepBothGoals(doubled))}
         />
         <Button
-          grow
           size="small"
           variant="soft"
           label={t("lineup.live.countOnce")}
           onPress={() => dropGoal(doubled.extra)}
         />
-      </Row>
+      </ButtonPair>
     </Card>
   );
 }

@@ -55,7 +55,7 @@ export function GoalButtons({ sides, onGoal, onMiss }: GoalButtonsProps): ReactE
                   {word}
                 </Text>
               </Row>
-              <Text variant="label" color={ink} center style={{ alignSelf: "stretch" }}>
+              <Text variant="label" color={ink} center maxFontSizeMultiplier={1.2} style={{ alignSelf: "stretch" }}>
                 {name}
               </Text>
             </Touchable>

@@ -78,7 +78,7 @@ export function GoalSheet({ goal, event, onClose }: GoalSheetProps): ReactElemen
           onPick={(scorerId) => saveWith(scorerId === goal.scorerId ? NOBODY : { scorerId })}
         />
       )}
-      <Row gap={8}>
+      <Row gap={8} align="stretch">
         <IconButton
           icon="trash-outline"
           size={48}
@@ -88,11 +88,12 @@ export function GoalSheet({ goal, event, onClose }: GoalSheetProps): ReactElemen
         />
         <Button
           grow
+          size="small"
           variant="neutral"
           label={t(goal.ownGoal ? "lineup.live.noOwnGoal" : "lineup.live.ownGoal")}
           onPress={() => saveWith(goal.ownGoal ? NOBODY : { ownGoal: true })}
         />
-        <Button grow label={t("common.save")} onPress={() => saveWith()} />
+        <Button grow size="small" label={t("common.save")} onPress={() => saveWith()} />
       </Row>
     </Sheet>
   );

@@ -31,7 +31,7 @@ export function Scoreboard({ state, sides, phase }: ScoreboardProps): ReactEleme
   const club = (side: Side): ReactElement => (
     <Stack key={side} grow center gap={4}>
       <Crest club={sides.clubs[side]} size={CREST_SIZE} />
-      <Text variant="label" center style={{ alignSelf: "stretch" }}>
+      <Text variant="label" center maxFontSizeMultiplier={1.2} style={{ alignSelf: "stretch" }}>
         {sides.names[side]}
       </Text>
       {penalties && <KickMarks kicks={kicks.filter((kick) => kick.side === side)} />}
@@ -61,7 +61,7 @@ export function Scoreboard({ state, sides, phase }: ScoreboardProps): ReactEleme
         </Text>
       </Row>
       {notes ? (
-        <Text variant="label" color="secondary" center>
+        <Text variant="label" color="secondary" center maxFontSizeMultiplier={1.2}>
           {notes}
         </Text>
       ) : null}

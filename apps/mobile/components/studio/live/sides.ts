@@ -1,6 +1,7 @@
 import type { Team, TeamRecords } from "@coach/domain";
 import type { CalendarEvent } from "@coach/domain/calendar";
 import { type Opponent, opponentNamed, type Score, type Side } from "@coach/domain/match";
+import { breakable } from "@/lib/breakable";
 import { i18n } from "@/lib/i18n";
 
 export interface MatchSides {
@@ -9,10 +10,7 @@ export interface MatchSides {
   homeFirst: [Side, Side];
 }
 
-/** It may break after a slash, as the names of joint teams need to. */
-function nameOf({ name, shortName }: Opponent): string {
-  return (shortName || name).replaceAll("/", "/\u200b");
-}
+const nameOf = ({ name, shortName }: Opponent): string => breakable(shortName || name);
 
 export function sidesOf(team: Team, records: TeamRecords, event: CalendarEvent): MatchSides {
   const them = opponentNamed(records, event.opponent || i18n.t("graphics.fields.opponent"));

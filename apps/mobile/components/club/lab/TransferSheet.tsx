@@ -12,7 +12,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { ChipGroup } from "@/components/ui/ChipGroup";
-import { Stack } from "@/components/ui/Stack";
+import { Sheet } from "@/components/ui/Sheet";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { TextField } from "@/components/ui/TextField";
 import { useAppForm } from "@/hooks/useAppForm";
@@ -21,7 +21,8 @@ import { requiredText } from "@/lib/formFields";
 import { newId } from "@/services/ids";
 import { save } from "@/store/save";
 
-const schema = transferSchema.extend({ name: requiredText(80) });
+const LONGEST_NAME = 80;
+const schema = transferSchema.extend({ name: requiredText(LONGEST_NAME) });
 
 export interface TransferDraft {
   target?: Entity<"transfer">;
@@ -29,10 +30,14 @@ export interface TransferDraft {
   position?: Position;
 }
 
-export function TransferForm({ target, position = "MID", onDone }: TransferDraft & { onDone(): void }): ReactElement {
+/** Closing it saves too, so that nothing typed is lost. */
+export function TransferSheet({ target, position = "MID", onDone }: TransferDraft & { onDone(): void }): ReactElement {
   const { t } = useTranslation();
   const team = useTeam();
-  const { field, submit, saving, values } = useAppForm(schema, target ?? { name: "", position, status: "watch" });
+  const { field, submit, saving, values, dirty } = useAppForm(
+    schema,
+    target ?? { name: "", position, status: "watch" },
+  );
   const records = useRecords();
   const [id] = useState(() => target?.id ?? newId());
   const [joins, setJoins] = useState(target?.status !== "signed");
@@ -48,9 +53,10 @@ export function TransferForm({ target, position = "MID", onDone }: TransferDraft
   async function remove(): Promise<void> {
     if (await save([removeRecord(team.id, "transfer", id)], { undoable: t("lab.transfers.deleted") })) onDone();
   }
+  const close = (): unknown => (dirty && values.name.trim() ? store().then(onDone) : onDone());
   return (
-    <Stack>
-      <TextField label={t("lab.transfers.name")} autoCapitalize="words" {...field("name")} />
+    <Sheet open title={t("lab.transfers.target")} onClose={close}>
+      <TextField label={t("lab.transfers.name")} autoCapitalize="words" maxLength={LONGEST_NAME} {...field("name")} />
       <ChipGroup
         label={t("lab.transfers.position")}
         options={POSITIONS.map((value) => ({ value, label: t(`common.position.${value}`) }))}
@@ -64,6 +70,6 @@ export function TransferForm({ target, position = "MID", onDone }: TransferDraft
       {canJoin && <SwitchRow label={t("lab.transfers.joins")} value={joins} onChange={setJoins} />}
       <Button label={t("common.save")} busy={saving} onPress={store} />
       {target && <Button variant="danger" label={t("common.delete")} onPress={remove} />}
-    </Stack>
+    </Sheet>
   );
 }
