@@ -154,3 +154,11 @@ describe("a weekly rule", () => {
     expect(starts()).toEqual(["10-13 19:00", "10-20 19:00", "10-27 19:00", "11-03 19:00"]);
   });
 });
+
+test("a tournament moves or goes missing with its list, and one pasted alone is another", () => {
+  club.import("05.09. Turnier in Au\n19.09. Kinderfestival\n03.10. Hallenturnier");
+  const plan = club.import("05.09. Turnier in Au\n20.09. Kinderfestival");
+  expect(states(plan)).toEqual(["unchanged", "changed"]);
+  expect(plan.missing).toMatchObject([{ title: "Hallenturnier" }]);
+  expect(states(club.import("14.11. Kinderfestival"))).toEqual(["new"]);
+});

@@ -10,6 +10,8 @@ test.each([
   "Parent First Name,Player First Name,Player Last Name,Jersey #,Role,Position,Birthdate\nAnn,Mia Sophie,von Roth,7,Player,M,2014-03-22\n,Tom,Berg,,Coach,,",
   "7\tMia Sophie\tvon Roth\tMID\t22.03.2014",
   "7\tMia Sophie von Roth\tMID\t22.03.2014",
+  "Mia Sophie von Roth 7 MF 22.03.2014",
+  "7 Mia Sophie von Roth (Mittelfeld) - geb. 22.3.14 ⚽",
 ])("reads %j", (text) => {
   expect(readPlayers(text).items).toEqual([{ kind: "player", ref: expect.any(String), ...MIA }]);
 });
@@ -25,6 +27,16 @@ test("a pasted list of names", () => {
     ["Ben", "Kurz", 9],
     ["Leo", "", undefined],
   ]);
+});
+
+test.each([
+  "Mia, Ben, Leo",
+  "Mia 2018\nBen (2019)\nLeo",
+  "Kader F-Jugend 2026\nMia 22.03.2018\nBen\nLeo 9\nStand 01.08.2026",
+])("%j from a chat has three players", (text) => {
+  expect(readPlayers(text).items).toMatchObject(
+    ["Mia", "Ben", "Leo"].map((firstName) => ({ firstName, lastName: "" })),
+  );
 });
 
 test("an impossible birthdate skips its row, and an unclear one is a question", () => {

@@ -220,3 +220,23 @@ test.each([
   "Dear parents,\nsee you soon.",
   '{"a": 1}',
 ])("%j is no schedule", (text) => expect(() => read(text)).toThrow("noDateColumn"));
+
+test.each([
+  "12.10.-16.10. Ferien",
+  "• 12.-16.10.2026: Ferien",
+  "Mo 12.10. bis Fr 16.10. Ferien",
+  "12 Oct - 16 Oct Ferien",
+  "12-16 Oct Ferien",
+  "Oct 12-16 Ferien",
+  "Datum;Termin\n12.10.-16.10.;Ferien",
+])("the end of the span in %j is no time, year or title", (text) => {
+  expect(read(text).items).toMatchObject([{ kind: "break", name: "Ferien", start: "2026-10-12", end: "2026-10-16" }]);
+});
+
+test.each([
+  ["24.10. 10-13 Uhr Spielfest", { type: "tournament", time: "10:00", durationMin: 180 }],
+  ["24.10.26 - 10.10 TSV Au (A)", { type: "match", time: "10:10" }],
+  ["24.10.-26.10. Trainingslager", { type: "other", title: "Trainingslager", durationMin: 3 * 1440 }],
+])("reads the line %j", (text, facts) => {
+  expect(read(text).items).toMatchObject([{ day: "2026-10-24", ...facts }]);
+});

@@ -236,7 +236,7 @@ export const exchange = defineMessages({
       skipped: "Übersprungen",
     },
     sectionHint: {
-      missing: "Diese Spiele bleiben im Kalender. Prüfe, ob sie abgesetzt wurden.",
+      missing: "Diese Termine bleiben im Kalender. Prüfe, ob sie abgesetzt wurden.",
       played: "Die Datei nennt dafür einen anderen Termin. Was gespielt ist, wird nie verschoben.",
       deleted: "Hake an, was zurückkommen soll.",
       unread: "Tippe auf eine Zeile, um sie zu korrigieren. Die anderen werden auch so importiert.",

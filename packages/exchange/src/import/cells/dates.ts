@@ -8,6 +8,8 @@ export interface TypedDate {
   order?: DateOrder;
   year?: string;
   weekday?: number;
+  /** The last day, where the cell names a span. */
+  until?: TypedDate;
   /** What follows the date in its cell, such as a time. */
   rest: string;
 }
@@ -39,8 +41,10 @@ const WEEKDAY_NAMES = WEEKDAYS.map(whole);
 
 const MONTH = `(${MONTHS.join("|")})(?![a-z])\\.?`;
 const DAY = "(\\d{1,2})(?:st|nd|rd|th|\\.)?";
+/** The 10 of "24.10. 10-13 Uhr", or the 30 of "26 Oct - 30 Oct". */
+const PART_OF_SPAN = `(?<= )\\d\\d[-–]\\d|(?<=- ?)\\d\\d(?:st|nd|rd|th|\\.)? (?:${MONTHS.join("|")})(?![a-z])`;
 /** Two digits are a year only where they cannot be the start of a time. */
-const YEAR = "((?:19|20)\\d\\d(?!\\d)|\\d\\d(?![\\d:]|\\.\\d| ?(?:[ap]\\.?m|uhr|h)\\b))";
+const YEAR = `((?:19|20)\\d\\d(?!\\d)|(?!${PART_OF_SPAN})\\d\\d(?![\\d:]|\\.\\d| ?(?:[ap]\\.?m|uhr|h)\\b))`;
 const LEADING_WEEKDAY = new RegExp(`^(${WEEKDAYS.join("|")})(?![a-z])[.,\\s-]*(?:(?:den|der|the) )?`, "i");
 const TRAILING_WEEKDAY = new RegExp(`^\\(?(${WEEKDAYS.join("|")})\\.?\\)?(?=$|,? \\d)`, "i");
 const YEAR_FIRST = /^((?:19|20)\d\d)(?:[-/.] ?(\d\d?)[-/.] ?(\d\d?)\.?|(\d\d)(\d\d))(?!\d)/;
@@ -49,6 +53,13 @@ const DAY_MONTH = new RegExp(`^${DAY}(?: of)?[-/ ]?${MONTH}(?:[-/, ]*'?${YEAR})?
 const MONTH_DAY = new RegExp(`^${MONTH}[-/ ]?${DAY}(?!\\d)(?:[-/, ]+'?${YEAR})?`, "i");
 /** "02.-06.11.2026" */
 const SHORT_RANGE = /^(\d\d?\.) ?[-–] ?(\d\d?\.)(\d\d?\.\d*)/;
+/** "26-30 Oct" and "Oct 26-30" */
+const DAYS_THEN_MONTH = new RegExp(`^${DAY} ?[-–] ?${DAY} ${MONTH}`, "i");
+const MONTH_THEN_DAYS = new RegExp(`^${MONTH} ${DAY}[-–]${DAY}(?![\\d:.]| ?[ap]m)`, "i");
+const UNTIL = /^ ?(?:[-–]|bis(?: zum)?|to) ?/i;
+/** As likely a time or a score as a date. */
+const TWO_NUMBERS = /^\d\d? ?[-.] ?\d\d?$/;
+const BULLET = /^[•*–-] /;
 const EXCEL_SERIAL = /^[2-6]\d{4}([.,]\d+)?$/;
 const EXCEL_DAYS_BEFORE_1970 = 25_569;
 
@@ -86,16 +97,34 @@ function readSerial(text: string): TypedDate | undefined {
   return date && { ...date, rest: serial % 1 ? (serial % 1).toFixed(6) : "" };
 }
 
+/** Gives each end of a span its month. */
+function spelledOut(text: string): string {
+  return text
+    .replace(SHORT_RANGE, "$1$3 - $2$3")
+    .replace(DAYS_THEN_MONTH, "$1 $3 - $2 $3")
+    .replace(MONTH_THEN_DAYS, "$1 $2 - $1 $3");
+}
+
+function readLastDay(rest: string): TypedDate | undefined {
+  if (!UNTIL.test(rest)) return undefined;
+  const text = rest.replace(UNTIL, "").replace(LEADING_WEEKDAY, "");
+  const date = readLeadingDate(text);
+  if (!date || (date.order && date.second > 12)) return undefined;
+  return TWO_NUMBERS.test(text.slice(0, text.length - date.rest.length)) ? undefined : date;
+}
+
 /** Reads the date that a cell starts with, in English or German. */
-export function readTypedDate(text: string): TypedDate | undefined {
+export function readTypedDate(cell: string): TypedDate | undefined {
+  const text = cell.replace(BULLET, "");
   if (EXCEL_SERIAL.test(text)) return readSerial(text);
   const before = LEADING_WEEKDAY.exec(text);
-  const date = readLeadingDate(text.slice(before?.[0].length).replace(SHORT_RANGE, "$1$3 - $2$3"));
+  const date = readLeadingDate(spelledOut(text.slice(before?.[0].length)));
   if (!date) return undefined;
-  const tail = date.rest.replace(/^(T(?=\d)|[\s,|@–-]+)/, "");
+  const until = readLastDay(date.rest);
+  const tail = (until ?? date).rest.replace(/^(T(?=\d)|[\s,:|@–-]+)/, "");
   const after = TRAILING_WEEKDAY.exec(tail);
   const rest = tail.slice(after?.[0].length).replace(/^[\s,]*((at|um|ab) (?=\d))?/i, "");
-  return { ...date, weekday: readWeekday(before?.[1] ?? after?.[1] ?? ""), rest };
+  return { ...date, weekday: readWeekday(before?.[1] ?? after?.[1] ?? ""), until, rest };
 }
 
 export function validDay(year: number, month: number, day: number): Day | undefined {

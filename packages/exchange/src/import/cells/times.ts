@@ -62,7 +62,10 @@ export function readTypedTime(text: string): TypedTime | undefined {
 
 /** Whether the text starts with something that can only be a time. */
 export function startsWithTime(text: string): boolean {
-  return /^\d\d?([:.]\d\d(?!\.\d)| ?([ap]\.?m|uhr)\b)/i.test(text) && readTypedTime(text) !== undefined;
+  return (
+    /^\d\d?([:.]\d\d(?!\.\d)|([-–]\d\d?([:.]\d\d)?)? ?([ap]\.?m|uhr)\b)/i.test(text) &&
+    readTypedTime(text) !== undefined
+  );
 }
 
 /** "90", "90 min", "1:30", "1.5 h", "1h 30m" or "2x35". */

@@ -5,9 +5,10 @@ import { fold } from "../cells/text";
 const BYE =
   /^\(?(spielfrei|freilos|frei|bye( week)?|no (game|match|fixture)s?|free( week(end)?)?|kein spiel)\)?$|^spielfrei\b/;
 const OTHER =
-  /\b(meeting|party|social|dinner|bbq|photos?|pictures?|presentation|awards?|fundraiser|agm|camp|trip|banquet|birthday)\b|feier\b|fest\b|abend\b|sitzung|versammlung|besprechung|ausflug|camp\b|foto|geburtstag|grillen/;
-const TRAINING = /training(?!sspiel| (match|game))|\b(practi[cs]es?|workout|session|conditioning)\b|uebungseinheit/;
-const TOURNAMENT = /turnier|\b(tournament|tourney|jamboree|gala|showcase)\b|festival|funino/;
+  /\b(meeting|party|social|dinner|bbq|photos?|pictures?|presentation|awards?|fundraiser|agm|camp|trip|banquet|birthday)\b|feier\b|fest\b|abend\b|sitzung|versammlung|besprechung|ausflug|lager\b|camp\b|foto|geburtstag|grillen/;
+const TRAINING =
+  /training(?!s(spiel|lager|camp)| (match|game|camp))|\b(practi[cs]es?|workout|session|conditioning)\b|uebungseinheit/;
+const TOURNAMENT = /turnier|\b(tournament|tourney|jamboree|gala|showcase)\b|festival|funino|spielfest/;
 const CUP = /cup\b|masters\b/;
 const BREAK =
   /ferien|feiertag|pause\b|urlaub|(trainings|schul)frei|kein training|ostern|weihnachten|pfingsten|\b(holidays?|half[- ]?term|break|vacation|recess|no (training|practice|school)|easter|christmas|thanksgiving)\b/;

@@ -128,5 +128,15 @@ export function matchEvents(
   run({ bucket: (event) => season(event)?.concat(nameOf(event.opponent ?? "").key), accepts: isSameFixture });
   run({ bucket: season, accepts: isSameFixture });
   run({ bucket: matchDay, accepts: (read, known) => !known.opponent || !read.opponent || sameClub(read, known) });
+  // Festivals often share one name, so only a list that is known from its other events can move one.
+  if (matched.size === 0) return matched;
+  run({
+    bucket: ({ type, day, title }) =>
+      type === "tournament" && title ? `${seasonOf(day, context)} ${fold(title)}` : undefined,
+    accepts: (read, known) =>
+      Boolean(known.importKey) &&
+      !(keysAreStable && read.key) &&
+      [read, known].every(({ day }) => day >= context.today),
+  });
   return matched;
 }

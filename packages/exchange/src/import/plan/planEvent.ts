@@ -3,6 +3,7 @@ import {
   type CalendarEvent,
   cancelEvent,
   meetTimeAfterMove,
+  prefill,
   reinstateEvent,
   updateEvent,
 } from "@coach/domain/calendar";
@@ -42,7 +43,9 @@ export function newEventRow(event: ImportedEvent, id: string, context: PlanConte
   const fields = {
     ...facts,
     start,
-    durationMin: facts.durationMin ?? USUAL_MINUTES,
+    durationMin:
+      facts.durationMin ??
+      (time && event.type === "tournament" ? prefill([], event.type, day).durationMin : USUAL_MINUTES),
     status,
     importKey: key ?? id,
   } as const;

@@ -112,8 +112,10 @@ export function planSchedule(items: ScheduleItem[], given: PlanContext): Plan {
   });
 
   const found = new Set(matched.values());
+  const listed = new Set(events.map(({ type }) => type));
   const isMissing = (known: CalendarEvent): boolean =>
-    known.type === "match" &&
+    (known.type === "match" || known.type === "tournament") &&
+    listed.has(known.type) &&
     Boolean(known.importKey) &&
     known.status === "planned" &&
     known.day >= context.today &&
@@ -127,6 +129,6 @@ export function planSchedule(items: ScheduleItem[], given: PlanContext): Plan {
     rows: [...breakRows, ...seriesRows, ...newSeries, ...eventRows].sort(
       (a, b) => Number(dayOf(a) > dayOf(b)) - Number(dayOf(a) < dayOf(b)),
     ),
-    missing: events.some(({ type }) => type === "match") ? knowns.filter(isMissing) : [],
+    missing: knowns.filter(isMissing),
   };
 }

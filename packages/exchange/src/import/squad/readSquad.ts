@@ -13,13 +13,12 @@ import { dateOrderOf } from "../cells/dateOrder";
 import { dayOf, readTypedDate } from "../cells/dates";
 import { fold, isPlaceholder } from "../cells/text";
 import { findTable, shiftedRowTest, type Table } from "../tables/findTable";
-import { isName, namesStaff, readPosition, readShirtNumber, squadTable } from "./squadTable";
+import { FOOTER, isName, namesStaff, readPosition, readShirtNumber, squadTable } from "./squadTable";
+import { asTable } from "./typedList";
 
 type Name = Pick<ImportedPlayer, "firstName" | "lastName" | "number">;
 
 const PARTICLE = /^(von|van|vom|zu|de[rnl]?|d[aiu]|dos|la|le|el|al|ter|ten|bin)$/i;
-const FOOTER =
-  /^(total|summe|gesamt|anzahl|stand|seite|page|printed|exported|generated|erstellt)\b(?! \p{Lu}\p{Ll}+$)/iu;
 
 /** Drops marks such as "(m)" or "(C)". */
 function bareName(cell: string): string {
@@ -59,7 +58,7 @@ function unreadCells(row: TableRow, table: Table, player: ImportedPlayer): Impor
 
 export function readSquad(source: Source, options: ReadOptions): Reading<ImportedPlayer> {
   if (source.kind === "calendar") throw new ImportError("noNameColumn");
-  const { table, question } = findTable(source.sheets, squadTable, options);
+  const { table, question } = findTable(source.sheets.map(asTable), squadTable, options);
   if (question) return { question, items: [], skipped: [] };
   if (!squadTable.isUsable(table.columns.map(({ field }) => field))) throw new ImportError("noNameColumn");
 
@@ -107,5 +106,5 @@ export function readSquad(source: Source, options: ReadOptions): Reading<Importe
 }
 
 export function squadColumns(source: Source, answers: Answers): Column[] {
-  return source.kind === "table" ? findTable(source.sheets, squadTable, answers).table.columns : [];
+  return source.kind === "table" ? findTable(source.sheets.map(asTable), squadTable, answers).table.columns : [];
 }

@@ -15,6 +15,9 @@ const POSITION_WORDS: [Position, RegExp][] = [
   ],
 ];
 
+export const FOOTER =
+  /^(total|summe|gesamt|anzahl|stand|seite|page|printed|exported|generated|erstellt)\b(?! \p{Lu}\p{Ll}+$)/iu;
+
 /** Of several, as in "CB / RB", the first counts. */
 export function readPosition(text: string): Position | undefined {
   const first = fold(text).split(/[/,;]/)[0]?.replace(/\./g, "").trim() ?? "";

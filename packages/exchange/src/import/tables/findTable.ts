@@ -69,7 +69,7 @@ function headingIndex(rows: TableRow[], kind: TableKind): number {
 function assignFields(names: string[], samples: string[][], kind: TableKind): (Field | undefined)[] {
   const keys = samples.map((_, index) => headingKey(names[index] ?? ""));
   const fields: (Field | undefined)[] = samples.map(() => undefined);
-  for (const { field, headings: patterns, fits } of kind.rules) {
+  for (const { field, headings: patterns, fits } of names.length > 0 ? kind.rules : []) {
     if (fields.includes(field)) continue;
     const candidates = patterns.flatMap((pattern) =>
       keys.flatMap((key, index) => (!fields[index] && pattern.test(key) ? index : [])),

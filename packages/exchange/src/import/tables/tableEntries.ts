@@ -1,4 +1,5 @@
 import { addDays, type Day, daysBetween, type HomeAway, wallClockAt } from "@coach/domain";
+import { LONGEST_EVENT_DAYS } from "@coach/domain/calendar";
 import {
   type DateOrder,
   ImportError,
@@ -151,6 +152,9 @@ function entryOf(
   const isFixture = Boolean(facts.opponent || (facts.pairings && facts.type === "match"));
   const timing = timingOf(day, time, cell, table, timeZone);
   const isBreak = !isFixture && !timing.time && namesBreak(`${facts.title} ${cell("type")}`);
+  const days = lastDay ? daysBetween(day, lastDay) + 1 : 1;
+  // A match's two dates are the weekend in which it is to be played.
+  const isCamp = !isFixture && !timing.time && facts.type !== "training" && days > 1 && days <= LONGEST_EVENT_DAYS;
   const homeAway = sideOf(cell, table) ?? facts.homeAway;
   const flagged = /cancel|abgesagt/i.test(table.headingOf("status")) && readYesNo(cell("status"));
   const marks = [cell("status"), cell("score"), `${cell("homeScore")}-${cell("awayScore")}`, timeText];
@@ -158,6 +162,7 @@ function entryOf(
     ...origin,
     ...facts,
     ...timing,
+    ...(isCamp && { durationMin: days * 1440 }),
     type: facts.type ?? (homeAway && !facts.title ? "match" : undefined),
     homeAway,
     // One column often holds "Home" in some rows and a ground in others.
@@ -170,7 +175,7 @@ function entryOf(
     cancelled: facts.cancelled || flagged || marks.some((mark) => mark && statesCancelled(mark)) || undefined,
     score: scoreOf(cell, Boolean(facts.pairings)) ?? facts.score,
     key: cell("key").length >= SHORTEST_KEY && !/e\+/i.test(cell("key")) ? cell("key") : undefined,
-    breakEnd: isBreak ? (lastDay && daysBetween(day, lastDay) > 0 ? lastDay : day) : undefined,
+    breakEnd: isBreak ? (days > 1 ? lastDay : day) : undefined,
   };
 }
 
@@ -198,7 +203,7 @@ export function tableEntries(table: Table, options: ReadOptions): Entries {
   const isShifted = shiftedRowTest(table);
   for (const { row, line, text, date } of dateCells) {
     const day = date && dayOf(date, order, years);
-    const end = date && readDate(table.cell(row, "endDate") || date.rest.replace(/^(bis|to) /i, ""));
+    const end = readDate(table.cell(row, "endDate")) ?? date?.until;
     const read =
       date && day && !isShifted(row)
         ? entryOf(row, date, day, end && dayOf(end, order, years), table, options.timeZone)
