@@ -21,7 +21,7 @@ export function CalendarTitle({ title, onPress }: { title: string; onPress(): vo
       onPress={onPress}
       style={{ flex: 1, justifyContent: "center" }}
     >
-      <Text testID="calendar-title" aria-live="polite" variant="title" style={{ fontSize }}>
+      <Text testID="calendar-title" aria-live="polite" variant="title" allowFontScaling={false} style={{ fontSize }}>
         {title}
       </Text>
     </Touchable>

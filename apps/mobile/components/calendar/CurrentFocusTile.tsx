@@ -2,6 +2,7 @@ import { activeFocusPeriod, compareText, focusWeek } from "@coach/domain/calenda
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 import { Card } from "@/components/ui/Card";
 import { Eyebrow } from "@/components/ui/Eyebrow";
 import { ProgressBar } from "@/components/ui/ProgressBar";
@@ -12,6 +13,9 @@ import { useFormat } from "@/hooks/useFormat";
 import { useCanEdit, useRecords } from "@/hooks/useTeam";
 import { useTheme } from "@/hooks/useTheme";
 import { openTab } from "@/navigation/actions";
+
+/** On a narrower phone, "Ballzirkulation" would break in the middle. */
+const WIDTH_FOR_HEADING = 388;
 
 /** Home's tile: the active focus, else the next one, else the way to plan some. */
 export function CurrentFocusTile(): ReactElement {
@@ -30,6 +34,7 @@ export function CurrentFocusTile(): ReactElement {
       .sort((a, b) => compareText(a.start, b.start))[0];
   const { week, weeks } = active ? focusWeek(active, today) : { week: 0, weeks: 4 };
   const tint = period && theme.focusText[period.focus];
+  const isNarrow = useWindowDimensions().width < WIDTH_FOR_HEADING;
   const bars = Math.min(weeks, 8);
 
   const open = (): void => {
@@ -44,7 +49,10 @@ export function CurrentFocusTile(): ReactElement {
   return (
     <Card grow testID="focus-tile" onPress={open} style={{ gap: 4, justifyContent: "space-between" }}>
       <Eyebrow icon="locate" tint={tint} label={t("calendar.focus.current")} />
-      <Text variant="heading" style={[{ paddingVertical: 9 }, tint ? { color: tint } : undefined]}>
+      <Text
+        variant={isNarrow ? "cardTitle" : "heading"}
+        style={[{ paddingVertical: 9 }, tint ? { color: tint } : undefined]}
+      >
         {period ? t(`common.focus.${period.focus}`) : t("calendar.focus.none")}
       </Text>
       <Text variant="small" color="secondary">

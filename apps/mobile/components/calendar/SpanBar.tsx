@@ -1,5 +1,5 @@
 import type { Day } from "@coach/domain";
-import { type Break, type FocusPeriod, focusWeek } from "@coach/domain/calendar";
+import type { Break, FocusPeriod } from "@coach/domain/calendar";
 import type { ReactElement } from "react";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
@@ -11,7 +11,7 @@ import { useCanEdit } from "@/hooks/useTeam";
 import { makeStyles, useTheme } from "@/hooks/useTheme";
 import { i18n } from "@/lib/i18n";
 import { navigationRef } from "@/navigation/actions";
-import { joinFacts, spanText } from "@/services/calendar/eventTexts";
+import { focusWeekText, joinFacts, spanText } from "@/services/calendar/eventTexts";
 
 const useStyles = makeStyles(({ colors }) => ({
   bar: { flexDirection: "row", alignItems: "center", gap: 8, paddingHorizontal: 16, overflow: "hidden" },
@@ -35,14 +35,13 @@ export function SpanBar({ span, day, flush }: SpanBarProps): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
   const canEdit = useCanEdit();
-  const largeText = useLargeText();
+  // At the foot of the week strip it stays in place, so it must leave the cards their room.
+  const stacked = useLargeText() && !flush;
+  const limit = flush ? 1.15 : undefined;
   const isFocus = "focus" in span;
   const ink = isFocus ? "onFocus" : "text";
   const name = isFocus
-    ? joinFacts([
-        i18n.t(`common.focus.${span.focus}`),
-        day && i18n.t("calendar.focus.week", focusWeek(span, day)).replaceAll(" ", "\u00a0"),
-      ])
+    ? joinFacts([i18n.t(`common.focus.${span.focus}`), day && focusWeekText(span, day)])
     : span.name || i18n.t("calendar.break.title");
   const open = (): void => {
     if (isFocus) navigationRef.navigate("FocusPeriod", { periodId: span.id });
@@ -53,16 +52,16 @@ export function SpanBar({ span, day, flush }: SpanBarProps): ReactElement {
       onPress={open}
       style={[
         styles.bar,
-        largeText && styles.stacked,
+        stacked && styles.stacked,
         !flush && styles.rounded,
         isFocus ? { backgroundColor: theme.focus[span.focus] } : styles.pause,
       ]}
     >
-      {!largeText && <Icon name={isFocus ? "locate" : "pause"} size={16} color={ink} />}
-      <Text variant="label" color={ink} style={styles.name}>
+      {!stacked && <Icon name={isFocus ? "locate" : "pause"} size={16} color={ink} />}
+      <Text variant="label" color={ink} maxFontSizeMultiplier={limit} style={styles.name}>
         {name}
       </Text>
-      <Text variant="badge" color={ink} style={{ flexShrink: 0 }}>
+      <Text variant="badge" color={ink} maxFontSizeMultiplier={limit} style={{ flexShrink: 0 }}>
         {day ? i18n.t("calendar.event.until", { day: format.day(span.end, "dayMonth") }) : spanText(span, format)}
       </Text>
     </Touchable>

@@ -1,9 +1,9 @@
 import type { ImportedBreak } from "@coach/exchange/model";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { FieldPair } from "@/components/calendar/forms/FieldPair";
 import { Button } from "@/components/ui/Button";
 import { MomentField } from "@/components/ui/MomentField";
-import { Row } from "@/components/ui/Row";
 import { TextField } from "@/components/ui/TextField";
 import { useAppForm } from "@/hooks/useAppForm";
 import { breakCorrection, type CorrectionProps } from "./correctionSchemas";
@@ -14,10 +14,10 @@ export function BreakCorrection({ item, onSave }: CorrectionProps<ImportedBreak>
   return (
     <>
       <TextField label={t("exchange.column.title")} {...field("name")} />
-      <Row align="flex-start">
-        <MomentField grow mode="date" label={t("exchange.preview.firstDay")} {...field("start")} />
-        <MomentField grow mode="date" label={t("exchange.preview.lastDay")} {...field("end")} />
-      </Row>
+      <FieldPair>
+        <MomentField mode="date" label={t("exchange.preview.firstDay")} {...field("start")} />
+        <MomentField mode="date" label={t("exchange.preview.lastDay")} {...field("end")} />
+      </FieldPair>
       <Button label={t("common.done")} onPress={submit((values) => onSave({ ...item, ...values }))} />
     </>
   );

@@ -2,10 +2,10 @@ import { EVENT_TYPES } from "@coach/domain";
 import type { ImportedEvent } from "@coach/exchange/model";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { FieldPair } from "@/components/calendar/forms/FieldPair";
 import { Button } from "@/components/ui/Button";
 import { ChipGroup } from "@/components/ui/ChipGroup";
 import { MomentField } from "@/components/ui/MomentField";
-import { Row } from "@/components/ui/Row";
 import { TextField } from "@/components/ui/TextField";
 import { useAppForm } from "@/hooks/useAppForm";
 import { type CorrectionProps, eventCorrection } from "./correctionSchemas";
@@ -29,10 +29,10 @@ export function EventCorrection({ item, onSave }: CorrectionProps<ImportedEvent>
         options={EVENT_TYPES.map((value) => ({ value, label: t(`common.eventType.${value}`) }))}
         {...field("type")}
       />
-      <Row align="flex-start">
-        <MomentField grow mode="date" label={t("exchange.column.date")} {...field("day")} />
-        <MomentField grow optional mode="time" label={t("exchange.column.time")} {...field("time")} />
-      </Row>
+      <FieldPair>
+        <MomentField mode="date" label={t("exchange.column.date")} {...field("day")} />
+        <MomentField optional mode="time" label={t("exchange.column.time")} {...field("time")} />
+      </FieldPair>
       <TextField label={t(isMatch ? "exchange.column.opponent" : "exchange.column.title")} {...field("name")} />
       {isMatch && (
         <ChipGroup

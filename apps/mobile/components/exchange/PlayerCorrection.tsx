@@ -2,6 +2,7 @@ import { POSITIONS } from "@coach/domain";
 import type { ImportedPlayer } from "@coach/exchange/model";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { FieldPair } from "@/components/calendar/forms/FieldPair";
 import { Button } from "@/components/ui/Button";
 import { ChipGroup } from "@/components/ui/ChipGroup";
 import { MomentField } from "@/components/ui/MomentField";
@@ -21,10 +22,10 @@ export function PlayerCorrection({ item, onSave }: CorrectionProps<ImportedPlaye
         <TextField grow label={t("exchange.column.firstName")} {...field("firstName")} />
         <TextField grow label={t("exchange.column.lastName")} {...field("lastName")} />
       </Row>
-      <Row align="flex-start">
-        <TextField grow label={t("exchange.column.number")} inputMode="numeric" {...field("number")} />
-        <MomentField grow optional mode="date" label={t("exchange.column.birthdate")} {...field("birthdate")} />
-      </Row>
+      <FieldPair>
+        <TextField label={t("exchange.column.number")} inputMode="numeric" {...field("number")} />
+        <MomentField optional mode="date" label={t("exchange.column.birthdate")} {...field("birthdate")} />
+      </FieldPair>
       <ChipGroup
         label={t("exchange.column.position")}
         options={POSITIONS.map((value) => ({ value, label: t(`common.positionShort.${value}`) }))}

@@ -2,11 +2,11 @@ import { correctSeries } from "@coach/exchange/import";
 import type { ImportedSeries } from "@coach/exchange/model";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { FieldPair } from "@/components/calendar/forms/FieldPair";
 import { RhythmField } from "@/components/calendar/forms/RhythmField";
 import { WeekdayField } from "@/components/calendar/forms/WeekdayField";
 import { Button } from "@/components/ui/Button";
 import { MomentField } from "@/components/ui/MomentField";
-import { Row } from "@/components/ui/Row";
 import { TextField } from "@/components/ui/TextField";
 import { useAppForm } from "@/hooks/useAppForm";
 import { type CorrectionProps, seriesCorrection } from "./correctionSchemas";
@@ -20,14 +20,14 @@ export function SeriesCorrection({ item, onSave }: CorrectionProps<ImportedSerie
     <>
       <WeekdayField label={t("calendar.form.weekdays")} {...field("weekdays")} />
       <RhythmField offered={[1, 2]} {...field("everyWeeks")} />
-      <Row align="flex-start">
-        <MomentField grow mode="date" label={t("exchange.preview.firstDay")} {...field("day")} />
-        <MomentField grow mode="date" label={t("exchange.preview.lastDay")} {...field("end")} />
-      </Row>
-      <Row align="flex-start">
-        <MomentField grow optional mode="time" label={t("exchange.column.time")} {...field("time")} />
-        <TextField grow label={t("exchange.column.title")} {...field("title")} />
-      </Row>
+      <FieldPair>
+        <MomentField mode="date" label={t("exchange.preview.firstDay")} {...field("day")} />
+        <MomentField mode="date" label={t("exchange.preview.lastDay")} {...field("end")} />
+      </FieldPair>
+      <FieldPair>
+        <MomentField optional mode="time" label={t("exchange.column.time")} {...field("time")} />
+        <TextField label={t("exchange.column.title")} {...field("title")} />
+      </FieldPair>
       <TextField label={t("exchange.column.place")} {...field("place")} />
       <Button label={t("common.done")} onPress={apply} />
     </>

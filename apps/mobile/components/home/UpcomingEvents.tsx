@@ -10,7 +10,7 @@ import { useRecords } from "@/hooks/useTeam";
 import { openTab } from "@/navigation/actions";
 import { NextEventCard } from "./NextEventCard";
 
-/** The next event, and the next match too when something else comes before it. Today's stay all day. */
+/** The next event, the next match and the next training. Today's stay all day. */
 export function UpcomingEvents(): ReactElement {
   const { t } = useTranslation();
   const records = useRecords();
@@ -20,7 +20,8 @@ export function UpcomingEvents(): ReactElement {
       ({ status }) => status !== "cancelled",
     );
     const match = ahead.find(({ type }) => type === "match" || type === "tournament");
-    return ahead.filter((event, index) => index === 0 || event === match);
+    const training = ahead.find(({ type }) => type === "training");
+    return ahead.filter((event, index) => index === 0 || event === match || event === training);
   }, [records, today]);
 
   if (shown.length > 0)

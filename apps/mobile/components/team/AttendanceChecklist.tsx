@@ -78,7 +78,7 @@ export function AttendanceChecklist({ event }: { event: CalendarEvent }): ReactE
               onPress={() => save(markRest(records, event, "present"))}
             />
           )}
-          <Row wrap aria-hidden style={{ justifyContent: "flex-end" }}>
+          <Row wrap aria-hidden gap={0} style={{ justifyContent: "flex-end", columnGap: 8 }}>
             {ATTENDANCE_STATES.map((state) => (
               <Row key={state} gap={3}>
                 <Icon name={STATE_LOOKS[state].icon} color={STATE_LOOKS[state].color} size={14} />

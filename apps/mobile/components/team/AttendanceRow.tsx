@@ -7,6 +7,7 @@ import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { layout } from "@/constants/theme";
+import { useLargeText } from "@/hooks/useLargeText";
 import { useTheme } from "@/hooks/useTheme";
 
 export const STATE_LOOKS = {
@@ -31,13 +32,12 @@ export const AttendanceRow = memo(function AttendanceRow({
   onMark,
 }: AttendanceRowProps): ReactElement {
   const { colors } = useTheme();
+  const largeText = useLargeText();
   const name = fullName(player);
   return (
-    <Row gap={4} role="radiogroup" aria-label={name}>
-      <Text variant="label" color="secondary" style={{ minWidth: 24 }}>
-        {player.number}
-      </Text>
-      <Text variant="cardTitle" style={{ flex: 1 }}>
+    <Row gap={4} wrap={largeText} role="radiogroup" aria-label={name} style={{ justifyContent: "flex-end" }}>
+      <Text variant="cardTitle" style={{ flex: 1, minWidth: largeText ? "100%" : 0 }}>
+        {player.number !== undefined && <Text variant="label" color="secondary">{`${player.number}\u2002`}</Text>}
         {name}
       </Text>
       {ATTENDANCE_STATES.map((option) => {

@@ -15,13 +15,7 @@ import { inkOn } from "@/lib/inkOn";
 
 const NAMES = Object.keys(kitColors) as (keyof typeof kitColors)[];
 
-export function ColorField({
-  label,
-  value,
-  onChange,
-  error,
-  grow = true,
-}: FieldProps<string> & { label: string; grow?: boolean }): ReactElement {
+export function ColorField({ label, value, onChange, error }: FieldProps<string> & { label: string }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { input } = useInputStyles();
@@ -44,7 +38,7 @@ export function ColorField({
   };
 
   return (
-    <Field label={label} error={error} grow={grow}>
+    <Field label={label} error={error}>
       <Touchable
         aria-label={`${label}: ${shown}`}
         onPress={() => setTyped(value)}

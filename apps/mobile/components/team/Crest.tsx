@@ -18,7 +18,8 @@ interface CrestProps {
 export function Crest({ club, size = 48 }: CrestProps): ReactElement {
   const { colors } = useTheme();
   const source = useMediaSource(club.crestUri);
-  if (source) return <Image source={source} alt="" contentFit="contain" style={{ width: size, height: size }} />;
+  if (source)
+    return <Image source={source} accessibilityLabel="" contentFit="contain" style={{ width: size, height: size }} />;
   const fill = club.primaryColor ?? kitColors.black;
   const monogram = monogramOf(club);
   return (

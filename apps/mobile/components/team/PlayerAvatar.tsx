@@ -20,7 +20,12 @@ export function PlayerAvatar({
   const source = useMediaSource(player.photoUri);
   if (source)
     return (
-      <Image source={source} alt="" contentFit="cover" style={{ width: size, height: size, borderRadius: size / 2 }} />
+      <Image
+        source={source}
+        accessibilityLabel=""
+        contentFit="cover"
+        style={{ width: size, height: size, borderRadius: size / 2 }}
+      />
     );
   return (
     <View aria-hidden style={disc(size, colors.inset)}>

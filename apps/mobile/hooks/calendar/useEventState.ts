@@ -4,6 +4,7 @@ import type { CalendarEvent } from "@coach/domain/calendar";
 import type { ToneName } from "@/components/ui/tones";
 import { useToday } from "@/hooks/useClock";
 import { useFormat } from "@/hooks/useFormat";
+import { useCanEdit } from "@/hooks/useTeam";
 import { i18n } from "@/lib/i18n";
 import { cancelledText } from "@/services/calendar/eventTexts";
 
@@ -31,6 +32,7 @@ export function scoreState(result: RecordData<"result">): EventState {
 export function useEventState(event: CalendarEvent, records: TeamRecords): EventState | undefined {
   const format = useFormat();
   const today = useToday();
+  const canEdit = useCanEdit();
   const isPast = event.day < today;
   if (event.status === "cancelled") return { label: cancelledText(event), tone: "danger" };
   if (event.type === "match") {
@@ -48,6 +50,8 @@ export function useEventState(event: CalendarEvent, records: TeamRecords): Event
   }
   if (event.type !== "training") return undefined;
   if (isPast) return { label: i18n.t("calendar.event.noAttendance"), tone: "warning" };
+  // A view-only member is sent no sessions, and so cannot tell.
+  if (!canEdit) return undefined;
   return records.session[event.id]?.drills.length
     ? { label: i18n.t("calendar.event.sessionReady"), tone: "accent" }
     : { label: i18n.t("calendar.event.noSession"), tone: "warning" };

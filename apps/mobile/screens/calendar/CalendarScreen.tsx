@@ -75,9 +75,9 @@ export function CalendarScreen({ route }: TabProps<"Calendar">): ReactElement {
           action={{ label: t("calendar.tools.showAll"), onPress: () => setType(undefined) }}
         />
       )}
+      {view === "month" && isUnplanned && <PlanInvitation />}
       {view === "month" && (
         <MonthView {...shared}>
-          {isUnplanned && <PlanInvitation />}
           <DragHint view="month" />
         </MonthView>
       )}

@@ -1,5 +1,5 @@
 import { isWithin, removeRecord } from "@coach/domain";
-import { earlier, eventsBetween, focusWeek, later } from "@coach/domain/calendar";
+import { earlier, eventsBetween, later } from "@coach/domain/calendar";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { EventRow } from "@/components/calendar/EventRow";
@@ -20,7 +20,7 @@ import { useHistory } from "@/hooks/useHistory";
 import { useCanEdit, useRecords, useTeam } from "@/hooks/useTeam";
 import { goBack } from "@/navigation/actions";
 import type { ScreenProps } from "@/navigation/types";
-import { joinFacts, spanText } from "@/services/calendar/eventTexts";
+import { focusWeekText, joinFacts, spanText } from "@/services/calendar/eventTexts";
 import { save } from "@/store/save";
 
 export function FocusPeriodScreen({ route, navigation }: ScreenProps<"FocusPeriod">): ReactElement {
@@ -52,10 +52,7 @@ export function FocusPeriodScreen({ route, navigation }: ScreenProps<"FocusPerio
   return (
     <Screen
       title={t(`common.focus.${period.focus}`)}
-      subtitle={joinFacts([
-        spanText(period, format),
-        isWithin(today, period) && t("calendar.focus.week", focusWeek(period, today)),
-      ])}
+      subtitle={joinFacts([spanText(period, format), isWithin(today, period) && focusWeekText(period, today)])}
       actions={
         canEdit && (
           <IconButton

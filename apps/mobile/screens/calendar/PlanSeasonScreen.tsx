@@ -16,6 +16,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Fact } from "@/components/calendar/Fact";
 import { DurationField } from "@/components/calendar/forms/DurationField";
+import { FieldPair } from "@/components/calendar/forms/FieldPair";
 import { FocusField } from "@/components/calendar/forms/FocusField";
 import { PlanBreaks } from "@/components/calendar/forms/PlanBreaks";
 import { PlanPreview } from "@/components/calendar/forms/PlanPreview";
@@ -26,7 +27,6 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { ChipGroup } from "@/components/ui/ChipGroup";
 import { MomentField } from "@/components/ui/MomentField";
-import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
 import { TextField } from "@/components/ui/TextField";
 import { useAppForm } from "@/hooks/useAppForm";
@@ -109,10 +109,10 @@ export function PlanSeasonScreen({ route: { params } }: ScreenProps<"PlanSeason"
         />
         {values.weekdays.length > 0 && (
           <>
-            <Row align="flex-start">
-              <MomentField grow mode="time" label={t("calendar.form.time")} {...field("time")} />
-              <TextField grow label={t("calendar.form.place")} {...field("place")} />
-            </Row>
+            <FieldPair>
+              <MomentField mode="time" label={t("calendar.form.time")} {...field("time")} />
+              <TextField label={t("calendar.form.place")} {...field("place")} />
+            </FieldPair>
             <DurationField time={values.time} {...field("durationMin")} />
           </>
         )}

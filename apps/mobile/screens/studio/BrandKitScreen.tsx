@@ -55,8 +55,8 @@ export function BrandKitScreen({ route }: ScreenProps<"BrandKit">): ReactElement
           />
         )}
         <ButtonPair>
-          <ColorField grow={false} label={t("squad.team.primary")} {...field("primaryColor")} />
-          <ColorField grow={false} label={t("squad.team.secondary")} {...field("secondaryColor")} />
+          <ColorField label={t("squad.team.primary")} {...field("primaryColor")} />
+          <ColorField label={t("squad.team.secondary")} {...field("secondaryColor")} />
         </ButtonPair>
       </Card>
       <Card>

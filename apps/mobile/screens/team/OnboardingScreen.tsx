@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { PitchBackdrop } from "@/components/home/PitchBackdrop";
 import { VoiceSettings } from "@/components/settings/VoiceSettings";
 import { TeamFields } from "@/components/team/TeamFields";
+import { TeamLookFields } from "@/components/team/TeamLookFields";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
@@ -28,10 +29,13 @@ export function OnboardingScreen(): ReactElement {
         <Text color="secondary">{t("onboarding.lead")}</Text>
       </Stack>
       <Card>
+        <TeamFields form={form} />
+      </Card>
+      <Card>
         <VoiceSettings />
       </Card>
       <Card>
-        <TeamFields form={form} />
+        <TeamLookFields form={form} />
       </Card>
       <SectionTitle title={t("onboarding.or")} />
       <Card list>

@@ -8,12 +8,14 @@ import { RatingField } from "@/components/team/RatingField";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { ChipGroup } from "@/components/ui/ChipGroup";
+import { Gone } from "@/components/ui/Gone";
 import { MomentField } from "@/components/ui/MomentField";
 import { PictureField } from "@/components/ui/PictureField";
 import { Row } from "@/components/ui/Row";
 import { Screen } from "@/components/ui/Screen";
 import { Stack } from "@/components/ui/Stack";
 import { SwitchRow } from "@/components/ui/SwitchRow";
+import { Text } from "@/components/ui/Text";
 import { TextField } from "@/components/ui/TextField";
 import { usePlayerForm } from "@/hooks/team/usePlayerForm";
 import { useToday } from "@/hooks/useClock";
@@ -35,6 +37,8 @@ export function PlayerFormScreen({ route }: ScreenProps<"PlayerForm">): ReactEle
   const lastName = useRef<TextInput>(null);
   const [lastAdded, setLastAdded] = useState<string>();
   const [detailed, setDetailed] = useState(Boolean(player));
+  if (route.params?.playerId && !player) return <Gone />;
+
   const sameNumber = squadOn(records, today).find(
     ({ id, number }) => id !== player?.id && String(number) === values.number,
   );
@@ -70,7 +74,13 @@ export function PlayerFormScreen({ route }: ScreenProps<"PlayerForm">): ReactEle
           onPress={saveAndContinue}
         />
       )}
-      <Button grow size="large" label={t("common.save")} disabled={saving} onPress={saveAndClose} />
+      <Button
+        grow
+        size="large"
+        label={t("common.save")}
+        disabled={saving}
+        onPress={lastAdded && !dirty ? () => leave() : saveAndClose}
+      />
     </Row>
   );
 
@@ -109,7 +119,6 @@ export function PlayerFormScreen({ route }: ScreenProps<"PlayerForm">): ReactEle
           <Stack style={{ width: 104 }}>
             <TextField
               label={t("squad.number")}
-              hint={sameNumber && t("squad.numberTaken", { name: fullName(sameNumber) })}
               inputMode="numeric"
               blurOnSubmit={false}
               onSubmitEditing={onEnter}
@@ -118,6 +127,11 @@ export function PlayerFormScreen({ route }: ScreenProps<"PlayerForm">): ReactEle
           </Stack>
           <MomentField grow optional mode="date" label={t("squad.birthdate")} {...field("birthdate")} />
         </Row>
+        {sameNumber && (
+          <Text variant="small" color="secondary">
+            {t("squad.numberTaken", { name: fullName(sameNumber) })}
+          </Text>
+        )}
         <ChipGroup
           label={t("squad.position")}
           options={POSITIONS.map((value) => ({ value, label: t(`common.positionShort.${value}`) }))}

@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { SquadList } from "@/components/team/SquadList";
+import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { IconButton } from "@/components/ui/IconButton";
 import { SectionTitle } from "@/components/ui/SectionTitle";
@@ -21,14 +22,12 @@ export function SquadScreen(): ReactElement {
   const leavers = players.filter((player) => hasLeft(player, today));
   const add = (): void => navigation.navigate("PlayerForm");
 
+  const importList = (): void => navigation.navigate("Import", { as: "squad" });
   const actions = canEdit && (
     <>
-      <IconButton
-        icon="document-attach-outline"
-        fill="card"
-        label={t("squad.import")}
-        onPress={() => navigation.navigate("Import", { as: "squad" })}
-      />
+      {squad.length > 0 && (
+        <IconButton icon="document-attach-outline" fill="card" label={t("squad.import")} onPress={importList} />
+      )}
       <IconButton icon="add" fill="accent" label={t("squad.add")} onPress={add} />
     </>
   );
@@ -46,6 +45,9 @@ export function SquadScreen(): ReactElement {
           <Text color="secondary">{t("squad.count", { count: squad.length })}</Text>
           <SquadList players={squad} />
         </>
+      )}
+      {squad.length === 0 && canEdit && (
+        <Button variant="soft" icon="document-attach-outline" label={t("squad.import")} onPress={importList} />
       )}
       {leavers.length > 0 && (
         <>

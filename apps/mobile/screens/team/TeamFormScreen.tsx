@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { TeamFields } from "@/components/team/TeamFields";
+import { TeamLookFields } from "@/components/team/TeamLookFields";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { MomentField } from "@/components/ui/MomentField";
@@ -45,6 +46,9 @@ export function TeamFormScreen({ route }: ScreenProps<"TeamForm" | "NewTeam">): 
       <Card>
         <TeamFields form={form} />
         <Stepper label={t("squad.team.playersASide")} min={3} max={11} {...form.field("playersASide")} />
+      </Card>
+      <Card>
+        <TeamLookFields form={form} />
       </Card>
       <Card>
         <MomentField mode="date" label={t("squad.team.seasonStart")} {...form.field("seasonStart")} />

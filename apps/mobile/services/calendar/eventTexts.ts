@@ -1,5 +1,13 @@
-import type { DayRange } from "@coach/domain";
-import { addMinutes, awaitsNewDay, type CalendarEvent, type EventFacts, lastDayOf } from "@coach/domain/calendar";
+import type { Day, DayRange } from "@coach/domain";
+import {
+  addMinutes,
+  awaitsNewDay,
+  type CalendarEvent,
+  type EventFacts,
+  type FocusPeriod,
+  focusWeek,
+  lastDayOf,
+} from "@coach/domain/calendar";
 import type { Format } from "@/lib/format";
 import { i18n } from "@/lib/i18n";
 
@@ -49,6 +57,11 @@ export function spanText({ start, end }: DayRange, format: Format): string {
   if (start === end) return last;
   if (start.slice(0, 7) !== end.slice(0, 7)) return `${format.day(start, "dayMonth")} – ${last}`;
   return `${Number(start.slice(8))}${format.language === "de" ? "." : ""}–${last}`;
+}
+
+/** "week 2 of 4", in one piece. */
+export function focusWeekText(period: FocusPeriod, day: Day): string {
+  return i18n.t("calendar.focus.week", focusWeek(period, day)).replaceAll(" ", "\u00a0");
 }
 
 /** Any week will do for naming a weekday. 1 is Monday. */

@@ -20,7 +20,13 @@ export function ActionMenu({ event, onDone, onStep }: ActionMenuProps): ReactEle
   const isOn = event.status !== "cancelled";
   const isMarkedDone = event.status === "done";
   const step = (icon: IconName, title: string, next: ActionStep): ReactElement => (
-    <ListRow icon={icon} title={title} destructive={next === "delete"} onPress={() => onStep(next)} />
+    <ListRow
+      icon={icon}
+      title={title}
+      subtitle={next === "postpone" && isOn ? t("calendar.actions.postponeHint") : undefined}
+      destructive={next === "delete"}
+      onPress={() => onStep(next)}
+    />
   );
   const action = (icon: IconName, title: string, act: () => Promise<unknown>): ReactElement => {
     const closeAndAct = (): void => {

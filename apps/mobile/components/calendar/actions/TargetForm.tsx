@@ -9,6 +9,7 @@ import {
 } from "@coach/domain/calendar";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { FieldPair } from "@/components/calendar/forms/FieldPair";
 import { OverlapNote } from "@/components/calendar/OverlapNote";
 import { Button } from "@/components/ui/Button";
 import { Chip } from "@/components/ui/Chip";
@@ -66,16 +67,15 @@ export function TargetForm({ event, action, onDone }: TargetFormProps): ReactEle
 
   return (
     <>
-      <Row align="flex-start">
+      <FieldPair>
         <MomentField
-          grow
           mode="date"
           label={t("calendar.form.day")}
           hint={isPlannable(values.day) ? format.day(values.day, "weekday") : undefined}
           {...field("day")}
         />
-        <MomentField grow optional mode="time" label={t("calendar.form.time")} {...field("time")} />
-      </Row>
+        <MomentField optional mode="time" label={t("calendar.form.time")} {...field("time")} />
+      </FieldPair>
       <Row wrap gap={6}>
         <Chip label={t("calendar.actions.dayLater")} onPress={() => shift(1)} />
         <Chip label={t("calendar.actions.weekLater")} onPress={() => shift(7)} />

@@ -6,11 +6,11 @@ import { OverlapNote } from "@/components/calendar/OverlapNote";
 import { Card } from "@/components/ui/Card";
 import { ChipGroup } from "@/components/ui/ChipGroup";
 import { MomentField } from "@/components/ui/MomentField";
-import { Row } from "@/components/ui/Row";
 import { Segmented } from "@/components/ui/Segmented";
 import type { EventForm } from "@/hooks/calendar/useEventForm";
 import { useOverlaps } from "@/hooks/calendar/useOverlaps";
 import { DurationField } from "./DurationField";
+import { FieldPair } from "./FieldPair";
 import { RepeatFields } from "./RepeatFields";
 import { SuggestField } from "./SuggestField";
 
@@ -63,17 +63,10 @@ function Fields({ form, records, event, scope }: EventFieldsProps): ReactElement
           </>
         )}
         {!isMatch && values.type !== "training" && titleField}
-        <Row align="flex-start">
-          {!scope && <MomentField grow mode="date" label={t("calendar.form.day")} {...field("day")} />}
-          <MomentField
-            grow
-            optional
-            mode="time"
-            label={t("calendar.form.time")}
-            suggestion="18:00"
-            {...field("time")}
-          />
-        </Row>
+        <FieldPair>
+          {!scope && <MomentField mode="date" label={t("calendar.form.day")} {...field("day")} />}
+          <MomentField optional mode="time" label={t("calendar.form.time")} suggestion="18:00" {...field("time")} />
+        </FieldPair>
         <DurationField time={values.time} {...field("durationMin")} />
         <OverlapNote others={overlaps} />
       </Card>

@@ -34,7 +34,7 @@ export function MinutesBar({ focus, label, minutes: { planned, trained }, scale 
     <Stack gap={4} testID={`minutes-${focus}`}>
       <Row spread>
         <Text variant="label">{label}</Text>
-        <Text variant="small" color="secondary">
+        <Text variant="small" color="secondary" style={{ flexShrink: 0 }}>
           <Text variant="label">{format.number(trained)}</Text> / {format.number(planned)}
         </Text>
       </Row>

@@ -1,12 +1,13 @@
 import type { Day } from "@coach/domain";
-import { daysOf, weekOf } from "@coach/domain/calendar";
-import { type ReactElement, useDeferredValue, useMemo, useRef, useState } from "react";
+import { weekOf } from "@coach/domain/calendar";
+import { type ReactElement, useDeferredValue, useMemo } from "react";
 import { ScrollView, View } from "react-native";
 import { Swipeable } from "@/components/calendar/Swipeable";
 import type { CalendarViewProps } from "@/components/calendar/viewProps";
 import { layout } from "@/constants/theme";
 import { useAgenda } from "@/hooks/calendar/useAgenda";
 import { useEventDrag } from "@/hooks/calendar/useEventDrag";
+import { useWeekScroll } from "@/hooks/calendar/useWeekScroll";
 import { useFormat } from "@/hooks/useFormat";
 import { DragGhost } from "./DragGhost";
 import { WeekList } from "./WeekList";
@@ -18,25 +19,29 @@ export function WeekView(props: CalendarViewProps): ReactElement {
   const week = weekOf(chosen, useFormat().firstWeekday);
   const agenda = useAgenda(records, week, type);
   const drag = useEventDrag(records);
-  const list = useRef<ScrollView>(null);
-  const [tops] = useState(() => new Map<Day, number>());
   // The strip answers a tap at once, and the cards follow.
   const listed = useDeferredValue(
     useMemo(() => ({ records, day: chosen, type }), [records, chosen, type]),
     null,
   );
+  const { list, tops, onLayout, scrollTo } = useWeekScroll(listed?.day, week.end);
 
   const chooseAndScroll = (day: Day): void => {
     onChoose(day);
-    const nearest = daysOf({ start: day, end: week.end }).find((next) => tops.has(next));
-    if (nearest) list.current?.scrollTo({ y: tops.get(nearest) });
+    scrollTo(day);
   };
 
   return (
     <View ref={drag.frame} collapsable={false} style={{ flex: 1, gap: layout.gap }}>
       <WeekStrip {...props} week={week} agenda={agenda} drag={drag} onChoose={chooseAndScroll} />
       {listed && (
-        <ScrollView ref={list} tabIndex={0} scrollEnabled={!drag.carried} showsVerticalScrollIndicator={false}>
+        <ScrollView
+          ref={list}
+          onLayout={onLayout}
+          tabIndex={0}
+          scrollEnabled={!drag.carried}
+          showsVerticalScrollIndicator={false}
+        >
           <Swipeable onTurn={onTurn}>
             <WeekList {...listed} drag={drag} tops={tops} />
           </Swipeable>

@@ -30,7 +30,9 @@ export function DrillRow({ drill, eyebrow, details, badge, onPress }: DrillRowPr
         <Text variant="eyebrow" style={{ color: focusText[drill.focus] }}>
           {eyebrow ?? t(`common.focus.${drill.focus}`)}
         </Text>
-        <Text variant="cardTitle">{drill.title}</Text>
+        <Text variant="cardTitle" style={{ maxWidth: "100%" }}>
+          {drill.title}
+        </Text>
         <Text variant="small" color="secondary">
           {details.filter(Boolean).join(" · ")}
         </Text>

@@ -10,6 +10,8 @@ import { layout } from "@/constants/theme";
 import { makeStyles } from "@/hooks/useTheme";
 
 const useStyles = makeStyles(({ colors }) => ({
+  // Two even rows, on a tablet too.
+  tools: { justifyContent: "center", alignSelf: "center", maxWidth: 360 },
   tool: {
     width: layout.target,
     height: layout.target,
@@ -33,7 +35,7 @@ export const PitchTools = memo(function PitchTools({ tool: chosen, onChange }: P
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Row role="radiogroup" aria-label={t("pitch.tool")} gap={2} wrap style={{ justifyContent: "center" }}>
+    <Row role="radiogroup" aria-label={t("pitch.tool")} gap={2} wrap style={styles.tools}>
       {PITCH_TOOLS.map((tool) => (
         <Touchable
           key={tool}

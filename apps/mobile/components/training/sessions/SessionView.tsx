@@ -41,7 +41,10 @@ export function SessionView({ event }: { event: CalendarEvent }): ReactElement {
   // Held from the opening, so that the list never moves under the thumb.
   const [attendanceFirst] = useState(
     () =>
-      Boolean(session) && canEdit && event.status === "planned" && event.day <= today && !isDone(event, records, today),
+      (session ? event.day <= today : event.day < today) &&
+      canEdit &&
+      event.status === "planned" &&
+      !isDone(event, records, today),
   );
   const rules = useAutosavedText(session?.finalGameRules ?? "", async (finalGameRules) =>
     // Writing to a session that has just been removed would bring it back.

@@ -7,7 +7,7 @@ export const calendar = defineMessages({
   de,
   punk: {
     en: {
-      empty: { title: "Empty calendar, empty trophy cabinet", message: "Two minutes. Then the season has a plan." },
+      invitation: "Empty calendar, empty trophy cabinet",
       emptyDay: "Nothing on. Your sofa wins.",
       emptyWeek: "A whole week of nothing. Bold tactic.",
       search: { none: "Nothing. Not even a corner." },
@@ -16,7 +16,7 @@ export const calendar = defineMessages({
       plan: { applied: "Season sorted. Now go and win something." },
     },
     de: {
-      empty: { title: "Leerer Kalender, leere Vitrine", message: "Zwei Minuten. Dann hat die Saison einen Plan." },
+      invitation: "Leerer Kalender, leere Vitrine",
       emptyDay: "Nix los. Das Sofa gewinnt.",
       emptyWeek: "Eine ganze Woche nix. Mutige Taktik.",
       search: { none: "Nichts. Nicht mal ’ne Ecke." },
