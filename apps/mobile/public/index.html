@@ -12,6 +12,8 @@
       html, body, #root { height: 100%; }
       body { margin: 0; overflow: hidden; overscroll-behavior: none; }
       #root { display: flex; }
+      /* In a browser the toast library's own views would take the pointer back. */
+      body #passive-toast div { pointer-events: none; }
     </style>
   </head>
   <body>

@@ -1,5 +1,5 @@
-import { type ReactElement, useEffect, useRef } from "react";
-import { AccessibilityInfo, Platform, useWindowDimensions } from "react-native";
+import { type ReactElement, useEffect, useRef, useState } from "react";
+import { AccessibilityInfo, Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-notifications";
@@ -10,6 +10,8 @@ import { layout } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
 import { sheetOpened, type ToastMessage, toasts } from "@/services/toast";
 
+const styles = StyleSheet.create({ passive: { pointerEvents: "none" }, active: { pointerEvents: "box-none" } });
+
 export function ToastHost(): ReactElement {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
@@ -17,15 +19,16 @@ export function ToastHost(): ReactElement {
   // The library rises above the keyboard on iOS alone.
   const keyboard = useKeyboardState(({ height }) => (Platform.OS === "android" ? height : 0));
   const container = useRef<Toast>(null);
+  // A mere confirmation must not cost the tap on a button beneath it.
+  const [passive, setPassive] = useState(true);
 
   useEffect(
     () =>
       toasts.listen((message) => {
+        const confirms = !message.action && !message.tone;
+        setPassive(confirms);
         container.current?.hideAll();
-        container.current?.show(message.text, {
-          data: message,
-          duration: message.action || message.tone ? 8000 : 3000,
-        });
+        container.current?.show(message.text, { data: message, duration: confirms ? 3000 : 8000 });
         AccessibilityInfo.announceForAccessibility(message.text);
       }),
     [],
@@ -41,8 +44,6 @@ export function ToastHost(): ReactElement {
         paddingHorizontal: 16,
         borderRadius: 20,
         backgroundColor: tone ? colors.danger : colors.text,
-        // A mere confirmation must not cost the tap on a button beneath it.
-        pointerEvents: action || tone ? "auto" : "none",
       }}
     >
       <Text variant="label" color="page" style={{ flex: 1, paddingVertical: 14 }}>
@@ -65,11 +66,16 @@ export function ToastHost(): ReactElement {
   );
 
   return (
-    <Toast
-      ref={container}
-      offsetBottom={keyboard + bottom + layout.tabBarHeight + 24}
-      animationDuration={150}
-      renderToast={({ data, onHide }) => draw(data, onHide)}
-    />
+    <View
+      id={passive ? "passive-toast" : undefined}
+      style={[StyleSheet.absoluteFill, passive ? styles.passive : styles.active]}
+    >
+      <Toast
+        ref={container}
+        offsetBottom={keyboard + bottom + layout.tabBarHeight + 24}
+        animationDuration={150}
+        renderToast={({ data, onHide }) => draw(data, onHide)}
+      />
+    </View>
   );
 }

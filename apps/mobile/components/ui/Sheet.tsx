@@ -5,6 +5,7 @@ import { Keyboard, Platform, Pressable, StyleSheet, useWindowDimensions, View } 
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { layout } from "@/constants/theme";
 import { makeStyles } from "@/hooks/useTheme";
+import { breakable } from "@/lib/breakable";
 import { closeByKey, takeFocus } from "@/services/sheetKeys";
 import { sheetOpened } from "@/services/toast";
 import { IconButton } from "./IconButton";
@@ -13,7 +14,7 @@ import { Text } from "./Text";
 
 const useStyles = makeStyles(({ colors }) => ({
   backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim, opacity: 0.55 },
-  content: { backgroundColor: colors.card, borderTopLeftRadius: 28, borderTopRightRadius: 28, overflow: "hidden" },
+  content: { backgroundColor: colors.card, borderTopLeftRadius: 28, borderTopRightRadius: 28 },
   body: { gap: 12, padding: layout.gutter },
 }));
 
@@ -89,8 +90,8 @@ function OpenSheet({ title, onClose, children }: Omit<SheetProps, "open">): Reac
           style={[styles.body, { paddingBottom: insets.bottom + layout.gutter }]}
         >
           <Row spread>
-            <Text role="heading" aria-level={2} variant="heading">
-              {title}
+            <Text role="heading" aria-level={2} variant="heading" style={{ flex: 1, minWidth: 0 }}>
+              {breakable(title)}
             </Text>
             <IconButton icon="close" label={t("common.close")} onPress={onClose} />
           </Row>
