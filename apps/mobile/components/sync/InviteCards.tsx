@@ -41,7 +41,7 @@ export function InviteCards({ server, teamName, syncId, viewId }: InviteCardsPro
           <Row spread align="flex-start">
             <Stack gap={8} grow>
               <Eyebrow label={t("sync.invite.staffId")} />
-              <Text testID="sync-id" selectable variant="hero" style={{ letterSpacing: 4 }}>
+              <Text testID="sync-id" selectable variant="hero" allowFontScaling={false} style={{ letterSpacing: 4 }}>
                 {spaced(syncId, "\n")}
               </Text>
             </Stack>

@@ -57,6 +57,11 @@ export function MemberActions({ teamId, member, onChanged, onRemoved, close }: M
             onChange={setRole}
           />
           {role === "staff" && <Button variant="neutral" label={t("sync.members.handOver")} onPress={handOver} />}
+          {role === "viewer" && (
+            <Text variant="small" color="secondary">
+              {t("sync.members.viewerHint")}
+            </Text>
+          )}
         </>
       )}
       <Button variant="danger" label={t("sync.members.remove")} onPress={remove} />

@@ -10,11 +10,11 @@ import { Text } from "@/components/ui/Text";
 import { TextField } from "@/components/ui/TextField";
 import { useAppForm } from "@/hooks/useAppForm";
 import { signInForms } from "@/lib/sync/accountForms";
-import { hostOf, sendsInClear } from "@/lib/sync/addresses";
 import { type SignInMode, signIn } from "@/services/sync/account";
 import { messageOf } from "@/services/sync/apiClient";
 import { useAppSelector } from "@/store/hooks";
 import { selectServer } from "@/store/slices/sync";
+import { PasswordDestination } from "./PasswordDestination";
 import { PasswordField } from "./PasswordField";
 import { ServerRow } from "./ServerRow";
 
@@ -68,13 +68,7 @@ export function SignInForm({ startAs, onSignedIn }: { startAs: SignInMode; onSig
           autoCorrect={false}
           {...field("email")}
         />
-        {server && (
-          <Banner
-            tone={sendsInClear(server) ? "warning" : "neutral"}
-            icon={sendsInClear(server) ? "lock-open-outline" : "lock-closed-outline"}
-            text={t(sendsInClear(server) ? "account.unencrypted" : "account.goesTo", { server: hostOf(server) })}
-          />
-        )}
+        {server && <PasswordDestination server={server} />}
         <PasswordField
           label={t("account.password")}
           isNew={mode === "register"}

@@ -36,7 +36,7 @@ export const syncDe = {
     sendView: "Einladung zum Lesen senden",
     qr: "QR-Code der Einladung",
     enlarge: "QR-Code größer zeigen",
-    scan: "Scanne ihn mit der Kamera des anderen Handys.",
+    scan: "Scanne den Code mit der Kamera des anderen Handys.",
     message: "Tritt {{team}} im Coaching Planner bei: {{link}}\nSync-ID: {{syncId}}",
     reach: {
       device:
@@ -53,6 +53,7 @@ export const syncDe = {
     you: "{{name}} (du)",
     role: "Rolle",
     held: "Zu bestätigen",
+    viewerHint: "Wer die Sync-ID kennt, kann damit neu beitreten und bearbeiten. Neue IDs schließen das aus.",
     heldHint: "Der Server wurde aus einer Sicherung wiederhergestellt. Bestätige nur, wer noch zum Team gehört.",
     confirm: "Mitglied bestätigen",
     handOver: "Team übergeben",

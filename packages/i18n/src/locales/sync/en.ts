@@ -36,7 +36,7 @@ export const syncEn = {
     sendView: "Send a view-only invite",
     qr: "QR code of the invite",
     enlarge: "Show the QR code larger",
-    scan: "Scan it with the other phone's camera.",
+    scan: "Scan the code with the other phone's camera.",
     message: "Join {{team}} in Coaching Planner: {{link}}\nSync ID: {{syncId}}",
     reach: {
       device:
@@ -53,6 +53,7 @@ export const syncEn = {
     you: "{{name}} (you)",
     role: "Role",
     held: "To confirm",
+    viewerHint: "Someone who knows the sync ID can join with it again and edit. New IDs rule that out.",
     heldHint: "The server was restored from a backup. Confirm only those who still belong to the team.",
     confirm: "Confirm membership",
     handOver: "Hand the team over",
