@@ -2,6 +2,7 @@ import { i18nOptions } from "../packages/i18n/src";
 import { row, setClock } from "./support/app";
 import { screenAddresses } from "./support/screens/addresses";
 import { accessFaults, layoutFaults, shownTexts, visit } from "./support/screens/inspect";
+import { reachFaults } from "./support/screens/reach";
 import { wordingFaults } from "./support/screens/wording";
 import { expect, test } from "./support/test";
 
@@ -16,6 +17,7 @@ async function faultsOf(page, name) {
     ...wordingFaults(texts),
     ...(await layoutFaults(page)),
     ...(await accessFaults(page)),
+    ...(await reachFaults(page)),
   ];
   return faults.map((fault) => `/app/${name} – ${fault}`);
 }
@@ -49,7 +51,8 @@ test("the tour's checks find what they look for", async ({ page }) => {
   await page.setContent(`<html lang="de"><title>Probe</title><body>
     <div role="button" aria-label="Save" style="width: 30px; height: 30px"></div>
     <p style="color: #ccc">Blass</p><p>Sunday 17 January</p><p>lab.reason.thin</p><p>Anwesenheit nach Position</p><p lang="en">Save changes</p>
-    <p style="width: 50px; overflow-wrap: break-word">Vereinsübersicht</p><p style="width: 500px">Breit</p>`);
+    <p style="width: 50px; overflow-wrap: break-word">Vereinsübersicht</p><p style="width: 500px">Breit</p>
+    <div style="height: 50px; overflow: hidden"><button role="button" style="margin-top: 60px; padding: 20px">Tief</button></div>`);
   const expected = [
     'English: "Save"',
     'English: "Sunday 17 January"',
@@ -61,6 +64,10 @@ test("the tour's checks find what they look for", async ({ page }) => {
   ].map((fault) => `/app/ – ${fault}`);
   // Twice, since the second run reuses axe.
   for (let run = 0; run < 2; run++) {
-    expect(await faultsOf(page, "")).toEqual([...expected, expect.stringContaining("color-contrast")]);
+    expect(await faultsOf(page, "")).toEqual([
+      ...expected,
+      expect.stringContaining("color-contrast"),
+      '/app/ – out of reach: "Tief"',
+    ]);
   }
 });
