@@ -48,6 +48,22 @@ test("a view ID always gives viewer, and joining again never lowers a role", asy
   expect(outcome(await coach.post("/sync/join", { syncId, role: "owner" }))).toBe("400 invalid");
 });
 
+test("a member made view-only stays so with the old sync ID, until the owner decides otherwise", async () => {
+  const { owner, staff, teamId, syncId } = await staffedTeam(api.url);
+  const seat = `/sync/teams/${teamId}/members/${staff.user.id}`;
+  const rejoin = async (id) => {
+    expect(outcome(await staff.call("delete", seat))).toBe("200");
+    return (await staff.post("/sync/join", { syncId: id })).body.role;
+  };
+  await owner.call("patch", seat, { role: "viewer" });
+  expect((await staff.post("/sync/join", { syncId })).body.role).toBe("viewer");
+  expect(await rejoin(syncId)).toBe("viewer");
+  await owner.call("patch", seat, { role: "staff" });
+  expect(await rejoin(syncId)).toBe("staff");
+  await owner.call("patch", seat, { role: "viewer" });
+  expect(await rejoin((await owner.post(`/sync/teams/${teamId}/rotate`)).body.syncId)).toBe("staff");
+});
+
 test("a viewer is never sent the sync ID", async () => {
   const { staff, viewer, teamId: id, syncId, viewId } = await staffedTeam(api.url);
   expect((await staff.get("/sync/teams")).body.teams).toEqual([{ id, name: "", role: "staff", syncId, viewId }]);

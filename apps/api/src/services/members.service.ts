@@ -10,7 +10,7 @@ import {
 import { and, eq, or, type SQL, sql } from "drizzle-orm";
 import type { Context } from "../context";
 import type { Db } from "../db/database";
-import { media, members, removals, teams, users } from "../db/schema";
+import { demotions, media, members, removals, teams, users } from "../db/schema";
 import { ApiError } from "../lib/errors";
 import {
   changeAsOwner,
@@ -27,6 +27,10 @@ const KEPT_DEVICES = 10;
 
 function isSeat({ userId, teamId }: Seat): SQL | undefined {
   return and(eq(members.teamId, teamId), eq(members.userId, userId));
+}
+
+function isDemotion({ userId, teamId }: Seat): SQL | undefined {
+  return and(eq(demotions.teamId, teamId), eq(demotions.userId, userId));
 }
 
 function mustHandOver(): ApiError {
@@ -76,7 +80,8 @@ export async function joinTeam({ db, signals }: Context, userId: string, request
       .for("update");
     if (!team) throw teamNotFound();
     const seat = { userId, teamId: team.id };
-    const offered = team.viewId === id ? "viewer" : (request.role ?? "staff");
+    const viewOnly = team.viewId === id || (await tx.$count(demotions, isDemotion(seat))) > 0;
+    const offered = viewOnly ? "viewer" : (request.role ?? "staff");
     const [member] = await tx.select().from(members).where(isSeat(seat));
     // A held member's role comes from a backup, and counts for nothing.
     const role = member && !member.held && RANK[member.role] > RANK[offered] ? member.role : offered;
@@ -109,6 +114,8 @@ export function changeRole(context: Context, owner: Seat, userId: string, role: 
     if (userId === owner.userId && role !== "owner") throw mustHandOver();
     if (role === "owner") await tx.update(members).set({ role: "staff" }).where(isSeat(owner));
     await tx.update(members).set({ role, held: false }).where(isSeat(seat));
+    if (role === "viewer") await tx.insert(demotions).values(seat).onConflictDoNothing();
+    else await tx.delete(demotions).where(isDemotion(seat));
     return readMembers(tx, owner.teamId);
   });
 }

@@ -3,7 +3,7 @@ import { and, eq, inArray, ne, or, sql } from "drizzle-orm";
 import type { Context } from "../context";
 import type { Db } from "../db/database";
 import { recordKey } from "../db/recordKeys";
-import { members, pushes, records, removals, teams } from "../db/schema";
+import { demotions, members, pushes, records, removals, teams } from "../db/schema";
 import { ApiError } from "../lib/errors";
 import { randomSyncId, randomToken } from "../lib/secrets";
 import { changeAsOwner, type Seat } from "./access.service";
@@ -20,6 +20,7 @@ async function drawUnusedIds(db: Db): Promise<TeamIds> {
 export async function replaceIds(tx: Db, teamId: string): Promise<TeamIds> {
   const ids = await drawUnusedIds(tx);
   await tx.update(teams).set(ids).where(eq(teams.id, teamId));
+  await tx.delete(demotions).where(eq(demotions.teamId, teamId));
   return ids;
 }
 

@@ -53,6 +53,20 @@ export const removals = pgTable(
   (table) => [primaryKey({ columns: [table.userId, table.teamId] })],
 );
 
+/** Whom the owner has made view-only, and who may still know the sync ID. It outlasts leaving, but not that ID. */
+export const demotions = pgTable(
+  "demotions",
+  {
+    teamId: bytewiseText()
+      .notNull()
+      .references(() => teams.id, { onDelete: "cascade" }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: "cascade" }),
+  },
+  (table) => [primaryKey({ columns: [table.teamId, table.userId] })],
+);
+
 // The next two have no foreign key, whose check would run for every row of a push. `eraseTeam` clears them.
 
 export const pushes = pgTable(

@@ -53,7 +53,8 @@ export const syncDe = {
     you: "{{name}} (du)",
     role: "Rolle",
     held: "Zu bestätigen",
-    viewerHint: "Wer die Sync-ID kennt, kann damit neu beitreten und bearbeiten. Neue IDs schließen das aus.",
+    viewerHint:
+      "Wer die Sync-ID kennt, kann mit einem anderen Konto beitreten und bearbeiten. Neue IDs schließen das aus.",
     heldHint: "Der Server wurde aus einer Sicherung wiederhergestellt. Bestätige nur, wer noch zum Team gehört.",
     confirm: "Mitglied bestätigen",
     handOver: "Team übergeben",

@@ -53,7 +53,7 @@ export const syncEn = {
     you: "{{name}} (you)",
     role: "Role",
     held: "To confirm",
-    viewerHint: "Someone who knows the sync ID can join with it again and edit. New IDs rule that out.",
+    viewerHint: "Someone who knows the sync ID can still join as staff with another account. New IDs rule that out.",
     heldHint: "The server was restored from a backup. Confirm only those who still belong to the team.",
     confirm: "Confirm membership",
     handOver: "Hand the team over",
