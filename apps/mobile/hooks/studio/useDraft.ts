@@ -1,11 +1,12 @@
 import { PERSONAL, type Team } from "@coach/domain";
-import { lacksConsent, matchState, publishesScores } from "@coach/domain/match";
+import { lacksConsent, publishesScores } from "@coach/domain/match";
 import type { GraphicType } from "@coach/graphics";
 import { useMemo, useState, useSyncExternalStore } from "react";
 import { useFormat } from "@/hooks/useFormat";
 import { type Changes, changeDraft, draftChanges, onDraftChanged } from "@/services/studio/drafts";
 import type { Content, Missing, Source } from "@/services/studio/facts";
 import { choosePhoto, WHOLE_PHOTO } from "@/services/studio/photos";
+import { stateOfAffairs } from "@/services/studio/stateOfAffairs";
 import { type Setting, type Subject, subjectsFor } from "@/services/studio/subjects";
 import { useClub } from "./useClub";
 import { useSource } from "./useSource";
@@ -20,16 +21,6 @@ export interface Draft extends Changes {
   choose(subject: Subject): void;
   change(changes: Partial<Changes>): void;
   addPhoto(): Promise<boolean>;
-}
-
-/** Words typed for one score, kick-off or consent must not go out with the next. */
-function affairsOf(source: Source, type: GraphicType, { event, player }: Partial<Subject> = {}): string {
-  const standing = event && (type === "score" || type === "result") && matchState(source.records, event);
-  return JSON.stringify([
-    event && [event.day, event.time, event.status === "cancelled"],
-    standing && [standing.whistle, standing.score],
-    player && lacksConsent(source, player),
-  ]);
 }
 
 /** The graphic being made. Each type and subject keeps its own changes, so that looking around loses nothing. */
@@ -49,7 +40,7 @@ export function useDraft(team: Team, type: GraphicType, { eventId, playerId, sco
     subjects[0];
   const key = [subject?.ofClub ? PERSONAL : team.id, type, subject?.id].join(" ");
   const stored = useSyncExternalStore(onDraftChanged, () => draftChanges(key));
-  const typedFor = affairsOf(source, type, subject);
+  const typedFor = subject && stateOfAffairs(source, type, subject);
   const outdated = stored.typedFor === typedFor ? {} : { edits: undefined, caption: undefined, typedFor };
   const changes = { ...stored, ...outdated };
   const change = (changed: Partial<Changes>): void => changeDraft(key, { ...outdated, published: false, ...changed });

@@ -32,7 +32,7 @@ export const club = defineMessages({
     import: "Team importieren",
     imported_one: "1 importiertes Team",
     imported_other: "{{count}} importierte Teams",
-    schedule: "Vereinsspielplan als Grafik",
+    schedule: "Spielplan als Grafik",
     empty: "Noch keine Teams importiert",
     emptyHint:
       "Frag die Trainer nach der Lese-ID oder Sync-ID ihres Teams. Du kannst dann mitlesen, aber nichts ändern.",

@@ -10,7 +10,6 @@ import { TextField } from "@/components/ui/TextField";
 import { LONGEST_SHORT_NAME, shortNameField } from "@/hooks/studio/useBrandForm";
 import { useAppForm } from "@/hooks/useAppForm";
 import { useTeam } from "@/hooks/useTeam";
-import { breakable } from "@/lib/breakable";
 import { save } from "@/store/save";
 
 const schema = opponentSchema.pick({ crestUri: true }).extend({ shortName: shortNameField });
@@ -26,7 +25,7 @@ export function OpponentSheet({ opponent, onClose }: { opponent: Opponent; onClo
     if (!dirty || (await save([setRecord(team.id, "opponent", opponentId(name), fields)]))) onClose();
   });
   return (
-    <Sheet open title={breakable(name)} onClose={() => saveAndClose().then(onClose)}>
+    <Sheet open title={name} onClose={() => saveAndClose().then(onClose)}>
       <PictureField
         kind="logo"
         label={t("studio.brand.chooseCrest")}

@@ -11,6 +11,7 @@ import {
 } from "@coach/domain/match";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { SyncNotice } from "@/components/sync/SyncNotice";
 import { Banner } from "@/components/ui/Banner";
 import { Card } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
@@ -76,6 +77,7 @@ export function LiveBoard({ event }: { event: CalendarEvent }): ReactElement {
   return (
     <Screen title={t("lineup.live.title")} subtitle={event.competition} actions={clock} footer={footer}>
       <Scoreboard state={state} sides={sides} phase={phaseText(records, event, instant)} />
+      <SyncNotice />
       {doubled && <DoubledGoalCard doubled={doubled} sides={sides} />}
       {uncounted && (
         <Banner
