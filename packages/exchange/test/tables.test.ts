@@ -233,8 +233,18 @@ test.each([
   expect(read(text).items).toMatchObject([{ kind: "break", name: "Ferien", start: "2026-10-12", end: "2026-10-16" }]);
 });
 
+test("a typed line with no time keeps its title", () => {
+  const { items } = read("Sa., 24.10., 10:30 Uhr: TSV Au (A)\nSa., 05.12., Weihnachtsfeier");
+  expect(items).toMatchObject([{ opponent: "TSV Au" }, { title: "Weihnachtsfeier" }]);
+});
+
 test.each([
   ["24.10. 10-13 Uhr Spielfest", { type: "tournament", time: "10:00", durationMin: 180 }],
+  ["24.10. 10:30 TSV Au (A), Treffen 9:45", { opponent: "TSV Au", time: "10:30", meetTime: "09:45" }],
+  ["1. 24.10. 10:30 TSV Au (A) Treffen 9:45 Uhr", { opponent: "TSV Au", time: "10:30", meetTime: "09:45" }],
+  ["Sa., 24.10.2026, 10:30 Uhr: TSV Au (A), Treff 9:45", { opponent: "TSV Au", time: "10:30", meetTime: "09:45" }],
+  ["Oct 24, 10:30am vs TSV Au, meet at 9:45am", { opponent: "TSV Au", time: "10:30", meetTime: "09:45" }],
+  ["24.10. Eltern-Treffen 19:00", { time: "19:00", meetTime: undefined }],
   ["24.10.26 - 10.10 TSV Au (A)", { type: "match", time: "10:10" }],
   ["24.10.-26.10. Trainingslager", { type: "other", title: "Trainingslager", durationMin: 3 * 1440 }],
 ])("reads the line %j", (text, facts) => {

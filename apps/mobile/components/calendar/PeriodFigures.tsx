@@ -9,6 +9,7 @@ import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { useToday } from "@/hooks/useClock";
 import { useFormat } from "@/hooks/useFormat";
+import { WholeTrainingsNote } from "./season/WholeTrainingsNote";
 
 interface PeriodFiguresProps {
   period: FocusPeriod;
@@ -47,6 +48,7 @@ export function PeriodFigures({ period: { focus }, trainings, records }: PeriodF
           minutes={minutes}
           scale={Math.max(minutes.planned, minutes.trained)}
         />
+        <WholeTrainingsNote />
       </Card>
     </>
   );

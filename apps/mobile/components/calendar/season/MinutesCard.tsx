@@ -6,6 +6,7 @@ import { Card } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { MinutesBar } from "./MinutesBar";
+import { WholeTrainingsNote } from "./WholeTrainingsNote";
 
 export function MinutesCard({ minutes }: { minutes: FocusMinutes }): ReactElement {
   const { t } = useTranslation();
@@ -29,6 +30,7 @@ export function MinutesCard({ minutes }: { minutes: FocusMinutes }): ReactElemen
           scale={scale}
         />
       ))}
+      <WholeTrainingsNote />
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import { type DayRange, isWithin, weekdayOf } from "@coach/domain";
-import { bandsIn, daysOf } from "@coach/domain/calendar";
+import { bandsIn, daysOf, earlier } from "@coach/domain/calendar";
 import type { ReactElement } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import { DayMarks } from "@/components/calendar/DayMarks";
@@ -91,7 +91,9 @@ export function WeekStrip({
           ))}
         </Row>
       </Swipeable>
-      {band && <SpanBar flush span={band.span} day={isWithin(chosen, band) ? chosen : band.start} />}
+      {band && (
+        <SpanBar flush span={band.span} day={chosen < band.span.start ? undefined : earlier(chosen, band.end)} />
+      )}
     </Card>
   );
 }

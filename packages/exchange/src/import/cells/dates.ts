@@ -59,7 +59,7 @@ const MONTH_THEN_DAYS = new RegExp(`^${MONTH} ${DAY}[-–]${DAY}(?![\\d:.]| ?[ap
 const UNTIL = /^ ?(?:[-–]|bis(?: zum)?|to) ?/i;
 /** As likely a time or a score as a date. */
 const TWO_NUMBERS = /^\d\d? ?[-.] ?\d\d?$/;
-const BULLET = /^[•*–-] /;
+const BULLET = /^[•*–-] |^\d\d?[.)] (?=\d\d?\.\d\d?\.)/;
 const EXCEL_SERIAL = /^[2-6]\d{4}([.,]\d+)?$/;
 const EXCEL_DAYS_BEFORE_1970 = 25_569;
 

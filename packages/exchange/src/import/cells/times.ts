@@ -7,6 +7,10 @@ const PREFIX = "(?:(?:ko|k\\.o\\.|kick[- ]?off|ansto(?:ß|ss)|ca\\.|ab|um|at|von
 const SPAN = new RegExp(`^${PREFIX}${CLOCK}(?: ?(?:[-–—]|to|bis) ?${CLOCK})?`, "i");
 const OFFSET = /^ ?(?:z|utc|gmt(?=[+-]))?(?:([+-])(\d\d):?(\d\d)?)?$/i;
 
+/** "Treffen 10:15" or "meet at 9.30am", at the end of a typed line. */
+export const MEETING =
+  /(?:^|[ (–-]+)(?:treff(?:en|punkt)?|meet):? (?:um |at )?(\d\d?(?:[:.]\d\d)? ?(?:uhr|[ap]m)?)\)?$/i;
+
 /** Minutes since midnight. */
 export interface TypedTime {
   start: number;

@@ -1,7 +1,7 @@
 import type { Field } from "../../model";
 import { readTypedDate, readWeekday } from "../cells/dates";
 import { readOutcome, readScore } from "../cells/scores";
-import { readTypedTime, startsWithTime } from "../cells/times";
+import { MEETING, readTypedTime, startsWithTime } from "../cells/times";
 import { readTitle } from "../names/titles";
 import { looksLikeClub, namesCompetition, readSide, readYesNo, statesCancelled, typeNamedIn } from "../names/words";
 import { type FieldRule, headings, mostly, type TableKind } from "./findTable";
@@ -162,6 +162,9 @@ function guess(fields: (Field | undefined)[], samples: string[][], hasHeadings: 
   if (hasHeadings && namesEvents) return;
   take("weekday", (cell) => Boolean(readWeekday(cell)));
   take("time", (cell) => startsWithTime(cell) && !readTypedTime(cell)?.rest);
+  // A typed line falls apart at its commas: "Sa., 24.10., 10:30 Uhr: TSV Au (A), Treffen 9:45".
+  take("time", (cell) => startsWithTime(cell) && isText(readTypedTime(cell)?.rest ?? ""));
+  take("meetTime", (cell) => MEETING.exec(cell)?.index === 0);
   take("homeAway", (cell) => isSide(cell) && !isVersus(cell));
   take("score", isScore);
   take("title", (cell) => readTitle(cell).type === "match" && /\s/.test(cell) && !typeNamedIn(cell.replace(/.* /, "")));

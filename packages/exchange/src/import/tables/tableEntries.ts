@@ -12,7 +12,7 @@ import { dateOrderOf } from "../cells/dateOrder";
 import { dayOf, readTypedDate, readWeekday, type TypedDate, type YearRule } from "../cells/dates";
 import { readScore, type Score } from "../cells/scores";
 import { isPlaceholder, remembering } from "../cells/text";
-import { clockTime, readDuration, readTypedTime, startsWithTime, type TypedTime } from "../cells/times";
+import { clockTime, MEETING, readDuration, readTypedTime, startsWithTime, type TypedTime } from "../cells/times";
 import { readTitle, type TitleFacts, TRAILING_TIME } from "../names/titles";
 import {
   isBye,
@@ -49,7 +49,7 @@ function timeIn(cell: string): TypedTime | undefined {
 /** A time of day, or how long before the start: "30", "45 min" or "00:30". */
 function meetingOf(cell: string, heading: string, start: number): number | undefined {
   const inMinutes = /^\d+ ?min|^(15|[2-9]\d)$/i.test(cell) || (/min/i.test(heading) && /^\d+$/.test(cell));
-  const minutes = inMinutes ? Number.parseInt(cell, 10) : timeIn(cell)?.start;
+  const minutes = inMinutes ? Number.parseInt(cell, 10) : timeIn(MEETING.exec(cell)?.[1] ?? cell)?.start;
   if (!minutes) return undefined;
   return inMinutes || minutes <= LONGEST_LEAD_MIN ? start - Math.min(minutes, LONGEST_LEAD_MIN) : minutes;
 }
@@ -134,20 +134,25 @@ function entryOf(
   table: Table,
   timeZone: string,
 ): Entry | SkippedRow {
+  // With no time before it, "Treffen 19:00" is the event itself.
+  const meeting = startsWithTime(date.rest) ? MEETING.exec(date.rest) : null;
+  const rest = date.rest.slice(0, meeting?.index);
   const cell: Cells = (field) => {
-    const text = table.cell(row, field);
+    const text = table.cell(row, field) || (field === "meetTime" && meeting?.[1]) || "";
     return text && isPlaceholder(text) ? "" : text;
   };
   const origin = { line: row.line, text: rowText(row, table) };
-  const restIsTime = startsWithTime(date.rest) || /^(0\.\d+|\d{4})$/.test(date.rest);
+  const restIsTime = startsWithTime(rest) || /^(0\.\d+|\d{4})$/.test(rest);
   const isOneCell = row.cells.length <= 2 && !table.has("title");
-  const trailingTime = isOneCell ? TRAILING_TIME.exec(date.rest)?.[1] : undefined;
-  const timeText = cell("time") || (restIsTime ? date.rest : (trailingTime ?? ""));
+  const trailingTime = isOneCell ? TRAILING_TIME.exec(rest)?.[1] : undefined;
+  const timeText = cell("time") || (restIsTime ? rest : (trailingTime ?? ""));
   const time = timeText ? timeIn(timeText) : undefined;
-  if (!time && /\d/.test(timeText || (/^\d+:/.exec(date.rest)?.[0] ?? "")))
-    return skip(origin, "badTime", timeText || date.rest);
+  if (!time && /\d/.test(timeText || (/^\d+:/.exec(rest)?.[0] ?? ""))) return skip(origin, "badTime", timeText || rest);
 
-  const facts = factsOf(cell, isOneCell ? (restIsTime ? (time?.rest ?? "") : date.rest) : "");
+  // With no headings and no column of teams, the time's column holds the rest of a typed line.
+  const isTypedLine = isOneCell || (table.headings.length === 0 && !table.has("opponent") && !table.has("home"));
+  const afterTime = isTypedLine ? (time?.rest ?? timeText) : "";
+  const facts = factsOf(cell, isOneCell && rest && !restIsTime ? rest : afterTime);
   if (isBye(cell("type"))) return skip(origin, "bye");
   const isFixture = Boolean(facts.opponent || (facts.pairings && facts.type === "match"));
   const timing = timingOf(day, time, cell, table, timeZone);

@@ -186,6 +186,7 @@ export const de = {
     minutes: "Minuten je Schwerpunkt",
     trained: "trainiert",
     planned: "geplant",
+    wholeTrainings: "Hier zählen ganze Trainings, denn die Übungen sieht nur das Trainerteam.",
     periods: "Schwerpunkte und Pausen",
   },
   plan: {

@@ -185,6 +185,7 @@ export const en = {
     minutes: "Minutes per focus",
     trained: "trained",
     planned: "planned",
+    wholeTrainings: "Whole trainings count here, since only the staff see their drills.",
     periods: "Periods and breaks",
   },
   plan: {
