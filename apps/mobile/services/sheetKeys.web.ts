@@ -9,7 +9,8 @@ export function closeByKey(close: () => void): () => void {
   return () => {
     closers.splice(closers.indexOf(close), 1);
     // The sheet may have led to a field that has taken the focus already.
-    if (!document.activeElement?.matches("input:not([role=dialog] *)")) opener?.focus({ preventScroll: true });
+    if (!document.activeElement?.matches(":is(input, textarea):not([role=dialog] *)"))
+      opener?.focus({ preventScroll: true });
   };
 }
 

@@ -105,7 +105,7 @@ test("a long schedule is spread evenly over pages, and loses no match", () => {
 
 test("only one weekend's matches are called a weekend", () => {
   const schedule = (...days) => ({ type: "schedule", entries: days.map((day) => ({ ...match("home"), day })) });
-  expect(everyPicture(schedule("2027-05-07", "2027-05-09"))[0]).toContain("THIS WEEKEND");
+  expect(everyPicture(schedule("2027-05-07", "2027-05-09"))[0]).toContain("OUR WEEKEND");
   expect(everyPicture(schedule("2027-05-09", "2027-05-15"))[0]).toContain("NEXT MATCHES");
 });
 

@@ -178,7 +178,7 @@ export const graphics = defineMessages({
     },
     noScore: { headline: "What a game!", tagline: "Well played, everyone" },
     birthday: { headline: "Happy birthday", tagline: "All the best from the whole team" },
-    schedule: { weekend: "This weekend", next: "Next matches", single: "Next match" },
+    schedule: { weekend: "Our weekend", next: "Next matches", single: "Next match" },
     captions: {
       announcement: "Matchday! {{fixture}}. Come and cheer us on!",
       cancellation: "Called off: {{subject}}.",
