@@ -8,6 +8,7 @@ test.each([
   "Player,#,Pos,DOB\nMia Sophie von Roth,#7,CM / RW,3/22/2014",
   'Squad 2026\n\nName,Shirt Number,Position,Date of Birth\n"von Roth, Mia Sophie",07,Midfielder,22 March 2014\nTotal: 1',
   "Parent First Name,Player First Name,Player Last Name,Jersey #,Role,Position,Birthdate\nAnn,Mia Sophie,von Roth,7,Player,M,2014-03-22\n,Tom,Berg,,Coach,,",
+  "Vorname;Nachname;Nr.;Position;Geburtsdatum\nMia Sophie;von Roth;7;MF;22.03.2014\nGesamt;;1;;",
   "7\tMia Sophie\tvon Roth\tMID\t22.03.2014",
   "7\tMia Sophie von Roth\tMID\t22.03.2014",
   "Mia Sophie von Roth 7 MF 22.03.2014",

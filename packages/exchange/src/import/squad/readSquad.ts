@@ -19,6 +19,7 @@ import { asTable } from "./typedList";
 type Name = Pick<ImportedPlayer, "firstName" | "lastName" | "number">;
 
 const PARTICLE = /^(von|van|vom|zu|de[rnl]?|d[aiu]|dos|la|le|el|al|ter|ten|bin)$/i;
+const TOTAL = /^((grand )?totals?|sum|(gesamt)?(summe|anzahl)|(ins)?gesamt)( players| spieler(innen)?)?:?$/i;
 
 /** Drops marks such as "(m)" or "(C)". */
 function bareName(cell: string): string {
@@ -88,7 +89,8 @@ export function readSquad(source: Source, options: ReadOptions): Reading<Importe
     // A year alone is what many youth lists give, and is no mistake.
     const isBadDate = birthdate ? birthdate > options.today : /\d/.test(dateText) && !/^\d{4}$/.test(dateText);
     const origin = { line, text, cells: row.cells };
-    if (!isName(text) || isHeading) skipped.push({ ...origin, text: text || (row.cells[0] ?? ""), reason: "noName" });
+    if (!isName(text) || isHeading || TOTAL.test(text))
+      skipped.push({ ...origin, text: text || (row.cells[0] ?? ""), reason: "noName" });
     else if (namesStaff(`${table.cell(row, "role")} ${table.cell(row, "position")}`))
       skipped.push({ ...origin, reason: "notAPlayer" });
     else if (isShifted(row)) skipped.push({ ...origin, reason: "extraCells" });
