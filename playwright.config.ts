@@ -2,6 +2,25 @@ import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 import { findChromium } from "./scripts/chromium.mjs";
 
+/** The address bar's pop-ups cost each new device most of a second. */
+const UNSEEN = ["WebUIOmniboxPopup", "WebUIOmniboxAimPopup"];
+/** Chromium heeds only the last `--disable-features`, so this repeats what we need of Playwright's own. */
+const DISTURBING = [
+  "AimEnabled",
+  "AvoidCorsURLLoaderRestartOnRedirect",
+  "AvoidUnnecessaryBeforeUnloadCheckSync",
+  "DestroyProfileOnBrowserClose",
+  "HttpsFirstBalancedModeAutoEnable",
+  "HttpsUpgrades",
+  "LensOverlay",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PaintHolding",
+  "PreconnectToSearch",
+  "ThirdPartyStoragePartitioning",
+];
+
 export default defineConfig({
   testDir: "e2e",
   fullyParallel: true,
@@ -20,6 +39,8 @@ export default defineConfig({
     serviceWorkers: "block",
     actionTimeout: 20_000,
     screenshot: "only-on-failure",
-    launchOptions: { executablePath: findChromium() },
+    // Without one on the machine, Playwright's whole browser: its headless shell shows no notifications.
+    channel: "chromium",
+    launchOptions: { executablePath: findChromium(), args: [`--disable-features=${[...UNSEEN, ...DISTURBING]}`] },
   },
 });

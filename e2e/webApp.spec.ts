@@ -101,6 +101,11 @@ test("in a phone's browser the service worker shows a reminder, and its tap open
         throw new TypeError("Illegal constructor");
       },
     });
+    const { showNotification } = ServiceWorkerRegistration.prototype;
+    ServiceWorkerRegistration.prototype.showNotification = async function (...notification) {
+      await showNotification.apply(this, notification);
+      window.notified = true;
+    };
   });
   await page.clock.install({ time: "2027-01-13T08:00:00+01:00" });
   await onboard(page);
@@ -116,7 +121,9 @@ test("in a phone's browser the service worker shows a reminder, and its tap open
     page.evaluate(async () => (await (await navigator.serviceWorker.ready).getNotifications()).length);
   await page.clock.runFor(2000);
   await page.clock.fastForward("01:01:00");
-  await expect.poll(shown).toBe(1);
+  // Chromium drops a notification that is on its way while the list is read.
+  await expect.poll(() => page.evaluate("window.notified")).toBe(true);
+  expect(await shown()).toBe(1);
   await context.serviceWorkers()[0].evaluate(async () => {
     const [notification] = await self.registration.getNotifications();
     // Only a real tap may hold the worker awake or take the focus.
