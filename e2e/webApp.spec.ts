@@ -80,6 +80,38 @@ test("a second tab says why it waits, and carries on when the first is closed", 
   await expect(text(second, "Mia Berg")).toBeVisible();
 });
 
+test("a start waits for database files that the page before still holds, though not for ever", async ({
+  page,
+  context,
+}) => {
+  await onboard(page);
+  await page.goto("/health");
+  // Stands in for the earlier page's SQLite worker, which may outlive that page and its lock.
+  await page.evaluate(() => {
+    const holdFiles = `const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle("expo-sqlite");
+      self.held = [];
+      for await (const file of folder.values()) {
+        let handle;
+        while (!handle) handle = await file.createSyncAccessHandle().catch(() => {});
+        held.push(handle);
+      }
+      postMessage("held");`;
+    const worker = new Worker(URL.createObjectURL(new Blob([holdFiles], { type: "text/javascript" })), {
+      type: "module",
+    });
+    return new Promise((held) => Object.assign(globalThis, { worker }).worker.addEventListener("message", held));
+  });
+
+  const next = await context.newPage();
+  await next.goto("/app/");
+  await expect(text(next, "Your data could not be opened")).toBeVisible({ timeout: 60_000 });
+
+  await Promise.all([next.waitForEvent("load"), button(next, "Try again").click()]);
+  await next.waitForEvent("load");
+  await page.close();
+  await expect(text(next, "SV Testhausen")).toBeVisible();
+});
+
 test("plain http away from localhost says what is needed", async ({ page, server }) => {
   const address = "http://clubhouse.test";
   await page.route("**/*", async (route) => {

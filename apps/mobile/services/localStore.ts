@@ -1,11 +1,12 @@
 import { type LocalStore, openLocalStore } from "@coach/sync";
 import { openDatabaseAsync, type SQLiteBindValue } from "expo-sqlite";
 import { newId } from "./ids";
+import { onceFilesAreFree } from "./page";
 
 let opened: LocalStore | undefined;
 
 export async function openRecords(): Promise<LocalStore> {
-  const database = await openDatabaseAsync("coaching-planner.db");
+  const database = await onceFilesAreFree(openDatabaseAsync("coaching-planner.db"));
   opened = await openLocalStore({
     newId,
     driver: {

@@ -5,6 +5,11 @@ export type PageObstacle = "otherTab" | "insecure";
 /** Resolves once this page may open the database, and reports what stands in the way meanwhile. */
 export async function claimDatabase(_onObstacle: (obstacle: PageObstacle) => void): Promise<void> {}
 
+/** Gives the opened database. A browser loads the page again while the page before it still holds the files. */
+export function onceFilesAreFree<Database>(opening: Promise<Database>): Promise<Database> {
+  return opening;
+}
+
 /** Makes the browser ask before it closes or reloads the page, and holds updates back, until the returned function is called. */
 export function holdUnload(): () => void {
   return () => {};

@@ -21,6 +21,27 @@ export function claimDatabase(onObstacle: (obstacle: PageObstacle) => void): Pro
   });
 }
 
+/** Safari gives the second name to a file that is held. */
+const FILES_HELD = /NoModificationAllowedError|InvalidStateError/;
+const RELOADS_KEY = "reloadsForDatabase";
+/** Together longer than the two seconds that Chromium lets a busy worker outlive its page. */
+const RELOAD_WAITS_MS = [0, 500, 1000, 2000];
+
+// A page frees its lock before its SQLite worker has ended, and expo-sqlite cannot try twice within one page.
+export async function onceFilesAreFree<Database>(opening: Promise<Database>): Promise<Database> {
+  const reloads = Number(sessionStorage.getItem(RELOADS_KEY));
+  sessionStorage.removeItem(RELOADS_KEY);
+  try {
+    return await opening;
+  } catch (error) {
+    const wait = RELOAD_WAITS_MS[reloads];
+    if (wait === undefined || !FILES_HELD.test(String(error))) throw error;
+    sessionStorage.setItem(RELOADS_KEY, String(reloads + 1));
+    setTimeout(() => window.location.reload(), wait);
+    return new Promise<never>(() => {});
+  }
+}
+
 let holds = 0;
 const released = createSignal<void>();
 
