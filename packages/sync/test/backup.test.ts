@@ -7,8 +7,10 @@ import {
   exportRecords,
   importRecords,
   NewerFormatError,
+  neededMediaIds,
   openLocalStore,
   readBackupFile,
+  sharedMediaIds,
   writeBackupFile,
 } from "../src";
 import { createClub, playersOf, remove, set, statusOf } from "./support/club";
@@ -38,16 +40,21 @@ test("a backup of format 1 opens whole, and importing it twice changes nothing",
   expect(readBackupFile(writeBackupFile({ ...backup, teams: await exportRecords(store) }))).toEqual(backup);
 });
 
-test("a phone database of format 1 opens whole, with its queue, its losers and another account's team", async () => {
-  const driver = await createMemoryDriver();
-  await driver.exec(fixture("database-format-1.sql"));
-  const store = await open(driver);
-  await expectWholeTeam(store);
-  const engine = createSyncEngine({ store, timers: createVirtualTime(1) });
-  expect((await engine.status()).teams.a).toMatchObject({ role: "staff", waiting: 1, replaced: [{ id: "p" }] });
-  await engine.signIn({ id: "eve", email: "eve@example.org" }, () => new Promise(() => undefined));
-  expect(await store.load({ types: ["team"] })).toMatchObject([{ data: { name: "Second team" } }]);
-});
+test.each([1, 2])(
+  "a phone database of format %i opens whole: queue, losers, another account's team",
+  async (format) => {
+    const driver = await createMemoryDriver();
+    await driver.exec(fixture(`database-format-${format}.sql`));
+    const store = await open(driver);
+    await expectWholeTeam(store);
+    expect([...(await sharedMediaIds(store))]).toEqual(["crest-0001"]);
+    expect([...(await neededMediaIds(store, { undoable: false }))]).toEqual(["crest-0001"]);
+    const engine = createSyncEngine({ store, timers: createVirtualTime(1) });
+    expect((await engine.status()).teams.a).toMatchObject({ role: "staff", waiting: 1, replaced: [{ id: "p" }] });
+    await engine.signIn({ id: "eve", email: "eve@example.org" }, () => new Promise(() => undefined));
+    expect(await store.load({ types: ["team"] })).toMatchObject([{ data: { name: "Second team" } }]);
+  },
+);
 
 test("a file that is cut short or has one character changed is refused", () => {
   const position = fc.nat(BACKUP.length - 2);

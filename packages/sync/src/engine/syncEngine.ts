@@ -70,7 +70,9 @@ export function createSyncEngine({ store, timers, onStatus, onMissingMedia }: Sy
   startTask(lifetime, timers, async () => {
     const before = new Date(database.deviceTime() - UNDO_COPY_MS).toISOString();
     await database.transact(({ sql }) =>
-      sql.run("UPDATE records SET data = '{}' WHERE deleted_at < ? AND data <> '{}'", [before]),
+      sql.run("UPDATE records INDEXED BY records_undoable SET data = '{}' WHERE deleted_at < ? AND data <> '{}'", [
+        before,
+      ]),
     );
     return "idle";
   });

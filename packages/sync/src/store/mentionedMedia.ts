@@ -2,7 +2,7 @@ import { mentionedMediaIds } from "@coach/domain/api";
 import { selectAll } from "./driver";
 import type { LocalStore } from "./localStore";
 
-const MENTIONS = "LIKE '%/media/%'";
+const RECORDS_WITH_MEDIA = "records INDEXED BY records_with_media WHERE instr(data, '/media/')";
 
 async function idsIn({ database }: LocalStore, query: string): Promise<Set<string>> {
   const rows = await database.read((sql) => selectAll<{ json: string }>(sql, query));
@@ -13,8 +13,7 @@ async function idsIn({ database }: LocalStore, query: string): Promise<Set<strin
 export function sharedMediaIds(store: LocalStore): Promise<Set<string>> {
   return idsIn(
     store,
-    `SELECT data AS json FROM records
-     WHERE team_id IN (SELECT team_id FROM links) AND deleted_at IS NULL AND data ${MENTIONS}`,
+    `SELECT data AS json FROM ${RECORDS_WITH_MEDIA} AND team_id IN (SELECT team_id FROM links) AND deleted_at IS NULL`,
   );
 }
 
@@ -22,8 +21,8 @@ export function sharedMediaIds(store: LocalStore): Promise<Set<string>> {
 export function neededMediaIds(store: LocalStore, { undoable }: { undoable: boolean }): Promise<Set<string>> {
   return idsIn(
     store,
-    `SELECT data AS json FROM records WHERE data ${MENTIONS} ${undoable ? "" : "AND deleted_at IS NULL"}
-     UNION ALL SELECT edit FROM replaced_edits WHERE edit ${MENTIONS}
+    `SELECT data AS json FROM ${RECORDS_WITH_MEDIA} ${undoable ? "" : "AND deleted_at IS NULL"}
+     UNION ALL SELECT edit FROM replaced_edits WHERE instr(edit, '/media/')
      UNION ALL SELECT team FROM shelf`,
   );
 }

@@ -13,6 +13,9 @@ const MIGRATIONS = [
    CREATE TABLE links (team_id TEXT PRIMARY KEY, link TEXT NOT NULL);
    CREATE TABLE shelf (email TEXT NOT NULL, team TEXT NOT NULL);
    CREATE TABLE meta (key TEXT PRIMARY KEY, value TEXT NOT NULL);`,
+  // Each start looks for these few rows, and no edit is saved while it reads.
+  `CREATE INDEX records_undoable ON records (deleted_at) WHERE deleted_at IS NOT NULL AND data <> '{}';
+   CREATE INDEX records_with_media ON records (team_id) WHERE instr(data, '/media/');`,
 ];
 
 /** The data was written by a newer version of the app. It is left untouched. */
