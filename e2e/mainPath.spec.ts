@@ -1,5 +1,5 @@
 import { readFile } from "node:fs/promises";
-import { addPlayers, button, onboard, openTab, playerNames, radio, setClock, text } from "./support/app";
+import { addPlayers, button, onboard, openTab, playerNames, radio, setClock, startDemo, text } from "./support/app";
 import { addFocusPeriod, addTraining, eventCard } from "./support/calendar";
 import { chooseFile, openImport } from "./support/exchange";
 import { joinTeam, shareTeam } from "./support/sync";
@@ -21,6 +21,33 @@ test("check 3: a training with 10 present and 2 absent shows 83% on Home", async
   await button(page, "Back").click();
   await openTab(page, "Home");
   await expect(page.getByTestId("attendance-tile")).toContainText("83%");
+});
+
+test("a mark that cannot be stored is taken back with a message, and can be made again", async ({ page }) => {
+  await setClock(page);
+  await startDemo(page);
+  await page.goto("/app/session/trainings~2027-01-11~1");
+  const absent = radio(page, "Tim Aumüller: Absent");
+  await expect(absent).not.toBeChecked();
+  // SQLite's worker gets the next transaction late, and as a statement that it refuses.
+  const refuse = await page.evaluateHandle(() => {
+    const { postMessage } = Worker.prototype;
+    const { promise, resolve } = Promise.withResolvers();
+    Worker.prototype.postMessage = function (message) {
+      if (message.type !== "exec") return postMessage.call(this, message);
+      Worker.prototype.postMessage = postMessage;
+      void promise.then(() => this.postMessage({ ...message, data: { ...message.data, source: "REFUSED" } }));
+    };
+    return resolve;
+  });
+  await absent.click();
+  await expect(absent).toBeChecked();
+  await refuse.evaluate((now) => now());
+  await expect(text(page, "Could not save")).toBeVisible();
+  await expect(absent).not.toBeChecked();
+
+  await radio(page, "Tim Aumüller: Present").click();
+  await expect(text(page, "1 of 18")).toBeVisible();
 });
 
 test("a fixture file becomes a posted graphic, and staff mark availability for it", async ({ page, newDevice }) => {

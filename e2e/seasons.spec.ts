@@ -34,7 +34,7 @@ test("check 11: a closed season is in the Hall of Fame for good, and the Lab sta
   await openFromMore(page, "Hall of Fame");
   await button(page, "Close season").tap();
   await expect(text(page, "This season runs until")).toBeVisible();
-  await expect(seasonCards(page)).toHaveText(/8wins2drawn4defeats20:11goals.*Felix Reuther4/);
+  await expect(seasonCards(page)).toHaveText(/8wins2draws4defeats20:11goals.*Felix Reuther4/);
   const snapshot = await seasonCards(page).textContent();
   await page.getByRole("switch", { name: "Tim Aumüller" }).tap();
   await button(page, "Close 2026/27").tap();

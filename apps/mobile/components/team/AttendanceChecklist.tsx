@@ -39,7 +39,7 @@ export function AttendanceChecklist({ event }: { event: CalendarEvent }): ReactE
   latest.current = { records, event };
   const mark = useCallback((playerId: string, state: AttendanceState | undefined) => {
     setTouched(true);
-    void save(markPlayer(latest.current.records, latest.current.event, playerId, state));
+    return save(markPlayer(latest.current.records, latest.current.event, playerId, state));
   }, []);
 
   usePreventRemove(touched && training && event.day <= today && present > 0 && unmarked > 0, async ({ data }) => {

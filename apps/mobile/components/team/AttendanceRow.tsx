@@ -1,6 +1,6 @@
 import { ATTENDANCE_STATES, type AttendanceState, type Player } from "@coach/domain";
 import { fullName } from "@coach/domain/squad";
-import { memo, type ReactElement } from "react";
+import { memo, type ReactElement, startTransition, useOptimistic } from "react";
 import { disc } from "@/components/ui/disc";
 import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Row";
@@ -21,7 +21,7 @@ interface AttendanceRowProps {
   state: AttendanceState | undefined;
   labels: Record<AttendanceState, string>;
   disabled: boolean;
-  onMark(playerId: string, state: AttendanceState | undefined): void;
+  onMark(playerId: string, state: AttendanceState | undefined): Promise<unknown>;
 }
 
 export const AttendanceRow = memo(function AttendanceRow({
@@ -34,6 +34,15 @@ export const AttendanceRow = memo(function AttendanceRow({
   const { colors } = useTheme();
   const largeText = useLargeText();
   const name = fullName(player);
+  // The mark shows at once, and goes again if it cannot be stored.
+  const [shown, show] = useOptimistic(state);
+  const mark = (next: AttendanceState | undefined): void => {
+    const saving = onMark(player.id, next);
+    startTransition(async () => {
+      show(next);
+      await saving;
+    });
+  };
   return (
     <Row gap={4} wrap={largeText} role="radiogroup" aria-label={name} style={{ justifyContent: "flex-end" }}>
       <Text variant="cardTitle" style={{ flex: 1, minWidth: largeText ? "100%" : 0 }}>
@@ -42,7 +51,7 @@ export const AttendanceRow = memo(function AttendanceRow({
       </Text>
       {ATTENDANCE_STATES.map((option) => {
         const { icon, color } = STATE_LOOKS[option];
-        const chosen = option === state;
+        const chosen = option === shown;
         return (
           <Touchable
             key={option}
@@ -50,7 +59,7 @@ export const AttendanceRow = memo(function AttendanceRow({
             aria-label={`${name}: ${labels[option]}`}
             aria-checked={chosen}
             disabled={disabled}
-            onPress={() => onMark(player.id, chosen ? undefined : option)}
+            onPress={() => mark(chosen ? undefined : option)}
             style={disc(layout.target, colors[chosen ? color : "inset"])}
           >
             <Icon name={icon} color={chosen ? "page" : "secondary"} />

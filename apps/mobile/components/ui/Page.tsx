@@ -19,7 +19,7 @@ const useStyles = makeStyles(({ colors }) => ({
 }));
 
 export interface PageProps {
-  children: ReactNode;
+  children?: ReactNode;
   /** The main action, which stays under the thumb and above the keyboard. */
   footer?: ReactNode;
   /** False for a body that fills the screen and does its own scrolling, such as a FlashList or the pitch editor. */

@@ -1,5 +1,5 @@
 import { canClose, seasonStats } from "@coach/domain/seasons";
-import { type ReactElement, useMemo } from "react";
+import { type ReactElement, useDeferredValue, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { Note } from "@/components/club/Note";
 import { SeasonCard } from "@/components/club/seasons/SeasonCard";
@@ -22,7 +22,11 @@ export function HallOfFameScreen({ navigation }: ScreenProps<"HallOfFame">): Rea
   const canEdit = useCanEdit();
   const season = useSeason();
   const { label } = season;
-  const running = useMemo(() => seasonStats(records, today), [records, today]);
+  // The footer needs the figures too, so it arrives with the body and the header waits for neither.
+  const counted = useDeferredValue(true, false);
+  const running = useMemo(() => counted && seasonStats(records, today), [counted, records, today]);
+  if (!running) return <Screen title={t("seasons.title")} subtitle={team.name} />;
+
   const archives = Object.values(records.seasonArchive).sort((a, b) => b.season.localeCompare(a.season));
   const begun = canClose(season, today);
   const hasFigures = running.trainings + running.wins + running.draws + running.losses > 0;

@@ -24,7 +24,7 @@ export function SeasonCard({ title, stats }: { title: string; stats: SeasonStats
       </Text>
       <Row wrap align="flex-start">
         <Figure value={wins} label={t("seasons.wins", { count: wins })} />
-        <Figure value={draws} label={t("seasons.draws")} />
+        <Figure value={draws} label={t("seasons.draws", { count: draws })} />
         <Figure value={losses} label={t("seasons.losses", { count: losses })} />
         <Figure value={`${goalsFor}:${goalsAgainst}`} label={t("seasons.goals")} />
         <Figure value={trainings} label={t("seasons.trainings", { count: trainings })} />
