@@ -1,5 +1,5 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
 import { safeFileName } from "@/lib/safeFileName";
@@ -35,12 +35,27 @@ export function discardCopy(uri: string): void {
   }
 }
 
+const sharedCopies = (): Directory => new Directory(Paths.cache, "shared");
+/** The receiving app may read its file long after the sheet has closed. */
+const COPY_KEPT_MS = 86_400_000;
+
 /** Opens the share sheet. A browser that has none downloads the file. */
 export async function shareFile({ name, mimeType, content }: OutgoingFile): Promise<void> {
-  const file = new File(Paths.cache, safeFileName(name));
-  file.create({ overwrite: true });
+  const file = new File(sharedCopies(), safeFileName(name));
+  file.create({ overwrite: true, intermediates: true });
   file.write(content);
   await shareAsync(file.uri, { mimeType });
+}
+
+/** A backup or a squad list would otherwise outlast its team on this phone. */
+export function eraseSharedCopies(): void {
+  try {
+    for (const copy of sharedCopies().list()) {
+      if (copy instanceof File && Date.now() - (copy.lastModified ?? 0) > COPY_KEPT_MS) copy.delete();
+    }
+  } catch {
+    // Nothing has been shared yet, or the next start tries again.
+  }
 }
 
 /** Opens the share sheet. A browser that has none copies the text, and says so. */

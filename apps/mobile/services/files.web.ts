@@ -2,6 +2,7 @@ import { setStringAsync } from "expo-clipboard";
 import { getDocumentAsync } from "expo-document-picker";
 import { i18n } from "@/lib/i18n";
 import { safeFileName } from "@/lib/safeFileName";
+import { download } from "./download.web";
 import type { OutgoingFile, PickedFile } from "./files";
 import { showToast } from "./toast";
 
@@ -27,11 +28,11 @@ async function offerToShare(data: ShareData): Promise<boolean> {
 
 export async function shareFile({ name, mimeType, content }: OutgoingFile): Promise<void> {
   const file = new File([content as BlobPart], safeFileName(name), { type: mimeType });
-  if (await offerToShare({ files: [file] })) return;
-  const link = Object.assign(document.createElement("a"), { href: URL.createObjectURL(file), download: file.name });
-  link.click();
-  setTimeout(() => URL.revokeObjectURL(link.href), 10_000);
+  if (!(await offerToShare({ files: [file] }))) download({ name, mimeType, content });
 }
+
+/** A browser keeps no copy. */
+export function eraseSharedCopies(): void {}
 
 export async function shareText(text: string): Promise<void> {
   if (await offerToShare({ text })) return;

@@ -10,6 +10,7 @@ import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { fonts } from "@/constants/theme";
 import { i18n } from "@/lib/i18n";
+import { eraseSharedCopies } from "@/services/files";
 import { claimDatabase, type PageObstacle, watchForUpdates } from "@/services/page";
 import { showToast } from "@/services/toast";
 import { startSettings, startStore } from "@/store/start";
@@ -49,7 +50,7 @@ export function Startup({ children }: { children: ReactNode }): ReactNode {
   const [phase, setPhase] = useState<Phase>("loading");
   useEffect(() => {
     started ??= start(setPhase);
-    void started.then(setPhase).then(hideAsync);
+    void started.then(setPhase).then(hideAsync).then(eraseSharedCopies);
   }, []);
 
   if (phase === "loading") return null;
