@@ -89,6 +89,7 @@ test("a live match has a graphic for each moment, through penalties to the resul
   await expect(score(page)).toHaveText("1–1");
   await button(page, /’ Goal TuS/).click();
   await button(page, "Own goal").click();
+  await expect(page.getByRole("dialog")).toBeHidden();
   await expect(row(page, "Own goal")).toContainText("1–1");
 
   await button(page, "Penalties").click();

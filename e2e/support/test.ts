@@ -8,6 +8,11 @@ interface Fixtures {
   pageErrors: string[];
 }
 
+/** The app loads and polls by itself, so a test's route may be in the middle of a request when the test ends. */
+function dropRoutes(page: Page): Promise<void> {
+  return page.isClosed() ? Promise.resolve() : page.unrouteAll({ behavior: "ignoreErrors" });
+}
+
 export const test = base.extend<Fixtures, { server: TestServer }>({
   server: [
     // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's needs from this pattern
@@ -27,6 +32,7 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
       const errors: string[] = [];
       page.on("pageerror", (error) => errors.push(error.stack ?? error.message));
       await use(errors);
+      await dropRoutes(page);
       expect(errors).toEqual([]);
     },
     { auto: true },
@@ -39,7 +45,7 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
       pages.push(page);
       return page;
     });
-    await Promise.all(pages.map((page) => page.close()));
+    await Promise.all(pages.map((page) => dropRoutes(page).then(() => page.close())));
   },
 });
 
