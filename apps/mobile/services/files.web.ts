@@ -1,8 +1,7 @@
 import { setStringAsync } from "expo-clipboard";
 import { getDocumentAsync } from "expo-document-picker";
 import { i18n } from "@/lib/i18n";
-import { safeFileName } from "@/lib/safeFileName";
-import { download } from "./download.web";
+import { download, toBrowserFile } from "./download.web";
 import type { OutgoingFile, PickedFile } from "./files";
 import { showToast } from "./toast";
 
@@ -26,9 +25,9 @@ async function offerToShare(data: ShareData): Promise<boolean> {
   }
 }
 
-export async function shareFile({ name, mimeType, content }: OutgoingFile): Promise<void> {
-  const file = new File([content as BlobPart], safeFileName(name), { type: mimeType });
-  if (!(await offerToShare({ files: [file] }))) download({ name, mimeType, content });
+export async function shareFile(outgoing: OutgoingFile): Promise<void> {
+  const file = toBrowserFile(outgoing);
+  if (!(await offerToShare({ files: [file] }))) download(file);
 }
 
 /** A browser keeps no copy. */
